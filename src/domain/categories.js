@@ -1,0 +1,9 @@
+export const CATEGORY_IDS = [
+  'yoga',
+  'pilates',
+  'cooking',
+  'dance',
+  'ceramics',
+  'photography',
+  'workshops',
+];
