@@ -1,0 +1,15 @@
+export { callFunction, callOperation } from './callOperation.js';
+export { useIsOnline } from './connectivity.js';
+export { createRequestId } from './createRequestId.js';
+export { fetchDocument, fetchDocuments } from './documents.js';
+export { isConnectionError } from './errors.js';
+export { createLiveQueryOptions, useLiveQuery } from './liveQuery.js';
+export { fetchPage, usePagedQuery } from './pagedQuery.js';
+export { queryKeys } from './queryKeys.js';
+export { runRequest } from './runRequest.js';
+export { createSyncQueueHook } from './session/createSyncQueueHook.js';
+export { createUserStoreHook } from './session/createUserStoreHook.js';
+export { SessionProvider, useSession } from './session/SessionProvider.js';
+export { createPersistenceOptions } from './storage/queryPersistence.js';
+export { useFirebase } from './useFirebase.js';
+export { useOperation } from './useOperation.js';
