@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { ALL_EMULATORS, DATABASE_EMULATORS, startEmulators, warmUpFunctions } from './emulators.js';
+import { checkIndexes } from './indexCheck.js';
+import { ensurePreviewServer } from './metro.js';
+import { getChromiumPath } from './prerequisites.js';
+import { CommandError, createTemporaryDirectory, runCommand, runNodeProcess } from './processes.js';
+import { getEmulatorEnvironment, ROOT_DIRECTORY } from './settings.js';
+import { selectTestFiles } from './testFiles.js';
+
+const JEST_PATH = 'node_modules/jest/bin/jest.js';
+const NATIVE_MODULE_FLAGS = ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning'];
+
+// Screen and browser tests share the one project whose triggers fire, so they run serially.
+const JEST_COMMANDS = {
+  node: [...NATIVE_MODULE_FLAGS, JEST_PATH, '--config=test/jest.node.config.js'],
+  screen: [JEST_PATH, '--config=test/jest.screen.config.js', '--runInBand'],
+  browser: [
+    ...NATIVE_MODULE_FLAGS,
+    JEST_PATH,
+    '--config=test/jest.browser.config.js',
+    '--runInBand',
+  ],
+};
+
+/** Paths come first; everything from the first flag on is passed to Jest. */
+function parseArguments(args) {
+  const flagIndex = args.findIndex((argument) => argument.startsWith('-'));
+  if (flagIndex === -1) return { pathFilters: args, jestFlags: [] };
+  return { pathFilters: args.slice(0, flagIndex), jestFlags: args.slice(flagIndex) };
+}
+
+function needsDatabase(filePath) {
+  if (!filePath.startsWith('src/')) return true;
+  return /test\/support|firebase/.test(readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8'));
+}
+
+async function startRequiredServers(filesByLayer) {
+  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+  if (filesByLayer.browser.length > 0) getChromiumPath();
+
+  if (filesByLayer.screen.length > 0 || filesByLayer.browser.length > 0) {
+    await startEmulators({ names: ALL_EMULATORS });
+    await warmUpFunctions();
+  } else if (FIRESTORE_EMULATOR_HOST && FIREBASE_AUTH_EMULATOR_HOST) {
+    Object.assign(process.env, getEmulatorEnvironment(), {
+      FIRESTORE_EMULATOR_HOST,
+      FIREBASE_AUTH_EMULATOR_HOST,
+    });
+  } else if (filesByLayer.node.some(needsDatabase)) {
+    await startEmulators({ names: DATABASE_EMULATORS });
+  }
+}
+
+await runCommand(async () => {
+  const { pathFilters, jestFlags } = parseArguments(process.argv.slice(2));
+  const filesByLayer = selectTestFiles(pathFilters);
+  const layers = Object.keys(JEST_COMMANDS).filter((layer) => filesByLayer[layer].length > 0);
+  if (layers.length === 0) throw new CommandError(`No test file matches: ${pathFilters.join(' ')}`);
+
+  process.env.STUDIOLO_PROJECT_ID_LOG = path.join(createTemporaryDirectory(), 'project-ids');
+  await startRequiredServers(filesByLayer);
+
+  const failedSteps = [];
+  for (const layer of layers) {
+    if (layer === 'browser') process.env.PREVIEW_URL = await ensurePreviewServer();
+    const args = [...JEST_COMMANDS[layer], '--forceExit', ...jestFlags];
+    const hasPassed = await runNodeProcess([...args, '--runTestsByPath', ...filesByLayer[layer]]);
+    if (!hasPassed) failedSteps.push(`${layer} tests`);
+  }
+  if (pathFilters.length === 0 || process.env.STUDIOLO_CHECK_INDEXES) {
+    if (!(await checkIndexes())) failedSteps.push('index check');
+  }
+  if (failedSteps.length > 0) throw new CommandError(`Failed: ${failedSteps.join(', ')}`);
+});
