@@ -5,7 +5,7 @@ const CODES_BY_FIREBASE_CODE = {
   'network-request-failed': 'offline',
   'deadline-exceeded': 'timeout',
   aborted: 'contention',
-  'permission-denied': 'permission-denied',
+  'permission-denied': 'forbidden',
   unauthenticated: 'unauthenticated',
 };
 
