@@ -1,0 +1,54 @@
+import {
+  createCandidate,
+  createPlaceMatch,
+  createPostcodeMatch,
+  MAX_CANDIDATES,
+} from './candidates.js';
+import { findNamedPlaces } from './matchLocality.js';
+import { createPlaceKey } from './normalize.js';
+import { loadPlaceIndex } from './placeIndex.js';
+
+// An exact name outranks a place up to this many times larger that only starts with the text.
+const EXACT_NAME_WEIGHT = 20;
+// Alternate names are in many languages, so a prefix of one is often a coincidence.
+const ALTERNATE_PREFIX_WEIGHT = 0.05;
+const MIN_ALTERNATE_PREFIX_LENGTH = 4;
+
+/** Returns suggestions for the start of a city, district or postcode, larger places first. */
+export async function searchPlaces(text) {
+  const placeIndex = await loadPlaceIndex();
+  const [, postcodePrefix, cityPrefix] = /^(\d+)\s*(.*)$/.exec(text) ?? [];
+  const matches = postcodePrefix
+    ? searchPostcodes(placeIndex, postcodePrefix, cityPrefix)
+    : searchNames(placeIndex, text);
+  const candidates = matches.slice(0, MAX_CANDIDATES).map(createCandidate);
+  return candidates.filter(
+    (candidate, index) => candidates.findIndex(({ label }) => label === candidate.label) === index,
+  );
+}
+
+function searchPostcodes(placeIndex, postcodePrefix, cityPrefix) {
+  const cityKey = createPlaceKey(cityPrefix);
+  const getScore = ({ postcode, place }) =>
+    postcode === postcodePrefix ? Number.MAX_SAFE_INTEGER : place.population;
+  return placeIndex
+    .findPostcodesByPrefix(postcodePrefix)
+    .filter(({ place }) => createPlaceKey(place.name).startsWith(cityKey))
+    .sort((a, b) => getScore(b) - getScore(a))
+    .map(createPostcodeMatch);
+}
+
+function searchNames(placeIndex, text) {
+  const key = createPlaceKey(text);
+  const exactPlaces = new Set(findNamedPlaces(placeIndex, text));
+  const getWeight = (place) => {
+    if (exactPlaces.has(place)) return EXACT_NAME_WEIGHT;
+    if (createPlaceKey(place.name).startsWith(key)) return 1;
+    return key.length >= MIN_ALTERNATE_PREFIX_LENGTH ? ALTERNATE_PREFIX_WEIGHT : 0;
+  };
+  return [...new Set([...exactPlaces, ...placeIndex.findPlacesByPrefix(text)])]
+    .map((place) => ({ place, score: (place.population + 1) * getWeight(place) }))
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score)
+    .map(({ place }) => createPlaceMatch(place));
+}
