@@ -1,0 +1,3 @@
+import { getPhoto } from './getPhoto.js';
+
+export const httpHandlers = { getPhoto };
