@@ -29,13 +29,14 @@ export const colors = {
   transparent: 'transparent',
 };
 
+// Pairs of keys of `colors`.
 export const tones = {
-  neutral: { background: colors.surface, foreground: colors.textMuted },
-  primary: { background: colors.primaryTint, foreground: colors.primary },
-  success: { background: colors.successTint, foreground: colors.success },
-  warning: { background: colors.warningTint, foreground: colors.warning },
-  error: { background: colors.errorTint, foreground: colors.error },
-  overlay: { background: colors.background, foreground: colors.text },
+  neutral: { background: 'surface', foreground: 'textMuted' },
+  primary: { background: 'primaryTint', foreground: 'primary' },
+  success: { background: 'successTint', foreground: 'success' },
+  warning: { background: 'warningTint', foreground: 'warning' },
+  error: { background: 'errorTint', foreground: 'error' },
+  overlay: { background: 'background', foreground: 'text' },
 };
 
 export const avatarTints = ['#EBD5B0', '#D3E0D5', '#F6DCCF', '#DCC6D6', '#B9CFDB'];

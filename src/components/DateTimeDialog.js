@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { useFormat } from '../i18n/useFormat.js';
+import { useServices } from '../services/ServicesProvider.js';
+import { colors } from '../theme/index.js';
+import { Button } from './Button.js';
+import { Sheet } from './Sheet.js';
+
+/** Open while mounted. Android's picker is a dialog of its own; iOS's is a view inside a sheet. */
+export function DateTimeDialog({ title, initialDate, onConfirm, onClose, ...pickerProps }) {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const { DateTimePicker } = useServices();
+  const [selectedDate, setSelectedDate] = useState(initialDate);
+
+  function confirmDate(date) {
+    onClose();
+    onConfirm(date);
+  }
+
+  if (Platform.OS === 'android') {
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        display={pickerProps.display === 'spinner' ? 'spinner' : 'default'}
+        is24Hour
+        value={selectedDate}
+        onValueChange={(event, date) => confirmDate(date)}
+        onDismiss={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('actions.done')} onPress={() => confirmDate(selectedDate)} />}
+    >
+      <DateTimePicker
+        {...pickerProps}
+        accessibilityLabel={title}
+        locale={locale}
+        themeVariant="light"
+        accentColor={colors.primary}
+        value={selectedDate}
+        onValueChange={(event, date) => setSelectedDate(date)}
+        style={styles.picker}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

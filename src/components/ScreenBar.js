@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../theme/index.js';
+import { Text } from './Text.js';
+
+/** The fixed row at the top of a screen. */
+export function ScreenBar({ leading, title, actions, onDark }) {
+  return (
+    <View style={styles.bar}>
+      <View style={title ? styles.side : styles.leading}>{leading}</View>
+      {title ? (
+        <Text
+          variant="bodyStrong"
+          role="heading"
+          color={onDark ? 'onPrimary' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View style={[styles.actions, title ? styles.side : null]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+  leading: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget * 2, flexDirection: 'row' },
+  title: { flexShrink: 1 },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+});
