@@ -1,4 +1,4 @@
-import { colors } from '../../src/theme/index.js';
+import { colors, fonts } from '../../src/theme/index.js';
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -13,9 +13,11 @@ const FRAME_CSS = `
 // env(safe-area-inset-*). The other rules draw the clock and the home indicator inside them.
 const SYSTEM_BARS_CSS = `
   body > [style*='safe-area-inset-top'] { padding: 47px 0 34px !important; }
+  html { background: white; }
   body::before, body::after { position: fixed; z-index: 100000; pointer-events: none;
     mix-blend-mode: difference; }
-  body::before { content: '9:41'; top: 16px; left: 36px; font: 600 16px system-ui; color: white; }
+  body::before { content: '9:41'; top: 16px; left: 36px; color: white;
+    font: 16px ${fonts.sansSemiBold}, sans-serif; }
   body::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px;
     border-radius: 3px; background: white; }
   * { scrollbar-width: none; }

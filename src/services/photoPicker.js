@@ -36,7 +36,7 @@ async function pickPhotos({ limit = 1 } = {}) {
     for (const asset of assets.slice(0, limit)) photos.push(await downsizePhoto(asset));
     return photos;
   } catch (error) {
-    throw new OperationError('invalid-photo', `Reading a picked photo failed: ${error.message}`);
+    throw new OperationError('photo-unreadable', `Reading a picked photo failed: ${error.message}`);
   }
 }
 

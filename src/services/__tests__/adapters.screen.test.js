@@ -1,0 +1,63 @@
+import * as Brightness from 'expo-brightness';
+import * as Notifications from 'expo-notifications';
+import { createBrightness } from '../brightness.js';
+import { localNotifications } from '../localNotifications.js';
+import { pushGateway } from '../pushGateway.js';
+
+jest.mock('expo-brightness', () => {
+  let level = 0.3;
+  return {
+    getBrightnessAsync: async () => level,
+    setBrightnessAsync: async (newLevel) => {
+      level = newLevel;
+    },
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+function createResponse(data) {
+  const content = { title: 'Morning yoga', body: 'Starts at 08:00', data };
+  return { notification: { request: { identifier: 'notification-1', content } } };
+}
+
+describe('brightness', () => {
+  test('restores the original level after repeated maximize calls', async () => {
+    const brightness = createBrightness({ crashReporter: { captureError: jest.fn() } });
+
+    await Promise.all([brightness.maximize(), brightness.maximize(), brightness.restore()]);
+
+    expect(await Brightness.getBrightnessAsync()).toBe(0.3);
+  });
+});
+
+describe('a notification that launched the app', () => {
+  test('is delivered once, although the listener reports it again', () => {
+    const response = createResponse({ path: '/inbox' });
+    Notifications.getLastNotificationResponse.mockReturnValue(response);
+    const handler = jest.fn();
+
+    pushGateway.onOpen(handler);
+    const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    listener(response);
+
+    expect(handler.mock.calls).toEqual([
+      [{ title: 'Morning yoga', body: 'Starts at 08:00', path: '/inbox' }],
+    ]);
+  });
+
+  test('goes to localNotifications alone if it is a reminder', () => {
+    const response = createResponse({ kind: 'reminder', path: '/tickets' });
+    Notifications.getLastNotificationResponse.mockReturnValue(response);
+    const receivers = [];
+
+    pushGateway.onOpen(() => receivers.push('pushGateway'));
+    localNotifications.onOpen(() => receivers.push('localNotifications'));
+
+    expect(receivers).toEqual(['localNotifications']);
+  });
+});
