@@ -1,0 +1,5 @@
+export default [
+  { name: 'guest', path: '/' },
+  { name: 'participant', login: 'participant', path: '/' },
+  { name: 'not-found', path: '/unknown-page' },
+];

@@ -1,0 +1,6 @@
+export { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+export { waitUntil } from '../waitUntil.js';
+export { backend } from './backend.js';
+export { setDeviceTime } from './deviceClock.js';
+export { renderApp } from './renderApp.js';
