@@ -1,6 +1,7 @@
-import { useNetInfo } from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
-/** False until NetInfo has reported, so that no offline state flashes at launch. */
+/** Reads the NetInfo state that the API layer reports to TanStack Query, so that both agree. */
 export function useIsOffline() {
-  return useNetInfo().isConnected === false;
+  return useSyncExternalStore(onlineManager.subscribe, () => !onlineManager.isOnline());
 }
