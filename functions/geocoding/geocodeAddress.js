@@ -13,29 +13,29 @@ import { loadStreets } from './streetIndex.js';
  */
 export async function geocodeAddress(text, options) {
   for (const address of parseAddress(text)) {
-    const { candidates } = await lookUpAddress(address, options);
-    if (candidates.length > 0) return candidates;
+    const { matches } = await matchAddress(address, options);
+    if (matches.length > 0) return matches.map(createCandidate);
   }
   return [];
 }
 
 /**
- * Geocodes `{ street, postcode, city }` and returns `{ candidates, unmatchedField }`, where
+ * Geocodes `{ street, postcode, city }` and returns `{ matches, unmatchedField }`, where
  * `unmatchedField` names the part that was not found, or is null.
  */
-export async function lookUpAddress(address, { streetsDirectory = STREETS_DIRECTORY } = {}) {
+export async function matchAddress(address, { streetsDirectory = STREETS_DIRECTORY } = {}) {
   const placeIndex = await loadPlaceIndex();
   const localities = matchLocality(placeIndex, address).slice(0, MAX_CANDIDATES);
   if (localities.length === 0) {
     const isKnownCity = findNamedPlaces(placeIndex, address.city).length > 0;
-    return { candidates: [], unmatchedField: isKnownCity ? 'postcode' : 'city' };
+    return { matches: [], unmatchedField: isKnownCity ? 'postcode' : 'city' };
   }
 
   const matchLists = await Promise.all(
     localities.map((locality) => refineLocality(locality, address.street, streetsDirectory)),
   );
-  const candidates = matchLists.flat().slice(0, MAX_CANDIDATES).map(createCandidate);
-  return { candidates, unmatchedField: candidates.length === 0 ? 'street' : null };
+  const matches = matchLists.flat().slice(0, MAX_CANDIDATES);
+  return { matches, unmatchedField: matches.length === 0 ? 'street' : null };
 }
 
 async function refineLocality(locality, street, streetsDirectory) {

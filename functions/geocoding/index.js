@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { addressSchema } from '../../src/domain/address.js';
 import { coordinatesSchema, createOptionalTextSchema } from '../../src/domain/fields.js';
 import { MAX_ADDRESS_LENGTH } from '../../src/domain/limits.js';
+import { createCandidate } from './candidates.js';
 import { describeLocation } from './describeLocation.js';
-import { requireCandidates } from './resolveVenue.js';
+import { requireMatches } from './resolveVenue.js';
 import { searchPlaces } from './searchPlaces.js';
 
 export const operations = {
@@ -21,6 +22,8 @@ export const operations = {
   geocodeVenue: {
     inputSchema: addressSchema,
     access: 'user',
-    handler: async (context, address) => ({ candidates: await requireCandidates(address) }),
+    handler: async (context, address) => ({
+      candidates: (await requireMatches(address)).map(createCandidate),
+    }),
   },
 };

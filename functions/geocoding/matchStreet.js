@@ -4,7 +4,7 @@ import { parseStreet } from './parseAddress.js';
 
 /** Refines the `locality` match with a city's imported `streets`. An unknown street gives []. */
 export function matchStreet(streets, locality, streetText) {
-  const { name, houseNumber } = parseStreet(streetText);
+  const { name, houseNumber, suffix } = parseStreet(streetText);
   const street = streets.get(createStreetKey(name));
   if (!street) return [];
 
@@ -16,11 +16,11 @@ export function matchStreet(streets, locality, streetText) {
   }));
   const numberKey = createHouseNumberKey(houseNumber);
   const matches = groupByPostcode(houses, locality.postcode).map((group) => {
-    const house = group.find(({ number }) => number === numberKey);
+    const house = findHouse(group, numberKey);
     const { postcode, lat, lng } = house ?? findClosestHouse(group, numberKey);
     return {
       place: locality.place,
-      street: expandStreetName(`${street.name} ${houseNumber}`),
+      street: expandStreetName(`${street.name} ${houseNumber}${suffix}`),
       postcode,
       lat,
       lng,
@@ -36,6 +36,16 @@ function groupByPostcode(houses, requestedPostcode) {
   const postcodes = new Set(houses.map((house) => house.postcode));
   const selectedPostcodes = postcodes.has(requestedPostcode) ? [requestedPostcode] : [...postcodes];
   return selectedPostcodes.map((postcode) => houses.filter((house) => house.postcode === postcode));
+}
+
+// An Austrian address appends the staircase and door to the house number, as in "12/3/4".
+function findHouse(houses, numberKey) {
+  const [buildingNumberKey] = numberKey.split('/');
+  if (!buildingNumberKey) return undefined;
+  return (
+    houses.find(({ number }) => number === numberKey) ??
+    houses.find(({ number }) => number === buildingNumberKey)
+  );
 }
 
 /** Returns the house with the closest number, or the middle one if `numberKey` is empty. */

@@ -6,7 +6,7 @@ const POSTCODE_PATTERN =
 const HOUSE_NUMBER = String.raw`\d+(?: ?[a-z](?!\p{L}))?(?: ?[-–/] ?\d+[a-z]?)*`;
 const STREET_THEN_CITY = new RegExp(String.raw`^(.*\D${HOUSE_NUMBER}) (\D+)$`, 'iu');
 // A number followed by "." is an ordinal, as in "Straße des 17. Juni 135".
-const NAME_THEN_NUMBER = new RegExp(String.raw`^(.*?\D) ?(${HOUSE_NUMBER})(?![\d.])`, 'iu');
+const NAME_THEN_NUMBER = new RegExp(String.raw`^(.*?\D) ?(${HOUSE_NUMBER})(?![\d.])(.*)$`, 'iu');
 const NUMBER_THEN_NAME = new RegExp(String.raw`^(${HOUSE_NUMBER}),? (\D+)$`, 'iu');
 
 /** Returns the possible readings of free text as `{ street, postcode, city }`, likeliest first. */
@@ -58,10 +58,10 @@ function splitCity(text) {
   }));
 }
 
-/** Splits "Oranienstraße 25a, 2. Hof" into `{ name: 'Oranienstraße', houseNumber: '25a' }`. */
+/** Splits "Oranienstraße 25a, 2. Hof" into `name`, `houseNumber` ("25a") and `suffix` (", 2. Hof"). */
 export function parseStreet(street) {
   const [, leadingNumber, trailingName] = NUMBER_THEN_NAME.exec(street) ?? [];
-  if (leadingNumber) return { name: trailingName, houseNumber: leadingNumber };
-  const [, name = street, houseNumber = ''] = NAME_THEN_NUMBER.exec(street) ?? [];
-  return { name: name.trim(), houseNumber };
+  if (leadingNumber) return { name: trailingName, houseNumber: leadingNumber, suffix: '' };
+  const [, name = street, houseNumber = '', suffix = ''] = NAME_THEN_NUMBER.exec(street) ?? [];
+  return { name: name.trim(), houseNumber, suffix };
 }

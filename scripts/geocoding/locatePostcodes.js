@@ -14,7 +14,7 @@ import {
 
 const MAX_FULL_NAME_DISTANCE_KM = 70;
 const MAX_SHORT_NAME_DISTANCE_KM = 55;
-const MIN_ANCHOR_RECORD_COUNT = 3;
+const MIN_ANCHOR_RECORD_COUNT = 5;
 const MAX_STATION_DISTANCE_KM = 25;
 const MIN_POPULATION_FOR_STATIONS = 100_000;
 
@@ -66,7 +66,10 @@ function addNameMatches(records, places) {
     return {
       ...record,
       fullNameMatches: findPlaces(name),
-      shortNameMatches: shortNames.flatMap(findPlaces),
+      // A place with another qualifier is a different town, as "Rohrbach bei Mattersburg" is.
+      shortNameMatches: shortNames
+        .flatMap(findPlaces)
+        .filter((place) => place.name === shortenPlaceName(place.name)),
     };
   });
 }
@@ -101,8 +104,10 @@ function selectPlace({ fullNameMatches, shortNameMatches }, anchor) {
 
 /** Creates a place at `anchor` for a postal name that GeoNames does not list. */
 function createPlace({ country, name }, anchor, places) {
-  const countryPlaces = places.filter((place) => place.country === country);
-  const { region, timeZone } = findNearest(countryPlaces, anchor);
+  const nearbyPlaces = places.filter(
+    (place) => Math.abs(place.lat - anchor.lat) < 0.1 && place.country === country,
+  );
+  const { region, timeZone } = findNearest(nearbyPlaces, anchor);
   const { lat, lng } = anchor;
   return { name, alternateNames: [], lat, lng, population: 0, country, region, timeZone };
 }
