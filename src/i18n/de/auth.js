@@ -1,1 +1,100 @@
-export default {};
+export default {
+  tabs: {
+    discover: 'Entdecken',
+    tickets: 'Tickets',
+    inbox: 'Postfach',
+    hosting: 'Anbieten',
+    profile: 'Profil',
+  },
+  notFound: {
+    title: 'Diese Seite gibt es nicht',
+    message: 'Vielleicht ist der Link veraltet.',
+    action: 'Kurse entdecken',
+  },
+  crash: {
+    title: 'Etwas ist schiefgegangen',
+    message: 'Deine Tickets und Buchungen sind sicher.',
+  },
+  guest: {
+    title: 'Melde dich an',
+    message:
+      'Mit einem Konto buchst du Kurse, hast deine Tickets dabei und schreibst deiner Gruppe.',
+    action: 'Anmelden',
+  },
+  welcome: {
+    headline: 'Lerne etwas Neues, gleich um die Ecke.',
+    subtitle: 'Kurse und Studios in deiner Nachbarschaft.',
+    continueWithEmail: 'Mit E-Mail fortfahren',
+    browse: 'Erst mal umsehen',
+    signingIn: 'Anmeldung läuft',
+  },
+  legal: {
+    notice: 'Wenn du fortfährst, akzeptierst du unsere Bedingungen.',
+    terms: 'Nutzungsbedingungen',
+    privacy: 'Datenschutz',
+  },
+  email: 'E-Mail',
+  password: 'Passwort',
+  signIn: {
+    title: 'Mit E-Mail anmelden',
+    subtitle: 'Neu bei Studiolo? Lege unten ein Konto an.',
+    submit: 'Anmelden',
+    forgotPassword: 'Passwort vergessen?',
+    createAccount: 'Neues Konto anlegen',
+  },
+  createAccount: {
+    title: 'Erstelle dein Konto',
+    subtitle: 'Wir schicken dir einen Link, mit dem du deine Adresse bestätigst.',
+    passwordHint: 'Mindestens {{minLength}} Zeichen.',
+    submit: 'Konto erstellen',
+  },
+  resetPassword: {
+    title: 'Passwort zurücksetzen',
+    subtitle: 'Wir schicken dir einen Link, mit dem du ein neues wählst.',
+    submit: 'Link senden',
+    sentTitle: 'Sieh in deinen E-Mails nach',
+    sentMessage: 'Wenn es ein Konto für {{email}} gibt, ist der Link unterwegs.',
+    backToSignIn: 'Zurück zur Anmeldung',
+  },
+  emailVerification: {
+    message: 'Bestätige deine Adresse mit dem Link, den wir an {{email}} geschickt haben.',
+    resend: 'Erneut senden',
+    sent: 'Link gesendet',
+  },
+  profileSetup: {
+    title: 'Über dich',
+    subtitle: 'Kursleitungen und deine Gruppen sehen deinen Namen und dein Foto.',
+    continueToVerification: 'Weiter zur Verifizierung',
+    leaveTitle: 'Später weitermachen?',
+    leaveMessage: 'Du wirst abgemeldet, und deine Eingaben hier werden nicht gespeichert.',
+    leaveConfirm: 'Abmelden',
+  },
+  profileForm: {
+    name: 'Name',
+    city: 'Stadt',
+    addPhoto: 'Foto hinzufügen',
+    changePhoto: 'Foto ändern',
+    removePhoto: 'Foto entfernen',
+    uploading: 'Foto wird hochgeladen',
+    rolesTitle: 'Möchtest du auch etwas anbieten?',
+    leader: 'Ich leite Kurse',
+    leaderHint: 'Veröffentliche Kurse und verkaufe Tickets.',
+    provider: 'Ich vermiete Räume',
+    providerHint: 'Biete dein Studio stundenweise an.',
+  },
+  places: {
+    searching: 'Suche läuft',
+    empty: 'Kein Ort gefunden. Prüfe die Schreibweise oder versuche eine Postleitzahl.',
+  },
+  errors: {
+    'invalid-email': 'Gib eine E-Mail-Adresse wie name@example.com ein.',
+    'password-too-short': 'Verwende mindestens {{limit}} Zeichen.',
+    'weak-password': 'Wähle ein stärkeres Passwort.',
+    'wrong-credentials':
+      'E-Mail und Passwort passen nicht zusammen. Versuche es erneut oder setze dein Passwort zurück.',
+    'email-in-use': 'Für diese E-Mail gibt es schon ein Konto. Melde dich damit an.',
+    'account-disabled': 'Dieses Konto wurde gesperrt. Wende dich an den Support.',
+    'apple-sign-in-failed':
+      'Die Anmeldung mit Apple hat nicht geklappt. Versuche es erneut oder nutze deine E-Mail.',
+  },
+};

@@ -1,0 +1,5 @@
+import { AppTabs } from '../../features/shell/index.js';
+
+export default function TabsLayout() {
+  return <AppTabs />;
+}

@@ -1,0 +1,12 @@
+export { AuthStack } from './AuthStack.js';
+export { CreateAccountScreen } from './CreateAccountScreen.js';
+export { EmailVerificationNotice } from './EmailVerificationNotice.js';
+export { ProfileFields } from './ProfileFields.js';
+export { ProfileSetupScreen } from './ProfileSetupScreen.js';
+export { RequireAccount } from './RequireAccount.js';
+export { ResetPasswordScreen } from './ResetPasswordScreen.js';
+export { SignInScreen } from './SignInScreen.js';
+export { useProfileForm } from './useProfileForm.js';
+export { useProfileSetupRedirect } from './useProfileSetupRedirect.js';
+export { useRequireAccount } from './useRequireAccount.js';
+export { WelcomeScreen } from './WelcomeScreen.js';
