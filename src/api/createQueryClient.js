@@ -1,12 +1,8 @@
-import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
+
+import { shareStructure } from './shareStructure.js';
 
 const STALE_TIME_MS = 30_000;
-
-/** Keeps the references of unchanged data. TanStack's default treats every Date as changed. */
-function shareStructure(previousData, nextData) {
-  const isUnchanged = JSON.stringify(previousData) === JSON.stringify(nextData);
-  return isUnchanged ? previousData : replaceEqualDeep(previousData, nextData);
-}
 
 export function createQueryClient() {
   // networkMode 'always' lets a request fail with code 'offline' instead of pausing: a screen shows

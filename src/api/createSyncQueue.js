@@ -8,8 +8,9 @@ const QUEUE_NAME_PREFIX = 'queues/';
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
+// The Functions SDK sends a call without a token when refreshing the token fails.
 function isTransientError(error) {
-  return isConnectionError(error) || error.code === 'contention';
+  return isConnectionError(error) || ['contention', 'unauthenticated'].includes(error.code);
 }
 
 /** Counts the pending and failed items of all queues in `storage`, running or not. */
