@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -7,6 +7,27 @@ import { useServices } from '../services/ServicesProvider.js';
 import { colors } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
+
+// The Android picker reopens, and loses the selection, whenever a handler's identity changes.
+function AndroidDialog({ display, onConfirm, onClose, ...pickerProps }) {
+  const { DateTimePicker } = useServices();
+  const handlers = useRef(null);
+  useEffect(() => {
+    handlers.current = { onConfirm, onClose };
+  });
+  const handleValueChange = useCallback((event, date) => handlers.current.onConfirm(date), []);
+  const handleDismiss = useCallback(() => handlers.current.onClose(), []);
+
+  return (
+    <DateTimePicker
+      {...pickerProps}
+      display={display === 'spinner' ? 'spinner' : 'default'}
+      is24Hour
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
+    />
+  );
+}
 
 /** Open while mounted. Android's picker is a dialog of its own; iOS's is a view inside a sheet. */
 export function DateTimeDialog({ title, initialDate, onConfirm, onClose, ...pickerProps }) {
@@ -22,13 +43,11 @@ export function DateTimeDialog({ title, initialDate, onConfirm, onClose, ...pick
 
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
+      <AndroidDialog
         {...pickerProps}
-        display={pickerProps.display === 'spinner' ? 'spinner' : 'default'}
-        is24Hour
         value={selectedDate}
-        onValueChange={(event, date) => confirmDate(date)}
-        onDismiss={onClose}
+        onConfirm={confirmDate}
+        onClose={onClose}
       />
     );
   }

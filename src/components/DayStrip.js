@@ -1,16 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '../i18n/useFormat.js';
-import { colors, radii, spacing } from '../theme/index.js';
+import { colors, radii, sizes, spacing } from '../theme/index.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** One week. `dates`, `value` and `markedDates` hold "YYYY-MM-DD"; a marked date gets a dot. */
 export function DayStrip({ dates, value, onChange, markedDates = [], style }) {
   const { formatDate, formatShortWeekday } = useFormat();
+  const { width } = useWindowDimensions();
+  // On a narrow screen the strip extends into the margins, so that each day stays a full target.
+  const spareWidth = width - 2 * spacing.screen - dates.length * sizes.touchTarget;
+  const marginHorizontal = Math.min(0, spareWidth / 2);
 
   return (
-    <View role="tablist" style={[styles.strip, style]}>
+    <View role="tablist" style={[styles.strip, { marginHorizontal }, style]}>
       {dates.map((date) => {
         const isSelected = date === value;
         const dotColor = isSelected ? colors.onPrimary : colors.primary;
@@ -48,8 +52,7 @@ export function DayStrip({ dates, value, onChange, markedDates = [], style }) {
 }
 
 const styles = StyleSheet.create({
-  // Reaches into the screen margin, so that seven days are 44 points wide on a 320-point screen.
-  strip: { flexDirection: 'row', marginHorizontal: -14 },
+  strip: { flexDirection: 'row' },
   day: {
     flex: 1,
     alignItems: 'center',

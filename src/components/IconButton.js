@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme/index.js';
+import { InsideHeaderContext } from './HeaderActions.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -18,17 +20,21 @@ export function IconButton({
   style,
   ...touchableProps
 }) {
+  const isInsideHeader = useContext(InsideHeaderContext);
+  const isBare = variant === 'plain' || variant === 'onDark';
+
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, variantStyles[variant], style]}
+      style={[
+        styles.button,
+        variantStyles[variant],
+        isBare && isInsideHeader && styles.alignedToMargin,
+        style,
+      ]}
       {...touchableProps}
     >
-      <Icon
-        icon={icon}
-        color={color}
-        size={variant === 'plain' || variant === 'onDark' ? 24 : 20}
-      />
+      <Icon icon={icon} color={color} size={isBare ? 24 : 20} />
       {badgeCount > 0 ? (
         <View style={styles.badge}>
           <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.2}>
@@ -48,6 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  // Offsets the space around the icon, so that the icon itself ends at the screen margin.
+  alignedToMargin: { left: 10 },
   badge: {
     position: 'absolute',
     top: 2,

@@ -1,13 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme/index.js';
 import { BackButton } from './BackButton.js';
+import { FloatingBar } from './FloatingBar.js';
+import { HeaderActions } from './HeaderActions.js';
 import { ScreenBar } from './ScreenBar.js';
 import { FixedBody, ScrollingBody } from './ScreenBody.js';
 import { ScreenTitle } from './ScreenTitle.js';
+
+// The scroll offset at which a PhotoCarousel at the top has passed under the floating bar.
+const OPAQUE_BAR_SCROLL_OFFSET = 160;
 
 /** The frame of every screen. LOOK.md lists the props. */
 export function Screen({
@@ -36,12 +42,18 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [isBarOpaque, setIsBarOpaque] = useState(false);
   const isPlum = tone === 'plum';
+  const hasDarkTop = isPlum || (edgeToEdge && !isBarOpaque);
   const Body = scroll ? ScrollingBody : FixedBody;
   // The tab bar already covers the bottom inset.
   const bottomInset = tab ? 0 : insets.bottom;
   const hasBar = Boolean(back || barLeading || barTitle || (actions && !title));
   const marginStyle = padded ? null : styles.margins;
+
+  function updateBarOpacity(event) {
+    setIsBarOpaque(event.nativeEvent.contentOffset.y > OPAQUE_BAR_SCROLL_OFFSET);
+  }
 
   const backButton = back ? (
     <BackButton
@@ -51,6 +63,8 @@ export function Screen({
       style={styles.backButton}
     />
   ) : null;
+
+  const titleActions = actions && !hasBar ? <HeaderActions>{actions}</HeaderActions> : null;
 
   const footerView = footer ? (
     <View
@@ -68,7 +82,7 @@ export function Screen({
     <View
       style={[styles.screen, isPlum && styles.plum, { paddingTop: edgeToEdge ? 0 : insets.top }]}
     >
-      {isFocused ? <StatusBar style={isPlum ? 'light' : 'dark'} /> : null}
+      {isFocused ? <StatusBar style={hasDarkTop ? 'light' : 'dark'} /> : null}
       {hasBar && !edgeToEdge ? (
         <ScreenBar
           leading={barLeading ?? backButton}
@@ -82,6 +96,7 @@ export function Screen({
         footer={footerView}
         bottomInset={bottomInset}
         onRefresh={onRefresh}
+        onScroll={edgeToEdge ? updateBarOpacity : undefined}
         scrollRef={scrollRef}
         contentStyle={[padded && styles.margins, contentStyle]}
       >
@@ -90,7 +105,7 @@ export function Screen({
             eyebrow={eyebrow}
             title={title}
             subtitle={subtitle}
-            trailing={titleTrailing ?? (hasBar ? null : actions)}
+            trailing={titleTrailing ?? titleActions}
             onDark={isPlum}
             style={[marginStyle, !hasBar && styles.titleWithoutBar]}
           />
@@ -99,10 +114,11 @@ export function Screen({
         {children}
       </Body>
       {edgeToEdge ? (
-        <View style={[styles.floatingBar, { top: insets.top + spacing.xs }]}>
-          <BackButton onPress={onBack} fallbackHref={fallbackHref} variant="overlay" />
-          <View style={styles.floatingActions}>{actions}</View>
-        </View>
+        <FloatingBar
+          isOpaque={isBarOpaque}
+          leading={<BackButton onPress={onBack} fallbackHref={fallbackHref} variant="overlay" />}
+          actions={actions}
+        />
       ) : null}
     </View>
   );
@@ -124,13 +140,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   plumFooter: { borderTopWidth: 0, backgroundColor: colors.primary },
-  floatingBar: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  floatingActions: { flexDirection: 'row', gap: spacing.sm },
 });

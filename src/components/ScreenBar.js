@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme/index.js';
+import { HeaderActions } from './HeaderActions.js';
 import { Text } from './Text.js';
 
 /** The fixed row at the top of a screen. */
@@ -20,7 +21,7 @@ export function ScreenBar({ leading, title, actions, onDark }) {
           {title}
         </Text>
       ) : null}
-      <View style={[styles.actions, title ? styles.side : null]}>{actions}</View>
+      <HeaderActions style={title ? styles.side : null}>{actions}</HeaderActions>
     </View>
   );
 }
@@ -36,10 +37,4 @@ const styles = StyleSheet.create({
   leading: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
   side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget * 2, flexDirection: 'row' },
   title: { flexShrink: 1 },
-  actions: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
 });

@@ -15,6 +15,7 @@ export function ScrollingBody({
   bottomInset,
   contentStyle,
   onRefresh,
+  onScroll,
   scrollRef,
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
@@ -27,6 +28,7 @@ export function ScrollingBody({
         bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.fill}
         contentContainerStyle={[
           styles.scrollContent,

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
+import { Toggle } from './Toggle.js';
 
 export function CheckboxRow({ checked, onChange, ...rowProps }) {
   return (
@@ -32,7 +33,6 @@ export function RadioRow({ selected, ...rowProps }) {
   );
 }
 
-/** The whole row is the control; the Switch only draws its state. */
 export function SwitchRow({ value, onChange, ...rowProps }) {
   return (
     <ListRow
@@ -41,16 +41,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
       onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.switch}>
-          <Switch
-            value={value}
-            trackColor={{ false: colors.inputBorder, true: colors.primary }}
-            thumbColor={colors.background}
-            ios_backgroundColor={colors.inputBorder}
-          />
-        </View>
-      }
+      trailing={<Toggle isOn={value} />}
       {...rowProps}
     />
   );
@@ -69,5 +60,4 @@ const styles = StyleSheet.create({
   checkedCheckbox: { borderColor: colors.primary, backgroundColor: colors.primary },
   radio: { borderRadius: radii.pill },
   selectedRadio: { borderWidth: 7, borderColor: colors.primary },
-  switch: { pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '../../i18n/describeError.js';
+import { useServices } from '../../services/ServicesProvider.js';
 import { collectFieldErrors, findFieldError } from './collectFieldErrors.js';
 
 /**
@@ -11,6 +12,7 @@ import { collectFieldErrors, findFieldError } from './collectFieldErrors.js';
  */
 export function useZodForm({ schema, initialValues, onSubmit, ...formikOptions }) {
   const { i18n } = useTranslation();
+  const { crashReporter } = useServices();
   const [failure, setFailure] = useState(null);
   // A ref, because a second tap can arrive before isSubmitting has rendered.
   const isSubmitPending = useRef(false);
@@ -23,6 +25,7 @@ export function useZodForm({ schema, initialValues, onSubmit, ...formikOptions }
       try {
         await onSubmit(schema.parse(values), helpers);
       } catch (error) {
+        if (!error.code) crashReporter.captureError(error);
         setFailure({ error, values });
       }
     },
@@ -44,11 +47,13 @@ export function useZodForm({ schema, initialValues, onSubmit, ...formikOptions }
   const isFailedValueUnchanged =
     isFieldFailure && getIn(failure.values, failedField) === getIn(formik.values, failedField);
   const serverErrors = isFailedValueUnchanged ? { [failedField]: failure.error } : {};
-  const validationErrors = formik.submitCount > 0 ? formik.errors : {};
+  // Derived from the current values: formik.errors lags after two setFieldValue calls in one event.
+  const schemaErrors = collectFieldErrors(schema, formik.values);
+  const validationErrors = formik.submitCount > 0 ? schemaErrors : {};
 
   /** Returns the user text of the field's error, once the field was left or the form submitted. */
   function getFieldError(name) {
-    const visibleErrors = getIn(formik.touched, name) ? formik.errors : validationErrors;
+    const visibleErrors = getIn(formik.touched, name) ? schemaErrors : validationErrors;
     const error = findFieldError({ ...serverErrors, ...visibleErrors }, name);
     return error ? describeError(i18n, error) : undefined;
   }
