@@ -11,6 +11,7 @@ import { setDeviceOnline } from './connectivity.js';
 import { createTestFirebase } from './createTestFirebase.js';
 import { restoreDeviceTimers } from './deviceClock.js';
 import { findUnnamedControls } from './findUnnamedControls.js';
+import { waitForStorageWrites } from './waitForStorageWrites.js';
 
 const unnamedControls = new Set();
 let runningApp = null;
@@ -23,12 +24,14 @@ export function takeUnnamedControls() {
 
 /** Ends the app like the operating system would: only AsyncStorage remains. */
 export async function stopApp() {
-  const { view, firebase } = runningApp ?? {};
+  if (!runningApp) return;
+  const { view, firebase } = runningApp;
   runningApp = null;
-  if (view?.toJSON())
-    findUnnamedControls(view.UNSAFE_root).forEach((name) => unnamedControls.add(name));
+  await waitForStorageWrites();
+  if (view?.toJSON()) {
+    for (const control of findUnnamedControls(view.UNSAFE_root)) unnamedControls.add(control);
+  }
   cleanup();
-  if (!firebase) return;
   await terminate(firebase.db);
   await deleteApp(firebase.app);
 }

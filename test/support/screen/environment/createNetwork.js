@@ -8,15 +8,19 @@ export function createNetwork() {
 
   class DeviceAgent extends Agent {
     createConnection(options, callback) {
-      const socket = super.createConnection(options, callback);
-      if (connection.signal.aborted) socket.destroy(connection.signal.reason);
-      return socket;
+      if (connection.signal.aborted) return callback(connection.signal.reason);
+      return super.createConnection(options, callback);
     }
   }
   const httpAgent = new DeviceAgent();
 
   class DeviceXMLHttpRequest extends NodeXMLHttpRequest {
     nodejsHttpAgent = httpAgent;
+
+    // Firestore passes an empty string with each GET, for which xhr2 prints a warning.
+    send(body) {
+      super.send(body || undefined);
+    }
   }
 
   function fetchFromDevice(resource, { signal, ...options } = {}) {
