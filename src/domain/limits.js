@@ -10,6 +10,7 @@ export const MAX_CAPACITY = 500;
 export const MAX_UPCOMING_SESSIONS = 104;
 export const MAX_QUANTITY = 10;
 export const MAX_TICKETS_PER_ORDER = 120;
+export const MAX_WAITLIST_LENGTH = 200;
 export const MAX_PRICE_CENTS = 500_000;
 export const MIN_CHARGE_CENTS = 50;
 

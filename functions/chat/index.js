@@ -1,0 +1,3 @@
+import { syncCourseMembership } from './syncCourseMembership.js';
+
+export const jobs = { syncCourseMembership };

@@ -1,0 +1,71 @@
+import { OperationError } from '../../src/domain/errors.js';
+import { assertOwner } from '../access.js';
+import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { closeWaitlist } from '../waitlist/closeWaitlist.js';
+import { readScheduledSessions, writeListings } from './listings.js';
+
+/**
+ * Cancels those of `sessionIds` that are scheduled, and queues their refunds. `reason` is the refund
+ * reason: 'seller-cancelled', 'room-cancelled' or 'admin'.
+ */
+export async function applySessionCancellation(
+  context,
+  transaction,
+  { courseId, sessionIds, reason },
+) {
+  const course = await transaction.require(`courses/${courseId}`);
+  const sessions = await readScheduledSessions(context, transaction, courseId);
+  for (const session of sessions) {
+    if (session.status !== 'scheduled' || !sessionIds.includes(session.id)) continue;
+    transaction.update(`sessions/${session.id}`, { status: 'cancelled' });
+    await closeWaitlist(transaction, session.id);
+    enqueueJob(context, transaction, 'refundSessionTickets', { sessionId: session.id, reason });
+    if (session.roomBookingId) {
+      enqueueJob(context, transaction, 'cancelSessionBooking', {
+        roomBookingId: session.roomBookingId,
+        cancelledAt: context.clock.now(),
+      });
+    }
+  }
+  const updatedSessions = await transaction.getAll(sessions.map(({ id }) => `sessions/${id}`));
+  await writeListings(transaction, course, updatedSessions);
+}
+
+/** Cancels the course and its future sessions, and queues the refund of unused pass visits. */
+export async function applyCourseCancellation(context, transaction, { courseId, reason }) {
+  transaction.update(`courses/${courseId}`, { status: 'cancelled' });
+  const sessions = await readScheduledSessions(context, transaction, courseId);
+  const sessionIds = sessions
+    .filter(({ start }) => start > context.clock.now())
+    .map(({ id }) => id);
+  await applySessionCancellation(context, transaction, { courseId, sessionIds, reason });
+  enqueueJob(context, transaction, 'refundCoursePasses', { courseId, reason });
+}
+
+export async function cancelSession(context, { sessionId }) {
+  await runSellerTransaction(context, context.userId, async (transaction) => {
+    const session = await transaction.require(`sessions/${sessionId}`);
+    assertOwner(context, session, 'leaderId');
+    if (session.end <= context.clock.now()) {
+      throw new OperationError('session-ended', `sessionId ${sessionId} has ended`);
+    }
+    await applySessionCancellation(context, transaction, {
+      courseId: session.courseId,
+      sessionIds: [sessionId],
+      reason: 'seller-cancelled',
+    });
+  });
+}
+
+export async function cancelCourse(context, { courseId }) {
+  await runSellerTransaction(context, context.userId, async (transaction) => {
+    const course = await transaction.require(`courses/${courseId}`);
+    assertOwner(context, course, 'leaderId');
+    if (course.status === 'draft') {
+      throw new OperationError('invalid-input', `courseId ${courseId} is a draft`);
+    }
+    if (course.status === 'cancelled') return;
+    await applyCourseCancellation(context, transaction, { courseId, reason: 'seller-cancelled' });
+  });
+}

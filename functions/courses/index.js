@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { courseSchema } from '../../src/domain/course.js';
+import { idSchema } from '../../src/domain/fields.js';
+import { cancelCourse, cancelSession } from './cancelSessions.js';
+import { completeEndedSessions } from './completeEndedSessions.js';
+import { deleteDraft } from './deleteDraft.js';
+import { syncCourseListings, syncLeaderListings } from './listings.js';
+import { publishCourse } from './publishCourse.js';
+import { refreshTickets } from './refreshTickets.js';
+import { refundCoursePasses, refundSessionTickets } from './refundCancellations.js';
+import { saveCourse } from './saveCourse.js';
+
+const courseIdSchema = z.object({ courseId: idSchema });
+
+export const operations = {
+  saveCourse: { inputSchema: courseSchema, access: 'leader', handler: saveCourse },
+  publishCourse: { inputSchema: courseIdSchema, access: 'leader', handler: publishCourse },
+  deleteDraft: { inputSchema: courseIdSchema, access: 'leader', handler: deleteDraft },
+  cancelCourse: { inputSchema: courseIdSchema, access: 'leader', handler: cancelCourse },
+  cancelSession: {
+    inputSchema: z.object({ sessionId: idSchema }),
+    access: 'leader',
+    handler: cancelSession,
+  },
+};
+
+export const jobs = {
+  syncCourseListings,
+  syncLeaderListings,
+  refreshTickets,
+  refundSessionTickets,
+  refundCoursePasses,
+};
+
+export const scheduledTasks = { completeEndedSessions };

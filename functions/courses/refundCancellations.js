@@ -1,0 +1,60 @@
+import { readPage, readQuery, requireDocument } from '../firestore/documents.js';
+import { deriveId } from '../firestore/ids.js';
+import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
+import { applyRefund, refundOrderItems } from '../orders/refundOrderItems.js';
+
+const PAGE_SIZE = 50;
+
+/** Refunds one order's tickets for the session and notifies their holder, in one transaction. */
+function refundHolder(context, { session, ticket, reason }) {
+  return runSellerTransaction(context, session.leaderId, async (transaction) => {
+    const order = await transaction.require(`orders/${ticket.orderId}`);
+    const tickets = await transaction.requireAll(order.items.map(({ id }) => `tickets/${id}`));
+    const itemIds = tickets.filter(({ sessionId }) => sessionId === session.id).map(({ id }) => id);
+    await applyRefund(context, transaction, { orderId: order.id, itemIds, reason });
+    enqueueNotification(context, transaction, {
+      id: deriveId('session-cancelled', session.id, ticket.holderId),
+      userId: ticket.holderId,
+      type: 'session-cancelled',
+      params: {
+        title: ticket.title,
+        start: session.start.toISOString(),
+        timeZone: ticket.timeZone,
+      },
+      path: `/ticket/${ticket.id}`,
+    });
+  });
+}
+
+/** A refunded ticket leaves the query, so the job needs no cursor. */
+export async function refundSessionTickets(context, { sessionId, reason, pageSize = PAGE_SIZE }) {
+  const session = await requireDocument(context, `sessions/${sessionId}`);
+  const tickets = await readQuery(
+    context.db
+      .collection('tickets')
+      .where('sessionId', '==', sessionId)
+      .where('status', '==', 'valid')
+      .limit(pageSize),
+  );
+  const ticketsByOrder = new Map(tickets.map((ticket) => [ticket.orderId, ticket]));
+  for (const ticket of ticketsByOrder.values()) {
+    await refundHolder(context, { session, ticket, reason });
+  }
+  return tickets.length === pageSize ? {} : null;
+}
+
+export async function refundCoursePasses(context, { courseId, reason, cursor = null }) {
+  const { documents: passPurchases, nextCursor } = await readPage(
+    context.db
+      .collection('passPurchases')
+      .where('courseId', '==', courseId)
+      .where('status', '==', 'active'),
+    { cursor, pageSize: PAGE_SIZE },
+  );
+  for (const { id, orderId, expiresAt } of passPurchases) {
+    if (expiresAt < context.clock.now()) continue;
+    await refundOrderItems(context, { orderId, itemIds: [id], reason });
+  }
+  return nextCursor && { payload: { courseId, reason, cursor: nextCursor } };
+}

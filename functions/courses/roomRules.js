@@ -1,0 +1,62 @@
+import { OperationError } from '../../src/domain/errors.js';
+import { listUpcomingSlots } from '../../src/domain/schedule.js';
+
+export function readUpcomingBookings({ db, clock }, transaction, courseId) {
+  return transaction.query(
+    db
+      .collection('roomBookings')
+      .where('courseId', '==', courseId)
+      .where('status', 'in', ['held', 'requested', 'confirmed'])
+      .where('start', '>', clock.now()),
+  );
+}
+
+function isSameSlot(a, b) {
+  return a.start.getTime() === b.start.getTime() && a.end.getTime() === b.end.getTime();
+}
+
+/** Once a room is booked, time and venue are fixed and the capacity is at most the room's. */
+export async function applyRoomRules(context, transaction, { course, previousCourse }) {
+  const hasChangedVenueType = course.venueType !== previousCourse.venueType;
+  const fixedError = new OperationError(
+    'room-booking-fixed',
+    `schedule and venueType of courseId ${course.id} cannot change`,
+    { field: 'schedule' },
+  );
+  if (hasChangedVenueType && course.status === 'published') throw fixedError;
+  if (previousCourse.venueType !== 'room') return;
+
+  const bookings = await readUpcomingBookings(context, transaction, course.id);
+  if (bookings.length === 0) return;
+  const slots = listUpcomingSlots(course.schedule, bookings[0].timeZone, context.clock.now());
+  const keepsEveryBooking = bookings.every((booking) =>
+    slots.some((slot) => isSameSlot(slot, booking)),
+  );
+  if (hasChangedVenueType || !keepsEveryBooking) throw fixedError;
+
+  const room = await transaction.require(`rooms/${bookings[0].roomId}`);
+  if (course.capacity > Math.max(room.capacity, previousCourse.capacity)) {
+    throw new OperationError(
+      'capacity-exceeds-room',
+      `capacity ${course.capacity} exceeds capacity ${room.capacity} of roomId ${room.id}`,
+      { field: 'capacity', limit: room.capacity },
+    );
+  }
+}
+
+/** Returns `slots` with the id of each one's confirmed booking, or throws if one has none. */
+export async function attachConfirmedBookings(context, transaction, course, slots) {
+  const bookings = await readUpcomingBookings(context, transaction, course.id);
+  return slots.map((slot) => {
+    const booking = bookings.find(
+      (candidate) => candidate.status === 'confirmed' && isSameSlot(slot, candidate),
+    );
+    if (!booking) {
+      throw new OperationError(
+        'room-not-confirmed',
+        `courseId ${course.id} has no confirmed booking at ${slot.start.toISOString()}`,
+      );
+    }
+    return { ...slot, roomBookingId: booking.id };
+  });
+}

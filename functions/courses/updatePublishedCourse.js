@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { isSessionOnSale } from '../../src/domain/course.js';
+import { OperationError } from '../../src/domain/errors.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { offerFreeSeats } from '../waitlist/offerFreeSeats.js';
+import { applySchedule } from './applySchedule.js';
+import { readScheduledSessions, summarizeCourse, writeListings } from './listings.js';
+
+export function assertLocationConfirmed(course) {
+  if (!course.isLocationConfirmed) {
+    const code = course.venueType === 'room' ? 'room-not-confirmed' : 'pin-required';
+    throw new OperationError(code, `courseId ${course.id} has no confirmed location`);
+  }
+}
+
+function assertCapacityCoversSeats(course, sessions) {
+  const seatsTaken = Math.max(0, ...sessions.map((session) => session.seatsTaken));
+  if (course.capacity < seatsTaken) {
+    throw new OperationError(
+      'capacity-below-seats',
+      `capacity ${course.capacity} is below seatsTaken ${seatsTaken}`,
+      { field: 'capacity', limit: seatsTaken },
+    );
+  }
+}
+
+/** Brings sessions, listings, waitlists and sold tickets in line with the edited `course`. */
+export async function updatePublishedCourse(context, transaction, { course, previousCourse }) {
+  assertLocationConfirmed(course);
+  const sessions =
+    course.venueType === 'own'
+      ? await applySchedule(context, transaction, { course, previousCourse })
+      : await readScheduledSessions(context, transaction, course.id);
+  const upcomingSessions = sessions.filter((session) =>
+    isSessionOnSale(session, context.clock.now()),
+  );
+  assertCapacityCoversSeats(course, upcomingSessions);
+  await writeListings(transaction, course, sessions);
+
+  const affectsTickets = !isDeepStrictEqual(
+    [summarizeCourse(course), course.schedule],
+    [summarizeCourse(previousCourse), previousCourse.schedule],
+  );
+  for (const session of upcomingSessions.filter(({ seatsTaken }) => seatsTaken > 0)) {
+    await offerFreeSeats(context, transaction, session.id);
+    if (affectsTickets)
+      enqueueJob(context, transaction, 'refreshTickets', { sessionId: session.id });
+  }
+}

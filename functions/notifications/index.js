@@ -1,0 +1,5 @@
+import { deliverNotifications } from './deliverNotifications.js';
+
+export const jobs = {
+  sendNotification: (context, notification) => deliverNotifications(context, [notification]),
+};

@@ -1,0 +1,24 @@
+import { OperationError } from '../src/domain/errors.js';
+import { describeIssue } from '../src/domain/fields.js';
+import { assertAccess } from './access.js';
+import { readDocument } from './firestore/documents.js';
+
+function parseInput(inputSchema, input) {
+  const { success, data, error } = inputSchema.safeParse(input ?? {});
+  if (success) return data;
+  const [issue] = error.issues;
+  const { code, details } = describeIssue(issue);
+  throw new OperationError(code, `input.${details.field} is invalid: ${issue.message}`, details);
+}
+
+/** `caller` is `{ uid, token }` from Firebase Authentication, or undefined for a guest. */
+export async function runOperation(context, operation, { input, caller }) {
+  const userId = caller?.uid ?? null;
+  const needsProfile = userId !== null && operation.access !== 'guest';
+  const user = needsProfile ? await readDocument(context, `users/${userId}`) : null;
+  assertAccess(operation.access, { userId, user });
+  return operation.handler(
+    { ...context, userId, user, token: caller?.token ?? null },
+    parseInput(operation.inputSchema, input),
+  );
+}

@@ -1,0 +1,3 @@
+import { alertFollowers } from './alertFollowers.js';
+
+export const jobs = { alertFollowers };

@@ -1,0 +1,37 @@
+import { createEmulatorContext } from '../../dev/createEmulatorContext.js';
+import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
+import { createMemoryStore } from '../../dev/fakes/stores.js';
+import { readQuery } from '../../functions/firestore/documents.js';
+import { createTestProjectId } from './createTestProjectId.js';
+
+export { readDocument } from '../../functions/firestore/documents.js';
+
+const openContexts = [];
+
+afterEach(() => Promise.all(openContexts.splice(0).map(({ db }) => db.terminate())));
+
+/**
+ * Returns a server context with an empty database, in-memory gateways and a clock that stands at
+ * `now`, by default Monday 1 March 2027, 12:00 in Berlin. `logger.errors` collects logged errors.
+ */
+export function createTestContext({ now = '2027-03-01T11:00:00Z' } = {}) {
+  const errors = [];
+  const context = createEmulatorContext({
+    projectId: createTestProjectId(),
+    clock: createFakeClock(now),
+    createStore: createMemoryStore,
+    logger: { errors, error: (message, error) => errors.push(`${message}: ${error?.stack}`) },
+  });
+  openContexts.push(context);
+  return context;
+}
+
+/** Returns the documents of a collection whose fields equal `filters`. */
+export function listDocuments({ db }, collectionName, filters = {}) {
+  return readQuery(
+    Object.entries(filters).reduce(
+      (query, [field, value]) => query.where(field, '==', value),
+      db.collection(collectionName),
+    ),
+  );
+}
