@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { readDocuments, requireDocument } from '../../functions/firestore/documents.js';
-import { calculateDiscount } from '../../src/domain/pricing.js';
+import { calculateDiscount, requiresBillingAddress } from '../../src/domain/pricing.js';
 import { callOperation, createUser } from './accounts.js';
+
+const BILLING_ADDRESS = { street: 'Wrangelstraße 12', postcode: '10997', city: 'Berlin' };
 
 /**
  * Returns the input of `createOrder`, by default for one seat in the first session. `discountCode`
@@ -27,7 +29,12 @@ export function createTicketOrderInput(context, options) {
 
 /** Calls `createOrder` with any `input`. Returns the order document with `buyer` and `clientSecret`. */
 export async function placeOrder(context, buyer, input) {
-  const { orderId, clientSecret } = await callOperation(context, buyer, 'createOrder', input);
+  const { orderId, clientSecret } = await callOperation(context, buyer, 'createOrder', {
+    billingAddress: requiresBillingAddress(input.expectedTotalCents)
+      ? { ...BILLING_ADDRESS, name: buyer.displayName }
+      : null,
+    ...input,
+  });
   return { ...(await requireDocument(context, `orders/${orderId}`)), buyer, clientSecret };
 }
 
