@@ -74,11 +74,14 @@ function createCityLookup(placeIndex) {
   };
 }
 
-function findSkipReason({ lat, lng, street }, city) {
+function findSkipReason({ lat, lng, street, houseNumber, postcode }, city) {
   if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
     return 'LAT or LON is not a WGS84 coordinate with a decimal point';
   }
   if (!createStreetKey(street)) return 'STREET is empty';
+  if (/[.,]/.test(postcode) || /^\d+\.0+$/.test(houseNumber)) {
+    return 'POSTCODE or NUMBER is formatted as a decimal number; export both columns as text';
+  }
   return city ? null : `CITY and POSTCODE match no place within ${MAX_CITY_DISTANCE_KM} km`;
 }
 

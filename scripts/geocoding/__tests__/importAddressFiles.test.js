@@ -131,6 +131,12 @@ describe('importAddressFiles', () => {
     ]);
   });
 
+  test('rejects a postcode that was exported as a decimal number', async () => {
+    await expect(importRows(['13.42,52.501,25,Oranienstraße,Berlin,10999.0'])).rejects.toThrow(
+      'export both columns as text',
+    );
+  });
+
   test('names missing columns', async () => {
     await expect(importContent('LAT,NUMBER\n52.5,1')).rejects.toThrow('columns LON, STREET');
   });
