@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 
 import { assertEmulatorPrerequisites, assertPortsFree } from './prerequisites.js';
 import {
@@ -21,7 +22,8 @@ import {
 export const DATABASE_EMULATORS = ['auth', 'firestore'];
 export const ALL_EMULATORS = [...DATABASE_EMULATORS, 'functions'];
 
-const ROUTINE_LOG_PATTERN = /Beginning execution|Finished "|request verification passed|^\s*$/;
+const ROUTINE_LOG_PATTERN =
+  /^(i|✔) |^\s*$|request verification passed|requested "node" version|support for Java version/;
 
 function createFirebaseConfig({ configDirectory, host }) {
   const getAddress = (name) => ({ host, port: PORTS[name] });
@@ -51,7 +53,8 @@ function createFirebaseConfig({ configDirectory, host }) {
 function printEmulatorLogs(child) {
   for (const stream of [child.stdout, child.stderr]) {
     createInterface({ input: stream }).on('line', (line) => {
-      if (!ROUTINE_LOG_PATTERN.test(line)) console.log(`[emulators] ${line}`);
+      if (!ROUTINE_LOG_PATTERN.test(stripVTControlCharacters(line)))
+        console.log(`[emulators] ${line}`);
     });
   }
 }

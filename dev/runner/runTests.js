@@ -59,6 +59,8 @@ await runCommand(async () => {
   const layers = Object.keys(JEST_COMMANDS).filter((layer) => filesByLayer[layer].length > 0);
   if (layers.length === 0) throw new CommandError(`No test file matches: ${pathFilters.join(' ')}`);
 
+  // The same on every machine, and different from the venues' time zones.
+  process.env.TZ = 'UTC';
   process.env.STUDIOLO_PROJECT_ID_LOG = path.join(createTemporaryDirectory(), 'project-ids');
   await startRequiredServers(filesByLayer);
 

@@ -76,14 +76,18 @@ await runCommand(async () => {
     preparePreview(),
     launchBrowser(),
   ]);
-  const results = await pLimit(CONCURRENT_PAGE_COUNT).map(scenarios, async (scenario) => {
+  async function captureAndPrint(scenario) {
     const outputPath = getOutputPath(scenario.id);
     rmSync(outputPath, { force: true });
     const run = { ...pageOptions, ...preview, server, browser, outputPath };
     const result = await captureScenario(scenario, run);
     printResult(scenario.id, result);
     return result;
-  });
+  }
+  const limitConcurrency = pLimit(CONCURRENT_PAGE_COUNT);
+  const results = await Promise.all(
+    scenarios.map((scenario) => limitConcurrency(captureAndPrint, scenario)),
+  );
 
   for (const feature of new Set(scenarios.map((scenario) => scenario.feature))) {
     const imagePaths = scenarios
