@@ -3,7 +3,7 @@ import { getEarningsAvailableAt, getPassReturnDeadline } from '../../src/domain/
 import { sumCents } from '../../src/domain/money.js';
 import { addToMonthlyTotals } from './monthlyTotals.js';
 
-// In every entry, netCents = grossCents - feeCents - processingCents. A refund has negative
+// In a sale and a refund, netCents = grossCents - feeCents - processingCents. A refund has negative
 // grossCents, feeCents and (unless the seller bears it) processingCents.
 
 function getSaleEntryPath(itemId) {

@@ -1,0 +1,250 @@
+import {
+  callOperation,
+  createPaidOrder,
+  createPublishedCourse,
+  deliverWebhooks,
+  listPushMessages,
+  runDueJobs,
+  runSchedule,
+} from '../../../dev/factories/index.js';
+import { sumCents } from '../../../src/domain/money.js';
+import {
+  createTestContext,
+  listDocuments,
+  readDocument,
+} from '../../../test/support/createTestContext.js';
+import { refundOrderItems } from '../../orders/refundOrderItems.js';
+import { createWeeklyPayouts, payDueBalance, SELLER_PAGE_SIZE } from '../payouts.js';
+
+const FIRST_MONDAY = '2027-03-08T06:00:00Z';
+const SECOND_MONDAY = '2027-03-15T06:00:00Z';
+
+/** Sells one €20 ticket for Thursday 4 March. The course meets again on 11 March. */
+async function createSale() {
+  const context = createTestContext();
+  const course = await createPublishedCourse(context, { schedule: { weekCount: 2 } });
+  const order = await createPaidOrder(context, { course });
+  return { context, course, order, sellerId: course.leader.id };
+}
+
+async function runScheduleAt(context, instant) {
+  context.clock.setTime(instant);
+  await runSchedule(context);
+}
+
+async function listPayoutAmounts(context) {
+  return (await listDocuments(context, 'payouts')).map(({ amountCents }) => amountCents);
+}
+
+async function readBalanceCents(context) {
+  return sumCents(await listDocuments(context, 'ledgerEntries'), 'netCents');
+}
+
+function refundOrder(context, order) {
+  const itemIds = order.items.map(({ id }) => id);
+  return refundOrderItems(context, { orderId: order.id, itemIds, reason: 'admin' });
+}
+
+function saveDispute(context, order, status) {
+  const { id: orderId, sellerId } = order;
+  return context.db.doc(`disputes/${orderId}`).set({ orderId, sellerId, status });
+}
+
+describe('the weekly run', () => {
+  test('pays the due net on Monday', async () => {
+    const { context, sellerId } = await createSale();
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await readDocument(context, `payouts/${sellerId}_2027-03-08`)).toMatchObject({
+      userId: sellerId,
+      amountCents: 1745,
+      status: 'paid',
+      date: '2027-03-08',
+      failureReason: null,
+    });
+  });
+
+  test('debits the ledger and links the entries to the payout', async () => {
+    const { context, sellerId } = await createSale();
+    await runScheduleAt(context, FIRST_MONDAY);
+    const payoutId = `${sellerId}_2027-03-08`;
+    expect(await listDocuments(context, 'ledgerEntries', { payoutId })).toMatchObject([
+      { type: 'payout', netCents: -1745 },
+      { type: 'sale', netCents: 1745 },
+    ]);
+  });
+
+  test('notifies the seller', async () => {
+    const { context, course } = await createSale();
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPushMessages(context, course.leader)).toContainEqual(
+      expect.objectContaining({ title: '€17.45 paid out' }),
+    );
+  });
+
+  test.each(['2027-03-07T12:00:00Z', '2027-03-08T05:59:00Z', '2027-03-09T06:00:00Z'])(
+    'does not start at %s',
+    async (instant) => {
+      const { context } = await createSale();
+      await runScheduleAt(context, instant);
+      expect(await listPayoutAmounts(context)).toEqual([]);
+    },
+  );
+
+  test('leaves out earnings that are not yet available', async () => {
+    const { context, course } = await createSale();
+    await createPaidOrder(context, { course, sessions: [course.sessions[1]], quantity: 2 });
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+
+  test('pays once when the job runs twice', async () => {
+    const { context } = await createSale();
+    context.clock.setTime(FIRST_MONDAY);
+    const payload = { period: '2027-03-08', cursor: null };
+    await Promise.all([
+      createWeeklyPayouts(context, payload),
+      createWeeklyPayouts(context, payload),
+    ]);
+    await runSchedule(context);
+    expect(await context.paymentGateway.listPayouts()).toMatchObject([{ amountCents: 1745 }]);
+  });
+
+  test('continues by cursor past the first page of sellers', async () => {
+    const { context } = await createSale();
+    const batch = context.db.batch();
+    for (let index = 0; index < SELLER_PAGE_SIZE; index += 1) {
+      // "-" sorts before every character of a user id.
+      batch.set(context.db.doc(`verifications/-${index}`), { status: 'verified' });
+    }
+    await batch.commit();
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+
+  test('does not pay a suspended seller', async () => {
+    const { context, sellerId } = await createSale();
+    await context.db.doc(`verifications/${sellerId}`).update({ status: 'suspended' });
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([]);
+  });
+
+  test('pays nothing for a ticket that the buyer cancelled', async () => {
+    const { context, order } = await createSale();
+    await callOperation(context, order.buyer, 'cancelTicket', { ticketId: order.items[0].id });
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([]);
+  });
+});
+
+describe('a refund after the payout', () => {
+  test('leaves a negative due balance and no further payout', async () => {
+    const { context, order, sellerId } = await createSale();
+    await runScheduleAt(context, FIRST_MONDAY);
+    await refundOrder(context, order);
+    await runScheduleAt(context, SECOND_MONDAY);
+    expect(await readDocument(context, `balances/${sellerId}`)).toMatchObject({ dueCents: -1745 });
+    expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+
+  test('is offset against the next payout', async () => {
+    const { context, course, order } = await createSale();
+    await createPaidOrder(context, { course, sessions: [course.sessions[1]], quantity: 2 });
+    await runScheduleAt(context, FIRST_MONDAY);
+    await refundOrder(context, order);
+    await runScheduleAt(context, SECOND_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([1745, 1770]);
+  });
+});
+
+describe('a dispute', () => {
+  test('freezes only its own order', async () => {
+    const { context, course, order } = await createSale();
+    await createPaidOrder(context, { course, quantity: 2 });
+    await saveDispute(context, order, 'open');
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([3515]);
+  });
+
+  test('freezes nothing once it is closed', async () => {
+    const { context, order } = await createSale();
+    await saveDispute(context, order, 'rejected');
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+});
+
+describe('a gateway fault', () => {
+  test('returns a failed payout to the balance, with the reason', async () => {
+    const { context } = await createSale();
+    await context.paymentGateway.setOutcome('payout', 'failed');
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listDocuments(context, 'payouts')).toMatchObject([
+      { status: 'failed', failureReason: 'account-closed' },
+    ]);
+    expect(await readBalanceCents(context)).toBe(1745);
+  });
+
+  test('includes a failed payout in the next one', async () => {
+    const { context } = await createSale();
+    await context.paymentGateway.setOutcome('payout', 'failed');
+    await runScheduleAt(context, FIRST_MONDAY);
+    await context.paymentGateway.setOutcome('payout', 'succeeded');
+    await runScheduleAt(context, SECOND_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([1745, 1745]);
+    expect(await readBalanceCents(context)).toBe(0);
+  });
+
+  test('keeps a payout pending after a timeout', async () => {
+    const { context } = await createSale();
+    context.paymentGateway.scheduleTimeout('createPayout', 'after');
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listDocuments(context, 'payouts')).toMatchObject([{ status: 'pending' }]);
+  });
+
+  test.each(['before', 'after'])('pays once after a timeout %s the transfer', async (phase) => {
+    const { context } = await createSale();
+    context.paymentGateway.scheduleTimeout('createPayout', phase);
+    await runScheduleAt(context, FIRST_MONDAY);
+    await runScheduleAt(context, '2027-03-08T06:05:00Z');
+    expect(await listDocuments(context, 'payouts')).toMatchObject([{ status: 'paid' }]);
+    expect(await context.paymentGateway.listPayouts()).toHaveLength(1);
+  });
+
+  test('credits a failed payout once when the webhook repeats', async () => {
+    const { context } = await createSale();
+    await context.paymentGateway.setOutcome('payout', 'pending');
+    await runScheduleAt(context, FIRST_MONDAY);
+    const [{ payoutRef }] = await listDocuments(context, 'payouts');
+    await context.paymentGateway.finishPayout({ payoutId: payoutRef, status: 'failed' });
+    await context.paymentGateway.finishPayout({ payoutId: payoutRef, status: 'failed' });
+    await deliverWebhooks(context);
+    expect(await readBalanceCents(context)).toBe(1745);
+    expect(await listDocuments(context, 'balances')).toMatchObject([{ dueCents: 1745 }]);
+  });
+});
+
+describe('payDueBalance', () => {
+  test('pays a failed payout again in the same week', async () => {
+    const { context, sellerId } = await createSale();
+    await context.paymentGateway.setOutcome('payout', 'failed');
+    await runScheduleAt(context, FIRST_MONDAY);
+    await context.paymentGateway.setOutcome('payout', 'succeeded');
+    await payDueBalance(context, sellerId);
+    await runDueJobs(context);
+    expect(await readDocument(context, `payouts/${sellerId}_2027-03-08_1`)).toMatchObject({
+      status: 'paid',
+      amountCents: 1745,
+    });
+  });
+
+  test('returns null when nothing is due', async () => {
+    const { context, sellerId } = await createSale();
+    expect(await payDueBalance(context, sellerId)).toBeNull();
+  });
+
+  test('rejects a seller who is not verified', async () => {
+    const { context, sellerId } = await createSale();
+    await context.db.doc(`users/${sellerId}`).update({ verificationStatus: 'suspended' });
+    await expect(payDueBalance(context, sellerId)).rejects.toMatchObject({ code: 'not-verified' });
+  });
+});

@@ -1,0 +1,87 @@
+import { toLocalDate } from '../../src/domain/dates.js';
+import { sumCents } from '../../src/domain/money.js';
+import { getPayoutRunStart, getPayoutWeek } from '../../src/domain/payouts.js';
+import { assertVerified } from '../access.js';
+import { readPage } from '../firestore/documents.js';
+import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { readDueEntries, saveDueBalance } from './balances.js';
+import { recordPayout } from './payoutEntries.js';
+import { startRunOnce } from './startRunOnce.js';
+
+export const SELLER_PAGE_SIZE = 25;
+
+/** Debits the ledger and queues the gateway call. Returns null if there is nothing to pay. */
+async function createPayout(context, transaction, { sellerId, payoutId }) {
+  const verification = await transaction.get(`verifications/${sellerId}`);
+  const entries = await readDueEntries(context, transaction, sellerId);
+  const dueCents = sumCents(entries, 'netCents');
+  const isPayable = dueCents > 0 && verification?.status === 'verified';
+  await saveDueBalance(context, transaction, sellerId, isPayable ? 0 : dueCents);
+  if (!isPayable) return null;
+
+  const { legalName, paymentAccountId, ibanLast4, timeZone } = verification;
+  const payout = {
+    id: payoutId,
+    userId: sellerId,
+    amountCents: dueCents,
+    status: 'pending',
+    date: toLocalDate(context.clock.now(), timeZone),
+    failureReason: null,
+    entryCount: entries.length,
+    legalName,
+    paymentAccountId,
+    ibanLast4,
+    timeZone,
+    payoutRef: null,
+    createdAt: context.clock.now(),
+    completedAt: null,
+  };
+  transaction.set(`payouts/${payoutId}`, payout);
+  entries.forEach(({ id }) => transaction.update(`ledgerEntries/${id}`, { payoutId }));
+  recordPayout(context, transaction, payout);
+  enqueueJob(context, transaction, 'sendPayout', { payoutId });
+  return payout;
+}
+
+export function createWeeklyPayout(context, sellerId, week) {
+  const payoutId = `${sellerId}_${week}`;
+  return runSellerTransaction(context, sellerId, async (transaction) => {
+    if (await transaction.get(`payouts/${payoutId}`)) return null;
+    return createPayout(context, transaction, { sellerId, payoutId });
+  });
+}
+
+/**
+ * Pays a verified seller's due balance outside the weekly run, as `{sellerId}_{week}_{number}`.
+ * Returns the pending payout, which the job `sendPayout` completes, or null if the due sum is not
+ * positive. Do not call it inside a seller transaction.
+ */
+export function payDueBalance(context, sellerId) {
+  const idPrefix = `${sellerId}_${getPayoutWeek(context.clock.now())}`;
+  return runSellerTransaction(context, sellerId, async (transaction) => {
+    assertVerified(await transaction.require(`users/${sellerId}`));
+    let payoutNumber = 1;
+    while (await transaction.get(`payouts/${idPrefix}_${payoutNumber}`)) payoutNumber += 1;
+    const payoutId = `${idPrefix}_${payoutNumber}`;
+    return createPayout(context, transaction, { sellerId, payoutId });
+  });
+}
+
+/** Job: handles one page of sellers for the week `period`. */
+export async function createWeeklyPayouts(context, { period, cursor }) {
+  const { documents, nextCursor } = await readPage(context.db.collection('verifications'), {
+    cursor,
+    pageSize: SELLER_PAGE_SIZE,
+  });
+  await Promise.all(documents.map(({ id }) => createWeeklyPayout(context, id, period)));
+  return nextCursor && { payload: { period, cursor: nextCursor } };
+}
+
+/** Scheduled task. It reads nothing except on Mondays. */
+export async function startWeeklyPayouts(context) {
+  const now = context.clock.now();
+  const week = getPayoutWeek(now);
+  if (toLocalDate(now, 'UTC') !== week || now < getPayoutRunStart(week)) return;
+  await startRunOnce(context, 'createWeeklyPayouts', week);
+}
