@@ -1,1 +1,37 @@
-export default {};
+export default {
+  share: {
+    label: 'Kurs teilen',
+    message: '{{title}} auf Studiolo',
+    failed: 'Teilen hat nicht geklappt. Versuch es noch einmal.',
+  },
+  saved: {
+    title: 'Gemerkte Kurse',
+    guestMessage: 'Melde dich an, um dir Kurse für später zu merken.',
+    add: 'Kurs merken',
+    remove: 'Nicht mehr merken',
+    removeCourse: '{{title}} nicht mehr merken',
+    added: 'Gemerkt. Du findest den Kurs in deinem Profil.',
+    removed: 'Aus den gemerkten Kursen entfernt',
+    emptyTitle: 'Noch nichts gemerkt',
+    emptyMessage: 'Tippe bei einem Kurs auf das Herz, um ihn dir für später zu merken.',
+    emptyAction: 'Kurse entdecken',
+    statuses: {
+      cancelled: 'Abgesagt',
+      ended: 'Keine Termine mehr',
+      unavailable: 'Dieser Kurs ist nicht mehr verfügbar',
+    },
+  },
+  page: {
+    open: 'In Studiolo öffnen',
+    appHint: 'Gebucht wird in der Studiolo-App für iPhone und Android.',
+    dates: 'Termine',
+    moreDates: 'Weitere Termine in der App',
+    noDates: 'Dieser Kurs hat keine kommenden Termine.',
+    perPerson: 'pro Person und Termin',
+    cancelledTitle: 'Dieser Kurs wurde abgesagt',
+    cancelledMessage: '„{{title}}“ findet nicht mehr statt. In deiner Nähe gibt es mehr zu lernen.',
+    unknownTitle: 'Dieser Kurs ist nicht verfügbar',
+    unknownMessage: 'Er ist nicht veröffentlicht, oder der Link ist unvollständig.',
+    discover: 'Andere Kurse finden',
+  },
+};

@@ -1,1 +1,37 @@
-export default {};
+export default {
+  share: {
+    label: 'Share course',
+    message: '{{title}} on Studiolo',
+    failed: "Sharing didn't open. Try again.",
+  },
+  saved: {
+    title: 'Saved courses',
+    guestMessage: 'Sign in to keep a list of courses for later.',
+    add: 'Save course',
+    remove: 'Remove from saved',
+    removeCourse: 'Remove {{title}} from saved',
+    added: 'Saved. Find it in your profile.',
+    removed: 'Removed from saved courses',
+    emptyTitle: 'Nothing saved yet',
+    emptyMessage: 'Tap the heart on a course to keep it here for later.',
+    emptyAction: 'Discover courses',
+    statuses: {
+      cancelled: 'Cancelled',
+      ended: 'No dates left',
+      unavailable: 'This course is no longer available',
+    },
+  },
+  page: {
+    open: 'Open in Studiolo',
+    appHint: 'Booking happens in the Studiolo app for iPhone and Android.',
+    dates: 'Dates',
+    moreDates: 'More dates in the app',
+    noDates: 'This course has no upcoming dates.',
+    perPerson: 'per person and date',
+    cancelledTitle: 'This course was cancelled',
+    cancelledMessage: '“{{title}}” is no longer taking place. There is more to learn near you.',
+    unknownTitle: "This course isn't available",
+    unknownMessage: "It isn't published, or the link is incomplete.",
+    discover: 'Find other courses',
+  },
+};

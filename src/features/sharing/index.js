@@ -1,0 +1,2 @@
+export { SaveCourseButton } from './SaveCourseButton.js';
+export { ShareCourseButton } from './ShareCourseButton.js';
