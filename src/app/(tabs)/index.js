@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../components/index.js';
+import { DiscoverScreen } from '../../features/discover/index.js';
 
 export default function DiscoverRoute() {
-  const { t } = useTranslation('auth');
-  return <Screen tab title={t('tabs.discover')} />;
+  return <DiscoverScreen />;
 }

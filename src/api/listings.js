@@ -1,0 +1,104 @@
+import { collection, query, where } from 'firebase/firestore';
+
+import {
+  getPriceRange,
+  getTimeRange,
+  isWithinRadius,
+  matchesText,
+} from '../domain/courseSearch.js';
+import { createBounds, getCircleBounds } from '../domain/geography.js';
+import {
+  CELL_HEIGHT_DEGREES,
+  CELL_WIDTH_DEGREES,
+  listGeoCellIds,
+  toSearchWords,
+} from '../domain/listings.js';
+import { fetchPage } from './pagedQuery.js';
+
+const BATCH_SIZE = 30;
+const CARDS_PER_PAGE = 20;
+const READS_PER_PAGE = 60;
+const MAP_LISTING_LIMIT = 200;
+// Firestore's limit for an `in` filter, which only a circle near a pole exceeds.
+const MAX_CELL_COUNT = 30;
+
+const ORDER = ['start', 'lat', 'lng', 'previousSessionStart', 'priceCents'].map((field) => [
+  field,
+  'asc',
+]);
+
+/** Every range is always present, so that all searches share four indexes. */
+function createListingQuery(db, { search, bounds, timeRange }) {
+  const { minCents, maxCents } = getPriceRange(search);
+  // A query allows one `array-contains`; the longest word is the most selective.
+  const [keyword] = toSearchWords(search.text).sort((a, b) => b.length - a.length);
+  return query(
+    collection(db, 'sessionListings'),
+    where('geoCellId', 'in', listGeoCellIds(bounds).slice(0, MAX_CELL_COUNT)),
+    ...(search.categoryId ? [where('categoryId', '==', search.categoryId)] : []),
+    ...(keyword ? [where('keywords', 'array-contains', keyword)] : []),
+    where('start', '>=', timeRange.start),
+    where('start', '<', timeRange.end),
+    where('previousSessionStart', '<', timeRange.start),
+    where('lat', '>=', bounds.south),
+    where('lat', '<=', bounds.north),
+    where('lng', '>=', bounds.west),
+    where('lng', '<=', bounds.east),
+    where('priceCents', '>=', minCents),
+    where('priceCents', '<=', maxCents),
+  );
+}
+
+function isPageFull({ itemCount, readCount }) {
+  return itemCount >= CARDS_PER_PAGE || (itemCount > 0 && readCount >= READS_PER_PAGE);
+}
+
+/**
+ * Returns `{ items, nextCursor, readCount }`: each matching course's first session in the range, in
+ * order of start. Only the last page can be empty. The cursor carries the first page's time range,
+ * because a later start would select another session of a course that was already listed.
+ */
+export async function fetchListingPage(db, { search, cursor = null, now = new Date() }) {
+  const timeRange = cursor?.timeRange ?? getTimeRange(search, now);
+  const bounds = getCircleBounds(search.center, search.radiusKm);
+  const source = createListingQuery(db, { search, bounds, timeRange });
+  const items = [];
+  let position = cursor?.position ?? null;
+  let readCount = 0;
+
+  do {
+    const batch = await fetchPage({ source, order: ORDER, pageSize: BATCH_SIZE, cursor: position });
+    items.push(
+      ...batch.items.filter(
+        (listing) => isWithinRadius(listing, search) && matchesText(listing, search.text),
+      ),
+    );
+    readCount += batch.items.length;
+    position = batch.nextCursor;
+  } while (position && !isPageFull({ itemCount: items.length, readCount }));
+
+  return { items, nextCursor: position && { position, timeRange }, readCount };
+}
+
+/**
+ * Returns `{ items, hasMore }` for a map `region`, which replaces the search's radius. Of a region
+ * larger than a cell only the middle is read.
+ */
+export async function fetchMapListings(db, { search, region, now = new Date() }) {
+  const latSpan = Math.min(region.latitudeDelta, CELL_HEIGHT_DEGREES);
+  const lngSpan = Math.min(region.longitudeDelta, CELL_WIDTH_DEGREES);
+  const bounds = createBounds(
+    { lat: region.latitude, lng: region.longitude },
+    { latSpan, lngSpan },
+  );
+  const { items, nextCursor } = await fetchPage({
+    source: createListingQuery(db, { search, bounds, timeRange: getTimeRange(search, now) }),
+    order: ORDER,
+    pageSize: MAP_LISTING_LIMIT,
+  });
+  const isClipped = latSpan < region.latitudeDelta || lngSpan < region.longitudeDelta;
+  return {
+    items: items.filter((listing) => matchesText(listing, search.text)),
+    hasMore: isClipped || nextCursor !== null,
+  };
+}

@@ -1,0 +1,1 @@
+export { SavedCoursesScreen as default } from '../features/sharing/index.js';

@@ -1,0 +1,2 @@
+export { CourseCard } from './CourseCard.js';
+export { DiscoverScreen } from './DiscoverScreen.js';
