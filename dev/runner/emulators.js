@@ -25,7 +25,7 @@ export const ALL_EMULATORS = [...DATABASE_EMULATORS, 'functions'];
 const ROUTINE_LOG_PATTERN =
   /^(i|✔) |^\s*$|request verification passed|requested "node" version|support for Java version/;
 
-function createFirebaseConfig({ configDirectory, host }) {
+function createFirebaseConfig({ configDirectory, host, shouldReload }) {
   const getAddress = (name) => ({ host, port: PORTS[name] });
   return {
     firestore: {
@@ -35,6 +35,8 @@ function createFirebaseConfig({ configDirectory, host }) {
     functions: {
       source: path.relative(configDirectory, path.join(ROOT_DIRECTORY, 'dev/functions')),
       runtime: 'nodejs22',
+      // A reload ends the workers, which would fail a test that is running.
+      ignore: shouldReload ? [] : ['*.js', '*.json'],
     },
     emulators: {
       auth: getAddress('auth'),
@@ -63,7 +65,7 @@ function printEmulatorLogs(child) {
  * Starts the named emulators and points process.env at them. With lanAddress they accept
  * connections from the local network. Returns the Firebase CLI process.
  */
-export async function startEmulators({ names = ALL_EMULATORS, lanAddress } = {}) {
+export async function startEmulators({ names = ALL_EMULATORS, lanAddress, shouldReload } = {}) {
   const hasFunctions = names.includes('functions');
   assertEmulatorPrerequisites();
   await assertPortsFree([...names, 'firestoreWebsocket', 'hub', 'logging']);
@@ -71,7 +73,7 @@ export async function startEmulators({ names = ALL_EMULATORS, lanAddress } = {})
 
   const configDirectory = createTemporaryDirectory();
   const host = lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
-  const config = createFirebaseConfig({ configDirectory, host });
+  const config = createFirebaseConfig({ configDirectory, host, shouldReload });
   writeFileSync(path.join(configDirectory, 'firebase.json'), JSON.stringify(config));
   Object.assign(process.env, getEmulatorEnvironment(lanAddress));
 

@@ -14,7 +14,13 @@ import { seedEmulators } from './seed.js';
 import { PORTS, ROOT_DIRECTORY } from './settings.js';
 
 const SCHEDULE_INTERVAL_MS = 60_000;
-const FUNCTIONS_SOURCE_DIRECTORIES = ['functions', 'src/domain', 'src/i18n', 'dev/fakes'];
+const FUNCTIONS_SOURCE_DIRECTORIES = [
+  'functions',
+  'src/domain',
+  'src/i18n',
+  'dev/fakes',
+  'dev/factories',
+];
 
 function getLanAddress() {
   const lanAddress =
@@ -69,7 +75,7 @@ await runCommand(async () => {
   const lanAddress = values.lan ? getLanAddress() : undefined;
 
   await assertPortsFree(['metro']);
-  const emulatorProcess = await startEmulators({ lanAddress });
+  const emulatorProcess = await startEmulators({ lanAddress, shouldReload: true });
   await seedEmulators();
   await warmUpFunctions();
   reloadFunctionsOnChange();

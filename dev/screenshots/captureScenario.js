@@ -38,7 +38,7 @@ async function navigateInState(page, controls, { path = '/', state, user }) {
 
 /** Writes the scenario's PNG, also when a step fails. Returns { failure, pageErrors }. */
 export async function captureScenario(definition, run) {
-  const { browser, bundle, server, language, outputPath } = run;
+  const { browser, bundleUrl, server, language, outputPath } = run;
   const pageErrors = new Set();
   let page;
   try {
@@ -48,9 +48,7 @@ export async function captureScenario(definition, run) {
 
     page = await openPreviewPage(browser, { ...run, ...scenario, user });
     collectPageErrors(page, pageErrors);
-    await page.route(/\/index\.bundle\?/, (route) =>
-      route.fulfill({ body: bundle, contentType: 'text/javascript; charset=utf-8' }),
-    );
+    await page.route(/\/index\.bundle\?/, (route) => route.continue({ url: bundleUrl }));
     const controls = createPageControls(page);
     await navigateInState(page, controls, { ...scenario, user });
     await scenario.steps?.({ ...scenario, ...server, ...controls, page });

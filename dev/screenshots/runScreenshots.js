@@ -14,8 +14,8 @@ import { seedEmulators } from '../runner/seed.js';
 import { PROJECT_ID, ROOT_DIRECTORY } from '../runner/settings.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { captureScenario } from './captureScenario.js';
-import { fetchPreviewBundle } from './fetchPreviewBundle.js';
 import { loadScenarios } from './loadScenarios.js';
+import { servePreviewBundle } from './servePreviewBundle.js';
 import { writeContactSheet } from './writeContactSheet.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -56,7 +56,7 @@ async function prepareServer() {
 
 async function preparePreview() {
   const previewUrl = await ensurePreviewServer();
-  return { previewUrl, bundle: await fetchPreviewBundle(previewUrl) };
+  return { previewUrl, bundleUrl: await servePreviewBundle(previewUrl) };
 }
 
 function printResult(id, { failure, pageErrors }) {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup } from '@testing-library/react-native';
+import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
@@ -68,7 +68,7 @@ export async function renderApp({ path, user, services: serviceOverrides, isOnli
   const app = {
     services: await startApp({ path, user, serviceOverrides, isOnline }),
 
-    setOnline: (isNowOnline) => act(async () => setDeviceOnline(isNowOnline)),
+    setOnline: async (isNowOnline) => setDeviceOnline(isNowOnline),
 
     /** A cold start on the same phone: storage and the sign-in remain; app.services is new. */
     async restart(options = {}) {
