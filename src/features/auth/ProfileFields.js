@@ -8,8 +8,8 @@ import { ProfilePhotoField } from './ProfilePhotoField.js';
 
 const MAX_CITY_SUGGESTIONS = 3;
 
-/** Photo, name, city and role toggles for a `form` from useProfileForm. */
-export function ProfileFields({ form }) {
+/** Photo, name, city and role toggles for a `form` from useProfileForm. `scrollRef` is the Screen's. */
+export function ProfileFields({ form, scrollRef }) {
   const { t } = useTranslation('auth');
   const cityRef = useRef(null);
   const { city, roles } = form.values;
@@ -34,6 +34,7 @@ export function ProfileFields({ form }) {
       />
       <PlaceField
         ref={cityRef}
+        scrollRef={scrollRef}
         label={t('profileForm.city')}
         value={city}
         error={form.getFieldError('city')}

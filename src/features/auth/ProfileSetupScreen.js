@@ -1,5 +1,5 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
@@ -18,6 +18,7 @@ export function ProfileSetupScreen() {
   const { status, profile, signOut } = useSession();
   const leaveAuthFlow = useLeaveAuthFlow();
   const form = useProfileForm();
+  const scrollRef = useRef(null);
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const needsVerification =
     profile !== null && hasSellerRole(profile) && profile.verificationStatus === 'none';
@@ -53,6 +54,7 @@ export function ProfileSetupScreen() {
     <Screen
       title={t('profileSetup.title')}
       subtitle={t('profileSetup.subtitle')}
+      scrollRef={scrollRef}
       onBack={() => setIsLeaveSheetOpen(true)}
       footer={
         <>
@@ -66,7 +68,7 @@ export function ProfileSetupScreen() {
         </>
       }
     >
-      <ProfileFields form={form} />
+      <ProfileFields form={form} scrollRef={scrollRef} />
       <EmailVerificationNotice />
       <LegalLinks />
       <ConfirmSheet

@@ -7,7 +7,7 @@ const emailSchema = z
   .string({ error: 'required' })
   .trim()
   .min(1, { error: 'required' })
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'invalid-email' }));
+  .pipe(z.email({ error: 'invalid-email' }));
 
 export const passwordResetSchema = z.object({ email: emailSchema });
 

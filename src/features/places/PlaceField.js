@@ -6,9 +6,17 @@ import { PlaceSuggestions } from './PlaceSuggestions.js';
 
 /**
  * A TextField that suggests places while the user types. `onSelect` receives the chosen candidate
- * (see usePlaceSuggestions), and sets `value` from it.
+ * (see usePlaceSuggestions), and sets `value` from it. With the `scrollRef` of the Screen whose
+ * direct child it is, the field scrolls to the top, so that the keyboard hides no suggestion.
  */
-export function PlaceField({ value, onChangeText, onSelect, maxSuggestions, ...fieldProps }) {
+export function PlaceField({
+  value,
+  onChangeText,
+  onSelect,
+  maxSuggestions,
+  scrollRef,
+  ...fieldProps
+}) {
   const [isSuggesting, setIsSuggesting] = useState(false);
 
   function changeText(text) {
@@ -22,8 +30,12 @@ export function PlaceField({ value, onChangeText, onSelect, maxSuggestions, ...f
     onSelect(candidate);
   }
 
+  function revealSuggestions(event) {
+    if (isSuggesting) scrollRef?.current?.scrollTo({ y: event.nativeEvent.layout.y });
+  }
+
   return (
-    <View>
+    <View onLayout={revealSuggestions}>
       <TextField
         value={value}
         onChangeText={changeText}

@@ -28,10 +28,6 @@ async function openProfileSetup() {
   return app;
 }
 
-function waitForPath(expectedPath) {
-  return waitFor(() => expect(screen).toHavePathname(expectedPath));
-}
-
 async function listUserStorageKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('studiolo/v1/users/'));
 }
@@ -51,7 +47,7 @@ describe('sign-in', () => {
     await pressButton('Continue with email');
     await submitCredentials(user, 'Sign in');
 
-    await waitForPath('/');
+    await waitFor(() => expect(screen).toHavePathname('/'));
   });
 
   test('shows the error and keeps the email after a wrong password', async () => {
@@ -120,7 +116,7 @@ describe('new account', () => {
     await userEvent.paste(screen.getByLabelText('City'), 'Hambur');
     await userEvent.press((await screen.findAllByRole('button', { name: /^Hamburg/ }))[0]);
     await pressButton('Continue');
-    await waitForPath('/');
+    await waitFor(() => expect(screen).toHavePathname('/'));
 
     expect(await backend.listDocuments('users')).toMatchObject([
       {
@@ -139,7 +135,7 @@ describe('new account', () => {
     await userEvent.press(screen.getByRole('switch', { name: 'I lead courses' }));
     await pressButton('Continue to verification');
 
-    await waitForPath('/verification');
+    await waitFor(() => expect(screen).toHavePathname('/verification'));
   });
 
   test('resumes Profile setup with the name from Apple after a restart', async () => {
@@ -156,7 +152,7 @@ describe('new account', () => {
     await pressButton('Back');
     await pressButton('Sign out');
 
-    await waitForPath('/');
+    await waitFor(() => expect(screen).toHavePathname('/'));
     await waitFor(async () => expect(await listUserStorageKeys()).toEqual([]));
   });
 });
