@@ -98,4 +98,5 @@ export default defineConfig([
       ],
     },
   },
+  { files: ['test/contracts/**'], rules: { 'jest/no-export': 'off' } },
 ]);
