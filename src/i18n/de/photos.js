@@ -1,4 +1,11 @@
 export default {
+  add: 'Fotos hinzufügen',
+  cover: 'Titelbild',
+  moveEarlier: 'Foto {{position}} nach vorne schieben',
+  moveLater: 'Foto {{position}} nach hinten schieben',
+  remove: 'Foto {{position}} entfernen',
+  photoCount: '{{photoCount}} von {{max}} Fotos. Das erste ist das Titelbild.',
+  uploading: 'Foto {{position}} von {{count}} wird hochgeladen',
   errors: {
     'photo-unreadable':
       'Wir konnten dieses Foto nicht öffnen. Wähle ein anderes JPEG-, PNG- oder WebP-Bild.',

@@ -1,4 +1,11 @@
 export default {
+  add: 'Add photos',
+  cover: 'Cover',
+  moveEarlier: 'Move photo {{position}} earlier',
+  moveLater: 'Move photo {{position}} later',
+  remove: 'Remove photo {{position}}',
+  photoCount: '{{photoCount}} of {{max}} photos. The first one is the cover.',
+  uploading: 'Uploading photo {{position}} of {{count}}',
   errors: {
     'photo-unreadable': 'We couldn’t open this photo. Choose another JPEG, PNG or WebP image.',
     'photo-too-large': 'This photo is larger than {{limit}} MB. Choose a smaller one.',
