@@ -1,4 +1,6 @@
+import { isSameSlot } from '../../src/domain/availability.js';
 import { OperationError } from '../../src/domain/errors.js';
+import { ACTIVE_BOOKING_STATUSES } from '../../src/domain/roomBookings.js';
 import { listUpcomingSlots } from '../../src/domain/schedule.js';
 
 export function readUpcomingBookings({ db, clock }, transaction, courseId) {
@@ -6,13 +8,9 @@ export function readUpcomingBookings({ db, clock }, transaction, courseId) {
     db
       .collection('roomBookings')
       .where('courseId', '==', courseId)
-      .where('status', 'in', ['held', 'requested', 'confirmed'])
+      .where('status', 'in', ACTIVE_BOOKING_STATUSES)
       .where('start', '>', clock.now()),
   );
-}
-
-function isSameSlot(a, b) {
-  return a.start.getTime() === b.start.getTime() && a.end.getTime() === b.end.getTime();
 }
 
 /** Once a room is booked, time and venue are fixed and the capacity is at most the room's. */
