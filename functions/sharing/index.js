@@ -1,1 +1,3 @@
-export const operations = {};
+import { getCoursePage } from './getCoursePage.js';
+
+export const httpHandlers = { getCoursePage };

@@ -1,3 +1,5 @@
+export const APP_URL = 'studiolo://';
+
 const COURSE_PAGE_PATTERN = /\/getCoursePage\/([A-Za-z0-9][\w-]{0,199})\/?(?:[?#].*)?$/;
 
 export function getCoursePageUrl(functionsUrl, courseId) {
@@ -5,7 +7,7 @@ export function getCoursePageUrl(functionsUrl, courseId) {
 }
 
 export function getCourseAppUrl(courseId) {
-  return `studiolo://course/${courseId}`;
+  return `${APP_URL}course/${courseId}`;
 }
 
 /** Returns the route of a course page URL, and any other `url` unchanged. */

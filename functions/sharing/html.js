@@ -1,0 +1,20 @@
+const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
+/** Text that `markup` inserts without escaping. */
+export class TrustedHtml {
+  constructor(text) {
+    this.text = text;
+  }
+}
+
+function serializeValue(value) {
+  if (value instanceof TrustedHtml) return value.text;
+  if (Array.isArray(value)) return value.map(serializeValue).join('');
+  if (value === null || value === false) return '';
+  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]);
+}
+
+/** A template tag that escapes every value except nested templates. Null and false are omitted. */
+export function markup(strings, ...values) {
+  return new TrustedHtml(String.raw({ raw: strings }, ...values.map(serializeValue)));
+}
