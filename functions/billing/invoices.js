@@ -1,5 +1,6 @@
 import { toLocalDate } from '../../src/domain/dates.js';
 import { calculateVat } from '../../src/domain/pricing.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 
 /** Takes the issuer's next number. The counter commits with the document, so there is no gap. */
 async function takeNextNumber({ clock }, transaction, { issuerId, timeZone }) {
@@ -10,7 +11,7 @@ async function takeNextNumber({ clock }, transaction, { issuerId, timeZone }) {
   return { year, sequenceNumber, number: `${year}-${String(sequenceNumber).padStart(4, '0')}` };
 }
 
-/** Numbers and stores an immutable invoice or credit note. */
+/** Numbers and stores an immutable invoice or credit note, and queues its PDF. */
 export async function issueDocument(context, transaction, document) {
   const numbering = await takeNextNumber(context, transaction, {
     issuerId: document.issuerId,
@@ -23,6 +24,7 @@ export async function issueDocument(context, transaction, document) {
     issuedAt: context.clock.now(),
     pdfUrl: `${context.config.functionsUrl}/getInvoicePdf/${document.id}`,
   });
+  enqueueJob(context, transaction, 'storeInvoicePdf', { invoiceId: document.id });
   return numbering.number;
 }
 

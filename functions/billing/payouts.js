@@ -11,6 +11,18 @@ import { startRunOnce } from './startRunOnce.js';
 
 export const SELLER_PAGE_SIZE = 25;
 
+/** The payout's amount is grossCents - refundCents - feeCents - processingCents + returnedCents. */
+function summarizeEntries(entries) {
+  const selectType = (type) => entries.filter((entry) => entry.type === type);
+  return {
+    grossCents: sumCents(selectType('sale'), 'grossCents'),
+    refundCents: 0 - sumCents(selectType('refund'), 'grossCents'),
+    feeCents: sumCents(entries, 'feeCents'),
+    processingCents: sumCents(entries, 'processingCents'),
+    returnedCents: sumCents(selectType('payout-reversal'), 'netCents'),
+  };
+}
+
 /** Debits the ledger and queues the gateway call. Returns null if there is nothing to pay. */
 async function createPayout(context, transaction, { sellerId, payoutId }) {
   const verification = await transaction.get(`verifications/${sellerId}`);
@@ -28,7 +40,7 @@ async function createPayout(context, transaction, { sellerId, payoutId }) {
     status: 'pending',
     date: toLocalDate(context.clock.now(), timeZone),
     failureReason: null,
-    entryCount: entries.length,
+    totals: summarizeEntries(entries),
     legalName,
     paymentAccountId,
     ibanLast4,
