@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
@@ -31,7 +31,7 @@ export async function stopApp() {
   if (view?.toJSON()) {
     for (const control of findUnnamedControls(view.UNSAFE_root)) unnamedControls.add(control);
   }
-  cleanup();
+  await cleanupAsync();
   await terminate(firebase.db);
   await deleteApp(firebase.app);
 }
