@@ -5,6 +5,15 @@ async function openMap({ page, waitForIdle }) {
   await waitForIdle();
 }
 
+async function selectMapPin({ page, waitForIdle }) {
+  await page.getByRole('searchbox').fill('yoga');
+  await openMap({ page, waitForIdle });
+  await page
+    .getByRole('button', { name: /, €|^\d+ courses/ })
+    .first()
+    .click();
+}
+
 export default [
   { name: 'list', login: 'participant', path: '/' },
   { name: 'loading', path: '/', state: 'loading' },
@@ -30,12 +39,14 @@ export default [
     },
   },
   { name: 'location-denied', login: 'participant', path: '/', locationPermission: 'denied' },
+  { name: 'map', path: '/', steps: openMap },
+  { name: 'map-selected', path: '/', steps: selectMapPin },
   {
-    name: 'map',
+    name: 'map-offline',
     path: '/',
     async steps(controls) {
       await openMap(controls);
-      await controls.page.getByRole('button', { name: /, €/ }).first().dispatchEvent('click');
+      await controls.goOffline();
     },
   },
 ];

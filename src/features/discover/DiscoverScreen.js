@@ -21,7 +21,7 @@ function CityPromptScreen({ searchPlace }) {
   const { profile } = useSession();
   return (
     <Screen tab eyebrow={t('title')} title={t('place.title')} subtitle={t('place.prompt')}>
-      <PlaceChooser searchPlace={searchPlace} initialText={profile?.city} />
+      <PlaceChooser searchPlace={searchPlace} defaultText={profile?.city} />
     </Screen>
   );
 }
@@ -64,11 +64,13 @@ export function DiscoverScreen({ unreadNotificationCount = 0 }) {
             search={search}
             onClearFilters={clearFilters}
           />
+          <ViewToggle isMapVisible onPress={() => setIsMapVisible(false)} />
         </>
       ) : (
         <CourseList
           search={search}
           header={header}
+          onShowMap={() => setIsMapVisible(true)}
           noResults={
             <NoResults
               search={search}
@@ -79,9 +81,6 @@ export function DiscoverScreen({ unreadNotificationCount = 0 }) {
           }
         />
       )}
-      {search ? (
-        <ViewToggle isMapVisible={isMapVisible} onPress={() => setIsMapVisible(!isMapVisible)} />
-      ) : null}
       {search && openSheet === 'filters' ? (
         <FilterSheet search={search} onApply={updateSearch} onClose={closeSheet} />
       ) : null}

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ChoiceField,
-  FormChoiceField,
+  Field,
   FormDateField,
   FormTextField,
+  SegmentedControl,
   Sheet,
   useZodForm,
 } from '../../components/index.js';
@@ -118,15 +119,16 @@ export function FilterSheet({ search, onApply, onClose }) {
         </View>
       }
     >
-      <FormChoiceField
-        form={form}
-        name="radiusKm"
-        label={t('filters.radius')}
-        options={RADIUS_OPTIONS_KM.map((radiusKm) => ({
-          value: radiusKm,
-          label: t('filters.radiusOption', { radiusKm }),
-        }))}
-      />
+      <Field label={t('filters.radius')}>
+        <SegmentedControl
+          value={form.values.radiusKm}
+          onChange={(radiusKm) => form.setFieldValue('radiusKm', radiusKm)}
+          options={RADIUS_OPTIONS_KM.map((radiusKm) => ({
+            value: radiusKm,
+            label: t('filters.radiusOption', { radiusKm }),
+          }))}
+        />
+      </Field>
       <DateRangeFields form={form} timeZone={search.timeZone} />
       <FieldPair>
         <FormTextField {...priceFieldProps} name="minPriceCents" label={t('filters.minPrice')} />

@@ -10,10 +10,11 @@ import { useServices } from '../../services/ServicesProvider.js';
 import { PlaceSuggestions } from '../places/index.js';
 
 /** Chooses a city or the device's location. `searchPlace` is the result of useSearchPlace. */
-export function PlaceChooser({ searchPlace, initialText = '', onChosen }) {
+export function PlaceChooser({ searchPlace, defaultText = '', onChosen }) {
   const { t } = useTranslation('discover');
   const { externalApps } = useServices();
-  const [text, setText] = useState(initialText);
+  const [typedText, setTypedText] = useState(null);
+  const text = typedText ?? defaultText;
   const [attemptStatus, setAttemptStatus] = useState(null);
   const status = attemptStatus ?? (searchPlace.place ? null : searchPlace.locationStatus);
 
@@ -36,7 +37,7 @@ export function PlaceChooser({ searchPlace, initialText = '', onChosen }) {
           icon={MapPin}
           label={t('place.cityLabel')}
           value={text}
-          onChangeText={setText}
+          onChangeText={setTypedText}
           maxLength={MAX_ADDRESS_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
@@ -47,7 +48,7 @@ export function PlaceChooser({ searchPlace, initialText = '', onChosen }) {
       </View>
       {status === 'denied' ? (
         <Banner
-          tone="neutral"
+          tone="primary"
           message={t('place.denied')}
           action={{
             label: t('common:actions.openSettings'),

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/index.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
 
-export function ViewToggle({ isMapVisible, onPress }) {
+export function ViewToggle({ isMapVisible = false, onPress }) {
   const { t } = useTranslation('discover');
   return (
     <Touchable onPress={onPress} style={styles.toggle}>

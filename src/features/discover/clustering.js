@@ -3,10 +3,8 @@ import Supercluster from 'supercluster';
 import { getCircleBounds } from '../../domain/geography.js';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 48;
 const MAX_ZOOM = 17;
-// A region exactly at a zoom level could round down to the previous one.
-const ZOOM_MARGIN = 0.3;
 
 export function createRegion(center, radiusKm) {
   const { south, north, west, east } = getCircleBounds(center, radiusKm);
@@ -38,7 +36,7 @@ export function createClusterIndex(listings) {
  */
 export function listClusters(index, { region, mapWidth }) {
   const zoom = getZoom(region, mapWidth);
-  const features = index.getClusters([-180, -85, 180, 85], Math.min(zoom, MAX_ZOOM));
+  const features = index.getClusters([-180, -85, 180, 85], Math.min(Math.round(zoom), MAX_ZOOM));
 
   return features.map(({ geometry, properties }) => {
     const [lng, lat] = geometry.coordinates;
@@ -51,7 +49,7 @@ export function listClusters(index, { region, mapWidth }) {
       .map((leaf) => leaf.properties.listing)
       .sort((a, b) => a.start - b.start);
     const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
-    const scale = 2 ** (zoom - expansionZoom - ZOOM_MARGIN);
+    const scale = 2 ** (zoom - expansionZoom);
     const expandedRegion = {
       latitude: lat,
       longitude: lng,

@@ -1,5 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { queryKeys, useFirebase } from '../../api/index.js';
 import { fetchListingPage, fetchMapListings } from '../../api/listings.js';
@@ -20,6 +26,17 @@ function attachFallbackData(query, data) {
   return { ...query, data, isRefetching: query.isFetching, isRefetchError: query.isError };
 }
 
+/** A tab stays mounted, so returning to it does not refetch by itself. */
+function useRefetchOnFocus() {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: queryKeys.discover('list'), type: 'active', stale: true };
+      queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
+}
+
 /** An infinite query with a flat `data`. Until the server answers, that is the stored results. */
 export function useListings(search) {
   const { db } = useFirebase();
@@ -32,6 +49,8 @@ export function useListings(search) {
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     enabled: search !== null,
   });
+  useRefetchOnFocus();
+
   const pages = query.data?.pages;
   const listings = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 

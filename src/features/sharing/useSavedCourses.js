@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -22,9 +22,23 @@ function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items);
 }
 
+function keepFirstPage(data) {
+  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
 export function useSavedCourses() {
   const { db } = useFirebase();
   const { userId } = useSession();
+  const queryClient = useQueryClient();
+
+  // The next opening refetches every cached page.
+  useEffect(
+    () => () => {
+      queryClient.setQueryData(queryKeys.favorites('list', userId), keepFirstPage);
+    },
+    [queryClient, userId],
+  );
+
   return useInfiniteQuery({
     queryKey: queryKeys.favorites('list', userId),
     queryFn: ({ pageParam }) => fetchSavedCoursePage(db, { userId, cursor: pageParam }),

@@ -53,7 +53,7 @@ export default {
   },
   empty: {
     title: 'No courses match',
-    filtered: 'Nothing within {{radiusKm}} km fits your search and filters.',
+    filtered: 'Nothing within {{radiusKm}} km fits these filters.',
     unfiltered: 'There are no upcoming courses within {{radiusKm}} km yet.',
     clearFilters: 'Clear filters',
     widenRadius: 'Search within {{radiusKm}} km',
