@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../components/index.js';
-
-export default function TicketsRoute() {
-  const { t } = useTranslation('auth');
-  return <Screen tab title={t('tabs.tickets')} />;
-}
+export { MyTicketsScreen as default } from '../../features/tickets/index.js';

@@ -1,1 +1,131 @@
-export default {};
+export default {
+  title: 'Meine Tickets',
+  ticket: 'Ticket',
+  guestMessage: 'Hier findest du deine Tickets und Mehrfachkarten, auch ohne Verbindung.',
+  offline: 'Du bist offline. Deine Tickets funktionieren trotzdem.',
+  tabs: { upcoming: 'Anstehend', passes: 'Karten', past: 'Vergangen' },
+  empty: {
+    action: 'Kurs finden',
+    upcoming: {
+      title: 'Keine anstehenden Tickets',
+      message: 'Buch einen Kurs, dann erscheint dein Ticket hier.',
+    },
+    passes: {
+      title: 'Keine Mehrfachkarten',
+      message:
+        'Viele wöchentliche Kurse bieten Mehrfachkarten an. Du findest sie unter den Terminen.',
+    },
+    past: {
+      title: 'Keine vergangenen Tickets',
+      message: 'Hier erscheinen die Kurse, die du besucht hast.',
+    },
+  },
+  seatCount_one: '{{count}} Ticket',
+  seatCount_other: '{{count}} Tickets',
+  showTickets_one: 'Ticket anzeigen',
+  showTickets_other: '{{count}} Tickets anzeigen',
+  seatPosition: 'Ticket {{position}} von {{seatCount}}',
+  previousSeat: 'Vorheriges Ticket',
+  nextSeat: 'Nächstes Ticket',
+  qrCode: 'QR-Code des Tickets',
+  worksOffline: 'Funktioniert ohne Verbindung',
+  status: {
+    cancelled: 'Storniert',
+    checkedIn: 'Eingecheckt',
+    checkedInAt: 'Eingecheckt um {{checkedInAt, time}}',
+    attended: 'Du warst dabei',
+    ended: 'Dieser Termin ist vorbei',
+  },
+  cancellationReasons: {
+    'buyer-cancelled': 'Du hast dieses Ticket storniert',
+    'seller-cancelled': 'Die Kursleitung hat den Termin abgesagt',
+    'room-cancelled': 'Das Studio hat den Termin abgesagt',
+    admin: 'Studiolo hat dieses Ticket storniert',
+    chargeback: 'Die Zahlung wurde zurückgebucht',
+  },
+  refundIssued: '{{cents, money}} werden auf dein Zahlungsmittel erstattet.',
+  refundPending: '{{cents, money}} sind auf dem Weg zurück zu dir.',
+  visitReturned: 'Der Besuch wurde deiner Karte wieder gutgeschrieben.',
+  rate: { short: 'Bewerten', long: 'Kurs bewerten', label: '{{title}} bewerten' },
+  actions: {
+    directions: 'Route',
+    calendar: 'Kalender',
+    chat: 'Chat',
+    more: 'Mehr',
+    viewCourse: 'Zum Kurs',
+    receipt: 'Beleg',
+  },
+  directionsFailed: 'Die Karten-App ließ sich nicht öffnen.',
+  more: {
+    title: 'Dein Ticket',
+    openUntil: 'Bis {{deadline}} kannst du kostenlos umbuchen oder stornieren.',
+    closedSince: 'Umbuchen und kostenlos stornieren war bis {{deadline}} möglich.',
+    checkedIn: 'Du bist eingecheckt, deshalb lässt sich das Ticket nicht mehr ändern.',
+  },
+  cancel: {
+    action: 'Ticket stornieren',
+    title: 'Dieses Ticket stornieren?',
+    refundMessage: 'Du bekommst {{cents, money}} zurück, und dieser QR-Code wird ungültig.',
+    passMessage: 'Der Besuch wird deiner Karte gutgeschrieben, und dieser QR-Code wird ungültig.',
+    freeMessage: 'Dein Platz wird frei, und dieser QR-Code wird ungültig.',
+    keep: 'Ticket behalten',
+    done: 'Ticket storniert',
+  },
+  changeDate: {
+    title: 'Termin ändern',
+    message: 'Du zahlst nichts dazu. Du bekommst einen neuen QR-Code, der alte wird ungültig.',
+    finalMessage:
+      'Dieser Termin ist in weniger als 24 Stunden. Danach kannst du nicht mehr umbuchen oder stornieren.',
+    noDates: 'Dieser Kurs hat gerade keine weiteren Termine.',
+    passExpired: 'Deine Karte läuft vor diesem Termin ab',
+    confirm: 'Ticket umbuchen',
+    keep: 'Termin behalten',
+    done: 'Umgebucht auf {{start, dateTime}}',
+  },
+  calendar: {
+    title: 'Zum Kalender hinzufügen',
+    session: 'Dieser Termin',
+    series: 'Alle {{sessionCount}} gebuchten Termine',
+    notes: 'Dein Ticket findest du in der Studiolo-App.',
+    added_one: 'Zum Kalender hinzugefügt',
+    added_other: '{{count}} Termine zum Kalender hinzugefügt',
+    denied: 'Studiolo hat keinen Zugriff auf deinen Kalender. Erlaube ihn in den Einstellungen.',
+    unavailable:
+      'Auf diesem Telefon gibt es keinen Kalender, in den sich Termine eintragen lassen.',
+  },
+  reminders: {
+    enable: 'Vor dem Start erinnern',
+    enabled: 'Wir erinnern dich 24 Stunden und 2 Stunden vorher.',
+    body: {
+      '24h': 'Morgen um {{start, time}} · {{venue}}',
+      '2h': 'Beginn um {{start, time}} · {{venue}}. Tippe für dein Ticket.',
+    },
+  },
+  passes: {
+    name: '{{visits}}er-Karte',
+    visitsLeft: 'Noch {{visitsLeft}} von {{visits}} Besuchen',
+    validUntil: 'Gültig bis {{expiresAt, fullDate}}',
+    book: 'Termin buchen',
+    return: 'Zurückgeben',
+    returnTitle: 'Diese Karte zurückgeben?',
+    returnMessage: 'Du bekommst {{cents, money}} zurück, und die {{visits}} Besuche verfallen.',
+    returnConfirm: 'Karte zurückgeben',
+    keep: 'Karte behalten',
+    returned: 'Karte zurückgegeben',
+  },
+  errors: {
+    'cancellation-closed': 'Dieses Ticket lässt sich nicht mehr umbuchen oder stornieren.',
+    'pass-not-returnable':
+      'Du kannst nur eine unbenutzte Karte zurückgeben, innerhalb von 14 Tagen nach dem Kauf.',
+  },
+  notificationTypes: {
+    'session-cancelled': {
+      title: '{{title}} fällt aus',
+      body: 'Der Termin am {{start, dateTime}} findet nicht statt. Du bekommst dein Geld oder deinen Besuch zurück.',
+    },
+    'session-changed': {
+      title: '{{title}} hat sich geändert',
+      body: 'Der Kurs findet jetzt am {{start, dateTime}} statt, Adresse: {{address}}. Bis zum Beginn kannst du kostenlos stornieren.',
+    },
+  },
+};

@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { colors, radii, sizes, spacing } from '../../theme/index.js';
+import { CourseCover } from './CourseCover.js';
+import { useDayLabel } from './useDayLabel.js';
+
+/** The tickets of the user's next session. */
+export function NextTicketCard({ tickets, now }) {
+  const { t } = useTranslation('tickets');
+  const { formatTime } = useFormat();
+  const router = useRouter();
+  const [ticket] = tickets;
+  const dayLabel = useDayLabel(ticket, now);
+
+  return (
+    <Touchable onPress={() => router.push(`/ticket/${ticket.id}`)} style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <Text variant="label" color="onPrimaryMuted">
+            {dayLabel}
+          </Text>
+          <Text variant="display" color="cream">
+            {formatTime(ticket.start, ticket.timeZone)}
+          </Text>
+          <Text variant="rowTitle" color="onPrimary" numberOfLines={3}>
+            {ticket.title}
+          </Text>
+          <Text variant="supporting" color="onPrimaryMuted" numberOfLines={2}>
+            {ticket.venueName || ticket.address}
+          </Text>
+        </View>
+        <CourseCover item={ticket} style={styles.cover} />
+      </View>
+      <View style={styles.action}>
+        <Icon icon={QrCode} color="onPrimary" />
+        <Text variant="bodyMedium" color="onPrimary" style={styles.text}>
+          {t('showTickets', { count: tickets.length })}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
+  },
+  summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
+  text: { flex: 1, gap: 2 },
+  cover: { width: 88, height: 108, borderTopLeftRadius: 44, borderTopRightRadius: 44 },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.primaryRaised,
+  },
+});

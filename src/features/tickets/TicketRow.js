@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, ListRow } from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { CourseCover } from './CourseCover.js';
+
+/** One session's tickets. Pressing the row opens `ticket`. */
+export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = false }) {
+  const { t } = useTranslation('tickets');
+  const { formatShortDate, formatTime } = useFormat();
+  const router = useRouter();
+  const { title, start, timeZone } = ticket;
+  const isCancelled = ticket.status === 'cancelled';
+
+  return (
+    <View style={styles.container}>
+      <ListRow
+        leading={<CourseCover item={ticket} />}
+        eyebrow={`${formatShortDate(start, timeZone)} · ${formatTime(start, timeZone)}`}
+        title={title}
+        subtitle={`${t('seatCount', { count: seatCount })} · ${ticket.venueName || ticket.address}`}
+        numberOfLines={2}
+        chevron={!canRate}
+        onPress={() => router.push(`/ticket/${ticket.id}`)}
+        style={styles.row}
+      >
+        {isCancelled ? <Badge label={t('status.cancelled')} tone="error" /> : null}
+        {!isCancelled && ticket.checkIn !== 'none' ? (
+          <Badge label={t('status.checkedIn')} tone="success" />
+        ) : null}
+      </ListRow>
+      {canRate ? (
+        <Button
+          compact
+          variant="outline"
+          label={t('rate.short')}
+          accessibilityLabel={t('rate.label', { title })}
+          onPress={() => router.push(`/rate/${ticket.courseId}`)}
+        />
+      ) : null}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useTicket, useUpcomingTickets } from '../../api/tickets.js';
+import {
+  Button,
+  ErrorState,
+  QueryContent,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { canRateAfterTicket, listSeats } from '../../domain/tickets.js';
+import { useFullBrightness } from '../../services/useFullBrightness.js';
+import { radii, spacing } from '../../theme/index.js';
+import { RequireAccount } from '../auth/index.js';
+import { ReminderPrompt } from './ReminderPrompt.js';
+import { SeatPager } from './SeatPager.js';
+import { TicketActions } from './TicketActions.js';
+
+function LoadedTicket({ ticket, onSelectTicket }) {
+  const { t } = useTranslation('tickets');
+  const router = useRouter();
+  const now = useCurrentTime();
+  const upcomingTickets = useUpcomingTickets().data ?? [];
+  const seats = listSeats(upcomingTickets, ticket);
+  const position = seats.indexOf(ticket) + 1;
+  const isValid = ticket.status === 'valid';
+  useFullBrightness(isValid && ticket.end > now);
+
+  function selectRemainingSeat() {
+    const remainingSeat = seats.find(({ id }) => id !== ticket.id);
+    if (remainingSeat) onSelectTicket(remainingSeat.id);
+  }
+
+  return (
+    <Screen
+      tone="plum"
+      padded={false}
+      fallbackHref="/tickets"
+      barTitle={
+        seats.length > 1 ? t('seatPosition', { position, seatCount: seats.length }) : t('ticket')
+      }
+      footer={
+        canRateAfterTicket(ticket, now) ? (
+          <Button
+            variant="onDark"
+            label={t('rate.long')}
+            onPress={() => router.push(`/rate/${ticket.courseId}`)}
+          />
+        ) : null
+      }
+    >
+      <SeatPager
+        key={seats.map(({ id }) => id).join()}
+        seats={seats}
+        index={position - 1}
+        now={now}
+        onSelectTicket={onSelectTicket}
+      />
+      <TicketActions
+        ticket={ticket}
+        upcomingTickets={upcomingTickets}
+        now={now}
+        onCancelled={selectRemainingSeat}
+      />
+      {isValid && ticket.start > now ? <ReminderPrompt style={styles.prompt} /> : null}
+    </Screen>
+  );
+}
+
+function TicketLoader({ initialTicketId }) {
+  const { t } = useTranslation('tickets');
+  const [ticketId, setTicketId] = useState(initialTicketId);
+  const query = useTicket(ticketId);
+
+  if (query.data) return <LoadedTicket ticket={query.data} onSelectTicket={setTicketId} />;
+  return (
+    <Screen barTitle={t('ticket')} fallbackHref="/tickets">
+      <QueryContent
+        query={query}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton height={500} radius={radii.sheet} />
+          </SkeletonGroup>
+        }
+      >
+        {() => <ErrorState error={{ code: 'not-found' }} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function TicketScreen() {
+  const { t } = useTranslation('tickets');
+  const { ticketId } = useLocalSearchParams();
+
+  return (
+    <RequireAccount title={t('ticket')} message={t('guestMessage')}>
+      <TicketLoader key={ticketId} initialTicketId={ticketId} />
+    </RequireAccount>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { marginHorizontal: spacing.screen } });

@@ -1,0 +1,3 @@
+export function formatVenue({ venueName, address }) {
+  return [venueName, address].filter(Boolean).join(', ');
+}

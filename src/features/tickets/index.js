@@ -1,0 +1,3 @@
+export { MyTicketsScreen } from './MyTicketsScreen.js';
+export { TicketBackgroundTasks } from './TicketBackgroundTasks.js';
+export { TicketScreen } from './TicketScreen.js';
