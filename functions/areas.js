@@ -40,7 +40,7 @@ const AREAS = [
 
 /**
  * Returns a Map of what the areas export as `exportName`: `operations`, `jobs`, `scheduledTasks`,
- * `webhookHandlers` or `httpHandlers`.
+ * `documentTriggers`, `webhookHandlers` or `httpHandlers`.
  */
 export function collectFromAreas(exportName) {
   return new Map(AREAS.flatMap((area) => Object.entries(area[exportName] ?? {})));

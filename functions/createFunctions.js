@@ -52,6 +52,14 @@ export function createFunctions({ getContext, secrets = [] }) {
       runScheduledTasks(getContext()),
     ),
     ...Object.fromEntries(
+      [...collectFromAreas('documentTriggers')].map(([name, { document, handler }]) => [
+        name,
+        onDocumentCreated({ ...backgroundOptions, document, retry: true }, (event) =>
+          handler(getContext(), event.params),
+        ),
+      ]),
+    ),
+    ...Object.fromEntries(
       httpHandlers.map(([name, handler]) => [
         name,
         onRequest(options, (request, response) => handler(getContext(), request, response)),

@@ -33,6 +33,7 @@ export const {
   executeOperation,
   uploadPhoto,
   runJob,
+  onMessageCreated,
   runScheduledTasks,
   paymentWebhook,
   getPhoto,

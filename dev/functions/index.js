@@ -18,6 +18,7 @@ export const {
   executeOperation,
   uploadPhoto,
   runJob,
+  onMessageCreated,
   paymentWebhook,
   getPhoto,
   getInvoicePdf,
