@@ -1,4 +1,4 @@
-import { colors } from '../../../src/theme/tokens.js';
+import { colors } from './colors.js';
 
 // A block is `{ height, draw(y) }`. Measuring before drawing lets a page break fall between blocks.
 

@@ -1,5 +1,5 @@
-import { colors } from '../../../src/theme/tokens.js';
 import { createRow, createRule, createSpace, createStack } from './blocks.js';
+import { colors } from './colors.js';
 import { layOutText } from './text.js';
 
 // Positions in points on an A4 page.

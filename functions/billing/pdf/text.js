@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 
-import { colors } from '../../../src/theme/tokens.js';
+import { colors } from './colors.js';
 
 const resolvePackageFile = createRequire(import.meta.url).resolve;
 

@@ -1,0 +1,142 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  collection,
+  doc,
+  getAggregateFromServer,
+  limit,
+  query,
+  sum,
+  where,
+} from 'firebase/firestore';
+
+import { getNextPayoutRunStart } from '../domain/payouts.js';
+import { fetchDocuments } from './documents.js';
+import { useLiveQuery } from './liveQuery.js';
+import { usePagedQuery } from './pagedQuery.js';
+import { queryKeys } from './queryKeys.js';
+import { runRequest } from './runRequest.js';
+import { useSession } from './session/SessionProvider.js';
+import { createPersistenceOptions } from './storage/queryPersistence.js';
+import { useFirebase } from './useFirebase.js';
+
+const PAGE_SIZE = 20;
+const MAX_OPEN_DISPUTES = 20;
+const NO_EARNINGS = { totalCents: 0, dueCents: 0 };
+
+const persistenceOptions = createPersistenceOptions({ group: 'finance' });
+
+async function fetchNetCents(entries) {
+  const snapshot = await runRequest(() =>
+    getAggregateFromServer(entries, { netCents: sum('netCents') }),
+  );
+  return snapshot.data().netCents;
+}
+
+async function fetchEarnings(entries, payoutAt) {
+  const [totalCents, dueCents] = await Promise.all([
+    fetchNetCents(entries),
+    fetchNetCents(query(entries, where('availableAt', '<=', payoutAt))),
+  ]);
+  return { totalCents, dueCents };
+}
+
+async function fetchFrozenEarnings(db, sellerId, unpaidEntries, payoutAt) {
+  const disputes = await fetchDocuments(
+    query(
+      collection(db, 'disputes'),
+      where('sellerId', '==', sellerId),
+      where('status', '==', 'open'),
+      limit(MAX_OPEN_DISPUTES),
+    ),
+  );
+  if (disputes.length === 0) return NO_EARNINGS;
+  const orderIds = disputes.map(({ orderId }) => orderId);
+  return fetchEarnings(query(unpaidEntries, where('orderId', 'in', orderIds)), payoutAt);
+}
+
+/** Sums only entries without a payout, so its cost does not grow with the seller's history. */
+export async function fetchBalance(db, sellerId, now) {
+  const payoutAt = getNextPayoutRunStart(now);
+  const unpaidEntries = query(
+    collection(db, 'ledgerEntries'),
+    where('sellerId', '==', sellerId),
+    where('payoutId', '==', null),
+  );
+  const [unpaid, frozen] = await Promise.all([
+    fetchEarnings(unpaidEntries, payoutAt),
+    fetchFrozenEarnings(db, sellerId, unpaidEntries, payoutAt),
+  ]);
+  const dueCents = unpaid.dueCents - frozen.dueCents;
+  const frozenCents = frozen.totalCents;
+  return {
+    payoutAt,
+    dueCents,
+    frozenCents,
+    laterCents: unpaid.totalCents - frozenCents - dueCents,
+  };
+}
+
+/** `{ payoutAt, dueCents, laterCents, frozenCents }`; the three amounts sum to the balance. */
+export function useBalance() {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return useQuery({
+    queryKey: queryKeys.finance('balance', userId),
+    queryFn: () => fetchBalance(db, userId, new Date()),
+    refetchOnMount: 'always',
+    ...persistenceOptions,
+  });
+}
+
+/** The stored totals of `months` (at most 30). A month without bookings has no document. */
+export function useMonthlyTotals(months) {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.finance('monthlyTotals', userId, months),
+    createSource: () =>
+      query(
+        collection(db, 'monthlyTotals'),
+        where('sellerId', '==', userId),
+        where('month', 'in', months),
+      ),
+    ...persistenceOptions,
+  });
+}
+
+export function usePayouts({ enabled }) {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return usePagedQuery({
+    queryKey: queryKeys.payouts('list', userId),
+    createSource: () => query(collection(db, 'payouts'), where('userId', '==', userId)),
+    order: [['createdAt', 'desc']],
+    pageSize: PAGE_SIZE,
+    enabled,
+    ...persistenceOptions,
+  });
+}
+
+export function usePayout(payoutId) {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.payouts('detail', userId, payoutId),
+    createSource: () => doc(db, 'payouts', payoutId),
+  });
+}
+
+export function usePayoutEntries(payoutId) {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return usePagedQuery({
+    queryKey: queryKeys.payouts('entries', userId, payoutId),
+    createSource: () =>
+      query(
+        collection(db, 'ledgerEntries'),
+        where('sellerId', '==', userId),
+        where('payoutId', '==', payoutId),
+      ),
+    order: [['createdAt', 'desc']],
+  });
+}

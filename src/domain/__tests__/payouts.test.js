@@ -1,0 +1,10 @@
+import { getNextPayoutRunStart } from '../payouts.js';
+
+test.each([
+  ['2027-03-07T23:30:00Z', '2027-03-08T06:00:00Z'],
+  ['2027-03-08T05:59:59Z', '2027-03-08T06:00:00Z'],
+  ['2027-03-08T06:00:00Z', '2027-03-15T06:00:00Z'],
+  ['2027-12-31T12:00:00Z', '2028-01-03T06:00:00Z'],
+])('the next payout run after %s starts at %s', (now, expectedStart) => {
+  expect(getNextPayoutRunStart(new Date(now))).toEqual(new Date(expectedStart));
+});

@@ -1,0 +1,25 @@
+import { getPurchaseStatus, isPurchase } from '../purchases.js';
+
+const PAID_ORDER = { status: 'paid', totalCents: 4000, refundedCents: 0, creditedCents: 0 };
+
+test.each([
+  ['paid', {}],
+  ['booked', { totalCents: 0 }],
+  ['authorized', { status: 'authorized' }],
+  ['refunding', { refundedCents: 2000 }],
+  ['partly-refunded', { refundedCents: 2000, creditedCents: 2000 }],
+  ['refunded', { status: 'refunded', refundedCents: 4000, creditedCents: 4000 }],
+  ['cancelled', { status: 'refunded', totalCents: 0 }],
+  ['returned', { status: 'failed', refundedCents: 4000 }],
+  ['failed', { status: 'failed' }],
+])('the purchase status is %s for %j', (expectedStatus, changes) => {
+  expect(getPurchaseStatus({ ...PAID_ORDER, ...changes })).toBe(expectedStatus);
+});
+
+test('an abandoned checkout is no purchase', () => {
+  expect(isPurchase({ status: 'failed', refundedCents: 0 })).toBe(false);
+});
+
+test('a returned late payment is a purchase', () => {
+  expect(isPurchase({ status: 'failed', refundedCents: 4000 })).toBe(true);
+});

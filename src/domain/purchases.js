@@ -1,0 +1,31 @@
+/** An abandoned or replaced checkout moved no money, so the purchase history leaves it out. */
+export function isPurchase({ status, refundedCents }) {
+  return refundedCents > 0 || (status !== 'pending' && status !== 'failed');
+}
+
+/** Returns the order's state from the buyer's point of view. */
+export function getPurchaseStatus({ status, totalCents, refundedCents, creditedCents }) {
+  if (status === 'failed') return refundedCents > 0 ? 'returned' : 'failed';
+  if (status === 'pending' || status === 'authorized') return status;
+  // A refund counts as credited once the gateway has confirmed it.
+  if (refundedCents > creditedCents) return 'refunding';
+  if (refundedCents > 0) return refundedCents === totalCents ? 'refunded' : 'partly-refunded';
+  if (status === 'refunded') return 'cancelled';
+  return totalCents > 0 ? 'paid' : 'booked';
+}
+
+/** Groups an order's items by session or slot. A pass is one group without `start`. */
+export function groupOrderItems(items) {
+  const groups = new Map();
+  for (const { id, start, end, visits, priceCents, isRevoked } of items) {
+    const key = start?.getTime();
+    if (!groups.has(key)) {
+      groups.set(key, { id, start, end, visits, quantity: 0, revokedCount: 0, totalCents: 0 });
+    }
+    const group = groups.get(key);
+    group.quantity += 1;
+    group.revokedCount += isRevoked ? 1 : 0;
+    group.totalCents += priceCents;
+  }
+  return [...groups.values()];
+}

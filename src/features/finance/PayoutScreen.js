@@ -1,0 +1,105 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePayout, usePayoutEntries } from '../../api/finance.js';
+import {
+  Badge,
+  Banner,
+  ConnectionBanner,
+  ErrorState,
+  List,
+  QueryContent,
+  Screen,
+  ScreenTitle,
+  Text,
+} from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { useServices } from '../../services/ServicesProvider.js';
+import { spacing } from '../../theme/index.js';
+import { RequireAccount } from '../auth/index.js';
+import { AmountBreakdown } from './AmountBreakdown.js';
+import { describePayoutFailure, PAYOUT_TONES } from './payoutStatus.js';
+import { EntryRow } from './rows.js';
+
+function renderEntry({ item }) {
+  return <EntryRow item={item} />;
+}
+
+function FailureBanner({ payout }) {
+  const { t } = useTranslation('finance');
+  const { config, externalApps } = useServices();
+  return (
+    <Banner
+      tone="error"
+      title={describePayoutFailure(t, payout)}
+      message={t('payouts.failedMessage', { cents: payout.amountCents })}
+      action={{
+        label: t('payouts.contactSupport'),
+        onPress: () => externalApps.openUrl(`mailto:${config.supportEmail}`),
+      }}
+    />
+  );
+}
+
+function PayoutHeader({ query }) {
+  const { t } = useTranslation('finance');
+  const { formatFullDate } = useFormat();
+  const { status, date, ibanLast4, totals, amountCents } = query.data;
+
+  return (
+    <View style={styles.header}>
+      <ScreenTitle
+        eyebrow={t('payouts.title')}
+        title={formatFullDate(date)}
+        subtitle={t('payouts.account', { ibanLast4 })}
+      />
+      <Badge label={t(`payouts.statuses.${status}`)} tone={PAYOUT_TONES[status]} />
+      <ConnectionBanner query={query} />
+      {status === 'pending' ? (
+        <Banner tone="neutral" message={t('payouts.pendingMessage')} />
+      ) : null}
+      {status === 'failed' ? <FailureBanner payout={query.data} /> : null}
+      <AmountBreakdown totals={totals} totalLabel={t('payouts.title')} totalCents={amountCents} />
+      <Text variant="section" role="heading">
+        {t('payouts.entries')}
+      </Text>
+    </View>
+  );
+}
+
+function PayoutContent() {
+  const { payoutId } = useLocalSearchParams();
+  const payoutQuery = usePayout(payoutId);
+  const entriesQuery = usePayoutEntries(payoutId);
+
+  function renderPayout(payout) {
+    if (!payout) return <ErrorState error={{ code: 'not-found' }} />;
+    return (
+      <List
+        query={entriesQuery}
+        data={entriesQuery.data?.filter(({ type }) => type !== 'payout') ?? []}
+        renderItem={renderEntry}
+        header={<PayoutHeader query={payoutQuery} />}
+        empty={<QueryContent query={entriesQuery}>{() => null}</QueryContent>}
+      />
+    );
+  }
+
+  return (
+    <Screen scroll={false} fallbackHref="/finance">
+      <QueryContent query={payoutQuery}>{renderPayout}</QueryContent>
+    </Screen>
+  );
+}
+
+export function PayoutScreen() {
+  const { t } = useTranslation('finance');
+  return (
+    <RequireAccount title={t('payouts.title')}>
+      <PayoutContent />
+    </RequireAccount>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

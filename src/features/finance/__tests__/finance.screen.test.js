@@ -1,0 +1,111 @@
+import { act } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+
+import {
+  backend,
+  renderApp,
+  screen,
+  userEvent,
+  waitUntil,
+} from '../../../../test/support/screen/index.js';
+
+/** One €20 ticket whose earnings are due, and two whose session is a month away. */
+async function createSales() {
+  backend.clock.setTime(subDays(new Date(), 10));
+  const course = await backend.createPublishedCourse({ schedule: { weekCount: 6 } });
+  const dueOrder = await backend.createPaidOrder({ course });
+  backend.clock.setTime(null);
+  const sessions = [course.sessions[5]];
+  const laterOrder = await backend.createPaidOrder({ course, sessions, quantity: 2 });
+  return { leader: course.leader, dueOrder, laterOrder };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Finance', () => {
+  test('separates the next payout from later earnings, also after an offline restart', async () => {
+    const { leader } = await createSales();
+    const app = await renderApp({ path: '/finance', user: leader });
+    await screen.findByText('€35.15 more once upcoming dates have taken place');
+
+    await app.restart({ path: '/finance', isOnline: false });
+
+    expect(await screen.findByText('€17.45')).toBeOnTheScreen();
+  });
+
+  test('shows the amount that an open dispute freezes', async () => {
+    const { leader, dueOrder } = await createSales();
+    await backend.saveOpenDispute(dueOrder);
+    await renderApp({ path: '/finance', user: leader });
+    expect(await screen.findByText(/^€17.45 is held/)).toBeOnTheScreen();
+  });
+
+  test('traces a failed payout to its reason and entries', async () => {
+    const { leader } = await createSales();
+    await backend.callPaymentGateway('setOutcome', 'payout', 'failed');
+    await backend.runWeeklyPayout(leader);
+    await renderApp({ path: '/finance', user: leader });
+
+    await userEvent.press(await screen.findByRole('tab', { name: 'Payouts' }));
+    await userEvent.press(await screen.findByText('The bank account is closed'));
+
+    expect(await screen.findByText('€20.00 · fee −€2.00 · processing −€0.55')).toBeOnTheScreen();
+  });
+
+  test("lists the platform's fee invoice", async () => {
+    const { leader, laterOrder } = await createSales();
+    const [{ month }] = await backend.listDocuments('ledgerEntries', { orderId: laterOrder.id });
+    await backend.runFeeInvoices(month);
+    await renderApp({ path: '/finance', user: leader });
+
+    await userEvent.press(await screen.findByRole('tab', { name: 'Invoices' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'From Studiolo' }));
+
+    expect(await screen.findByText(/^Fees for /)).toBeOnTheScreen();
+  });
+
+  test('shares the month as a German CSV file', async () => {
+    const { leader } = await createSales();
+    const app = await renderApp({ path: '/finance', user: leader });
+
+    await pressButton('Export as CSV');
+    await userEvent.press(screen.getByRole('radio', { name: 'German (1234,50)' }));
+    await pressButton('Share CSV file');
+
+    const file = await waitUntil(() => app.services.fileSharing.sharedItems[0]);
+    expect(file.content).toContain('Wheel throwing for beginners;40,00;6,39;-4,00;-0,85;35,15');
+  });
+});
+
+describe('Purchases', () => {
+  test('leads from a refunded ticket to sharing its credit note', async () => {
+    const course = await backend.createPublishedCourse();
+    const { buyer, items } = await backend.createPaidOrder({ course, quantity: 2 });
+    await backend.callOperation(buyer, 'cancelTicket', { ticketId: items[0].id });
+    await waitUntil(async () => {
+      const refunds = await backend.listDocuments('refunds', { status: 'succeeded' });
+      return refunds.length === 1;
+    });
+    const app = await renderApp({ path: '/purchases', user: buyer });
+
+    await userEvent.press(await screen.findByText('Partly refunded'));
+    await userEvent.press(await screen.findByText(/^Credit note \d{4}-0002$/));
+    await pressButton('Share PDF');
+
+    const file = await waitUntil(() => app.services.fileSharing.sharedItems[0]);
+    expect(await backend.downloadPdfText(file)).toMatch(/−€20.00 .* corrects invoice \d{4}-0001/);
+  });
+
+  test('loads a PDF again after a failure', async () => {
+    const order = await backend.createPaidOrder({ course: await backend.createPublishedCourse() });
+    const app = await renderApp({ path: `/invoice/${order.id}`, user: order.buyer });
+    await screen.findByTestId('pdf-viewer');
+
+    await act(async () => app.services.pdf.emitError(new Error('status 500')));
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,2 @@
+export { FinanceScreen } from './FinanceScreen.js';
+export { PayoutScreen } from './PayoutScreen.js';

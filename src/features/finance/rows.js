@@ -1,0 +1,106 @@
+import { useRouter } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, ListRow, Text } from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { describePayoutFailure, PAYOUT_TONES } from './payoutStatus.js';
+
+/** `item` holds one course's or room's amounts in a month. */
+export const SubjectRow = memo(function SubjectRow({ item }) {
+  const { t } = useTranslation('finance');
+  const { formatMoney } = useFormat();
+  const amounts = { sales: item.grossCents, refunds: item.refundCents, rent: item.rentCents };
+  const subtitle = Object.entries(amounts)
+    .filter(([, cents]) => cents !== 0)
+    .map(([name, cents]) => t(`revenue.${name}`, { cents }))
+    .join(' · ');
+  return (
+    <ListRow
+      accessible
+      title={item.title}
+      subtitle={subtitle}
+      amount={formatMoney(item.netCents)}
+      numberOfLines={2}
+    />
+  );
+});
+
+export const PayoutRow = memo(function PayoutRow({ item: payout }) {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatFullDate } = useFormat();
+  const router = useRouter();
+  const { id, status, date, amountCents } = payout;
+  return (
+    <ListRow
+      title={formatFullDate(date)}
+      subtitle={status === 'failed' ? describePayoutFailure(t, payout) : null}
+      amount={formatMoney(amountCents)}
+      chevron
+      onPress={() => router.push(`/finance/payouts/${id}`)}
+    >
+      <Badge
+        label={t(`payouts.statuses.${status}`)}
+        tone={PAYOUT_TONES[status]}
+        style={styles.badge}
+      />
+    </ListRow>
+  );
+});
+
+function describeInvoice(t, { month, correctedInvoice, buyer }) {
+  if (month) return t('invoices.feeMonth', { month });
+  if (correctedInvoice) return t('invoices.correction', { number: correctedInvoice.number });
+  return buyer.name;
+}
+
+export const InvoiceRow = memo(function InvoiceRow({ item: invoice }) {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatShortDayMonth } = useFormat();
+  const router = useRouter();
+  const issueDate = formatShortDayMonth(invoice.issuedAt, invoice.issuer.timeZone);
+  return (
+    <ListRow
+      icon={FileText}
+      title={invoice.number}
+      subtitle={`${describeInvoice(t, invoice)} · ${issueDate}`}
+      amount={formatMoney(invoice.totalCents)}
+      numberOfLines={2}
+      onPress={() => router.push(`/invoice/${invoice.id}`)}
+    />
+  );
+});
+
+/** A ledger entry inside a payout. It opens its invoice, its credit note or the failed payout. */
+export const EntryRow = memo(function EntryRow({ item: entry }) {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatShortDayMonth } = useFormat();
+  const router = useRouter();
+  const { type, orderType, orderId, refundId, reversedPayoutId } = entry;
+  const typeLabel = t(`payouts.entryTypes.${type === 'sale' ? orderType : type}`);
+  const path = orderId ? `/invoice/${refundId ?? orderId}` : `/finance/payouts/${reversedPayoutId}`;
+  return (
+    <ListRow
+      title={orderId ? entry.title : t('amounts.returned')}
+      subtitle={`${typeLabel} · ${formatShortDayMonth(entry.createdAt)}`}
+      amount={formatMoney(entry.netCents)}
+      numberOfLines={2}
+      onPress={() => router.push(path)}
+    >
+      {orderId ? (
+        <Text variant="caption" color="textMuted">
+          {t('payouts.entryAmounts', {
+            grossCents: entry.grossCents,
+            feeCents: -entry.feeCents,
+            processingCents: -entry.processingCents,
+          })}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

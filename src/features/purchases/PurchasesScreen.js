@@ -1,0 +1,92 @@
+import { useRouter } from 'expo-router';
+import { memo, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { usePurchases } from '../../api/purchases.js';
+import {
+  ConnectionBanner,
+  EmptyState,
+  List,
+  ListRow,
+  QueryContent,
+  Screen,
+} from '../../components/index.js';
+import { getPurchaseStatus, isPurchase } from '../../domain/purchases.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { RequireAccount } from '../auth/index.js';
+import { PurchaseBadge } from './PurchaseBadge.js';
+
+const PurchaseRow = memo(function PurchaseRow({ order }) {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatFullDate } = useFormat();
+  const router = useRouter();
+  const status = getPurchaseStatus(order);
+  const contents = t(`purchases.contents.${order.type}`, { count: order.items.length });
+
+  return (
+    <ListRow
+      title={order.title}
+      subtitle={`${contents} · ${formatFullDate(order.createdAt)}`}
+      amount={formatMoney(order.totalCents)}
+      numberOfLines={2}
+      chevron
+      onPress={() => router.push(`/purchases/${order.id}`)}
+    >
+      {['paid', 'booked'].includes(status) ? null : (
+        <PurchaseBadge status={status} style={styles.badge} />
+      )}
+    </ListRow>
+  );
+});
+
+function renderPurchase({ item }) {
+  return <PurchaseRow order={item} />;
+}
+
+function PurchaseList() {
+  const { t } = useTranslation('finance');
+  const router = useRouter();
+  const query = usePurchases();
+  const purchases = query.data?.filter(isPurchase);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  // A page can consist of abandoned checkouts only, which leaves nothing to scroll.
+  const needsNextPage = purchases?.length === 0 && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (needsNextPage) fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
+
+  const empty = hasNextPage ? null : (
+    <EmptyState
+      title={t('purchases.emptyTitle')}
+      message={t('purchases.emptyMessage')}
+      action={{ label: t('purchases.discover'), onPress: () => router.navigate('/') }}
+    />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('purchases.title')}
+      fallbackHref="/profile"
+      banner={<ConnectionBanner query={query} />}
+    >
+      <QueryContent query={query}>
+        {() => <List query={query} data={purchases} renderItem={renderPurchase} empty={empty} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function PurchasesScreen() {
+  const { t } = useTranslation('finance');
+  return (
+    <RequireAccount title={t('purchases.title')} message={t('purchases.guestMessage')}>
+      <PurchaseList />
+    </RequireAccount>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

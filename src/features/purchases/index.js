@@ -1,0 +1,2 @@
+export { PurchaseScreen } from './PurchaseScreen.js';
+export { PurchasesScreen } from './PurchasesScreen.js';
