@@ -30,12 +30,12 @@ export function removeSavedCourse(db, { userId, courseId }) {
   return runRequest(() => deleteDoc(getSavedCourseReference(db, { userId, courseId })));
 }
 
-async function fetchNextListing(db, courseId) {
+async function fetchNextListing(db, courseId, now) {
   const [listing = null] = await fetchDocuments(
     query(
       collection(db, 'sessionListings'),
       where('courseId', '==', courseId),
-      where('start', '>', new Date()),
+      where('start', '>', now),
       orderBy('start'),
       limit(1),
     ),
@@ -65,8 +65,8 @@ function createUndatedListing(course) {
   };
 }
 
-async function fetchEntry(db, { id, courseId }) {
-  const listing = await fetchNextListing(db, courseId);
+async function fetchEntry(db, { id, courseId }, now) {
+  const listing = await fetchNextListing(db, courseId, now);
   if (listing) return { id, courseId, status: 'scheduled', listing };
   const course = await fetchPublicCourse(db, courseId);
   if (!course) return { id, courseId, status: 'unavailable', listing: null };
@@ -78,12 +78,12 @@ async function fetchEntry(db, { id, courseId }) {
  * Returns `{ items, nextCursor }`, newest first. An item is `{ id, courseId, status, listing }`, and
  * its status is 'scheduled', 'ended', 'cancelled' or 'unavailable'.
  */
-export async function fetchSavedCoursePage(db, { userId, cursor }) {
+export async function fetchSavedCoursePage(db, { userId, cursor, now = new Date() }) {
   const { items, nextCursor } = await fetchPage({
     source: query(collection(db, 'savedCourses'), where('userId', '==', userId)),
     order: [['createdAt', 'desc']],
     pageSize: PAGE_SIZE,
     cursor,
   });
-  return { items: await Promise.all(items.map((item) => fetchEntry(db, item))), nextCursor };
+  return { items: await Promise.all(items.map((item) => fetchEntry(db, item, now))), nextCursor };
 }

@@ -6,12 +6,9 @@ async function openMap({ page, waitForIdle }) {
 }
 
 async function selectMapPin({ page, waitForIdle }) {
-  await page.getByRole('searchbox').fill('yoga');
+  await page.getByRole('searchbox').fill('sunrise');
   await openMap({ page, waitForIdle });
-  await page
-    .getByRole('button', { name: /, €|^\d+ courses/ })
-    .first()
-    .click();
+  await page.getByRole('button', { name: /, €/ }).first().click();
 }
 
 export default [
