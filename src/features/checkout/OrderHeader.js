@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Cover, Text } from '../../components/index.js';
+import { spacing } from '../../theme/index.js';
+
+/** The course's cover and title, with `lines` of supporting text. */
+export function OrderHeader({ course, lines }) {
+  const [photoId] = course.photos;
+
+  return (
+    <View style={styles.header}>
+      <Cover
+        photoId={photoId}
+        placeholder={course.photoPlaceholders[photoId]}
+        name={course.categoryId}
+        seed={course.id}
+        style={styles.cover}
+      />
+      <View style={styles.text}>
+        <Text variant="rowTitle">{course.title}</Text>
+        {lines.filter(Boolean).map((line) => (
+          <Text key={line} variant="supporting" color="textMuted">
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  cover: { width: 76, height: 76 },
+  text: { flex: 1, gap: 2 },
+});

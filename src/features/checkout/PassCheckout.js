@@ -1,0 +1,65 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { usePassesOnSale } from '../../api/booking.js';
+import { Divider, Panel, showToast, Text } from '../../components/index.js';
+import { PASS_RETURN_DAYS } from '../../domain/deadlines.js';
+import { calculatePassExpiry } from '../../domain/passes.js';
+import { CheckoutEmpty, CheckoutLoading } from './CheckoutFallback.js';
+import { OrderHeader } from './OrderHeader.js';
+import { OrderLayout } from './OrderLayout.js';
+import { OrderTotals } from './OrderTotals.js';
+import { useCurrentTime } from './useCurrentTime.js';
+import { useOrderPayment } from './useOrderPayment.js';
+
+export function PassCheckout({ cart: { passId }, course, onComplete }) {
+  const { t } = useTranslation('checkout');
+  const now = useCurrentTime();
+  const passesQuery = usePassesOnSale(course.id);
+  const payment = useOrderPayment({
+    attemptKey: `pass/${passId}`,
+    onSuccess() {
+      showToast(t('pass.purchased'));
+      onComplete('/tickets');
+    },
+  });
+
+  if (!passesQuery.data) return <CheckoutLoading query={passesQuery} />;
+  const pass = passesQuery.data.find(({ id }) => id === passId);
+  if (!pass) {
+    return <CheckoutEmpty title={t('pass.unavailable')} message={t('pass.unavailableMessage')} />;
+  }
+
+  const { visits, priceCents, validDays } = pass;
+  const { timeZone } = course;
+  const expiresAt = calculatePassExpiry(now, validDays, timeZone);
+  const passName = t('pass.name', { visits });
+
+  return (
+    <OrderLayout
+      payment={payment}
+      totalCents={priceCents}
+      blocker={course.status === 'cancelled' ? { code: 'course-cancelled' } : null}
+      onPay={(billingAddress) =>
+        payment.pay({ type: 'pass', passId, expectedTotalCents: priceCents, billingAddress })
+      }
+    >
+      <OrderHeader
+        course={course}
+        lines={[passName, t('pass.validUntil', { expiresAt, timeZone })]}
+      />
+      <Text color="textMuted">{t('pass.explanation')}</Text>
+      <Divider />
+      <OrderTotals
+        lines={[{ label: passName, amountCents: priceCents }]}
+        totalCents={priceCents}
+        sellerId={course.leaderId}
+      />
+      <Panel
+        icon={Undo2}
+        title={t('pass.returnTitle', { days: PASS_RETURN_DAYS })}
+        message={t('pass.returnMessage')}
+      />
+    </OrderLayout>
+  );
+}

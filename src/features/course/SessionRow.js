@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CheckboxRow, ListRow, Text, TextButton } from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+
+/**
+ * With `onToggle`, a session with available seats is a checkbox and a sold-out one leads to its
+ * waitlist. `waitlistEntry` is the user's entry for this session.
+ */
+export const SessionRow = memo(function SessionRow({
+  session,
+  timeZone,
+  seatCount,
+  isSelected,
+  waitlistEntry,
+  onToggle,
+  onJoinWaitlist,
+  onOpenWaitlist,
+}) {
+  const { t } = useTranslation('course');
+  const { formatDate, formatTime } = useFormat();
+  const isSoldOut = seatCount === 0;
+  const rowProps = {
+    leading: (
+      <Text
+        variant="numeral"
+        color={isSoldOut ? 'textMuted' : 'text'}
+        maxFontSizeMultiplier={1.5}
+        style={styles.time}
+      >
+        {formatTime(session.start, timeZone)}
+      </Text>
+    ),
+    title: formatDate(session.start, timeZone),
+    subtitle: isSoldOut ? t('common:soldOut') : t('common:spotsLeft', { count: seatCount }),
+  };
+
+  if (!onToggle) return <ListRow {...rowProps} />;
+
+  if (!isSoldOut) {
+    return (
+      <CheckboxRow {...rowProps} checked={isSelected} onChange={() => onToggle(session.id)}>
+        {waitlistEntry?.status === 'offered' ? (
+          <Text variant="supportingMedium" color="success">
+            {t('waitlist:heldUntil', { expiresAt: waitlistEntry.offerExpiresAt, timeZone })}
+          </Text>
+        ) : null}
+      </CheckboxRow>
+    );
+  }
+
+  if (waitlistEntry) {
+    return (
+      <ListRow {...rowProps} onPress={() => onOpenWaitlist(session.id)}>
+        <Text variant="supportingMedium" color="primary">
+          {t('waitlist:shortPosition', { position: waitlistEntry.position })}
+        </Text>
+      </ListRow>
+    );
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <TextButton
+          label={t('dates.waitlist')}
+          accessibilityLabel={t('dates.joinWaitlistFor', { date: rowProps.title })}
+          onPress={() => onJoinWaitlist(session.id)}
+        />
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  time: { minWidth: 58 },
+});

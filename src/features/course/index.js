@@ -1,0 +1,2 @@
+export { CourseOverview } from './CourseOverview.js';
+export { CourseScreen } from './CourseScreen.js';

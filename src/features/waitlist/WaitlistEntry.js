@@ -1,0 +1,65 @@
+import { useRouter } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Cover, ListRow, Panel, Text } from '../../components/index.js';
+import { WAITLIST_OFFER_HOURS } from '../../domain/deadlines.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+
+export function WaitlistEntry({ entry }) {
+  const { t } = useTranslation('waitlist');
+  const { formatDateTimeRange, formatRelativeDay, formatTime } = useFormat();
+  const router = useRouter();
+  const { offerExpiresAt, timeZone, quantity: count } = entry;
+  const isOffered = entry.status === 'offered';
+
+  return (
+    <>
+      <ListRow
+        leading={
+          <Cover
+            photoId={entry.photoId}
+            placeholder={entry.photoPlaceholder}
+            name={entry.categoryId}
+            seed={entry.courseId}
+            style={styles.cover}
+          />
+        }
+        title={entry.title}
+        subtitle={formatDateTimeRange(entry.start, entry.end, timeZone)}
+        divider={false}
+        onPress={() => router.navigate(`/course/${entry.courseId}`)}
+      />
+      <Panel variant="tint" style={styles.figure}>
+        <Text variant="label" color="primary" align="center">
+          {t(isOffered ? 'offer.label' : 'entry.label')}
+        </Text>
+        <Text variant="hero">
+          {isOffered ? formatTime(offerExpiresAt, timeZone) : entry.position}
+        </Text>
+        <Text color="textMuted" align="center">
+          {isOffered
+            ? t('offer.summary', { count, day: formatRelativeDay(offerExpiresAt, timeZone) })
+            : t('entry.summary', { count })}
+        </Text>
+      </Panel>
+      {isOffered ? (
+        <Panel icon={Clock} title={t('offer.noticeTitle')} message={t('offer.noticeMessage')} />
+      ) : (
+        <Panel
+          icon={Bell}
+          title={t('entry.noticeTitle')}
+          message={t('entry.noticeMessage', { hours: WAITLIST_OFFER_HOURS })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 76, height: 76 },
+  figure: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xxxl },
+});

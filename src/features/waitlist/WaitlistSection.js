@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useWaitlistEntries } from '../../api/booking.js';
+import { Badge, Cover, ListRow, Section } from '../../components/index.js';
+import { isOfferOpen } from '../../domain/booking.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { useCurrentTime } from '../checkout/index.js';
+
+const WaitlistRow = memo(function WaitlistRow({ entry }) {
+  const { t } = useTranslation('waitlist');
+  const { formatDateTime } = useFormat();
+  const router = useRouter();
+  const isOffered = entry.status === 'offered';
+
+  return (
+    <ListRow
+      leading={
+        <Cover
+          photoId={entry.photoId}
+          placeholder={entry.photoPlaceholder}
+          name={entry.categoryId}
+          seed={entry.courseId}
+          style={styles.cover}
+        />
+      }
+      title={entry.title}
+      subtitle={formatDateTime(entry.start, entry.timeZone)}
+      numberOfLines={2}
+      onPress={() => router.push(`/waitlist/${entry.sessionId}`)}
+    >
+      <Badge
+        tone={isOffered ? 'success' : 'neutral'}
+        label={
+          isOffered
+            ? t('heldUntil', { expiresAt: entry.offerExpiresAt, timeZone: entry.timeZone })
+            : t('shortPosition', { position: entry.position })
+        }
+        style={styles.badge}
+      />
+    </ListRow>
+  );
+});
+
+/** The user's waitlist entries, offers first. Renders nothing without any. */
+export function WaitlistSection({ style }) {
+  const { t } = useTranslation('waitlist');
+  const now = useCurrentTime();
+  const { data: entries = [] } = useWaitlistEntries();
+  const visibleEntries = [
+    ...entries.filter((entry) => isOfferOpen(entry, now)),
+    ...entries.filter(({ status, start }) => status === 'waiting' && start > now),
+  ];
+  if (visibleEntries.length === 0) return null;
+
+  return (
+    <Section title={t('title')} style={style}>
+      {visibleEntries.map((entry) => (
+        <WaitlistRow key={entry.id} entry={entry} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 76, height: 76 },
+  badge: { marginTop: spacing.xs },
+});

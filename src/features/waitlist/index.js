@@ -1,0 +1,3 @@
+export { JoinWaitlistSheet } from './JoinWaitlistSheet.js';
+export { WaitlistScreen } from './WaitlistScreen.js';
+export { WaitlistSection } from './WaitlistSection.js';
