@@ -107,7 +107,7 @@ test('104 lines continue over numbered pages with a repeated table header', asyn
     start: addWeeks(LINE.start, index),
     end: addWeeks(LINE.end, index),
   }));
-  const pages = await renderPages({ lines });
+  const pages = await renderPages({ lines, discountCents: 0 });
   expect(pages.join(' ').match(/Room rent/g)).toHaveLength(104);
   expect(pages.at(-1)).toMatch(/^Description Qty .* Total €27.00 .* Page 7 of 7$/);
 });
