@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { usePassesOnSale } from '../../api/booking.js';
 import { Divider, Panel, showToast, Text } from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { PASS_RETURN_DAYS } from '../../domain/deadlines.js';
 import { calculatePassExpiry } from '../../domain/passes.js';
 import { CheckoutEmpty, CheckoutLoading } from './CheckoutFallback.js';
 import { OrderHeader } from './OrderHeader.js';
 import { OrderLayout } from './OrderLayout.js';
 import { OrderTotals } from './OrderTotals.js';
-import { useCurrentTime } from './useCurrentTime.js';
 import { useOrderPayment } from './useOrderPayment.js';
 
 export function PassCheckout({ cart: { passId }, course, onComplete }) {

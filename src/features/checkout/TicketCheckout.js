@@ -6,6 +6,7 @@ import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useOperation } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { CancellationNotice } from './CancellationNotice.js';
 import { CheckoutLoading } from './CheckoutFallback.js';
@@ -16,7 +17,6 @@ import { quoteTicketCart } from './quoteTicketCart.js';
 import { SessionSummary } from './SessionSummary.js';
 import { TicketOptions } from './TicketOptions.js';
 import { useCartStore } from './useCartStore.js';
-import { useCurrentTime } from './useCurrentTime.js';
 import { useOrderPayment } from './useOrderPayment.js';
 
 function listTotalLines(

@@ -2,6 +2,5 @@ export { BillingAddressFields, useBillingAddressForm } from './BillingAddressFie
 export { CheckoutScreen } from './CheckoutScreen.js';
 export { OrderTotals } from './OrderTotals.js';
 export { PaymentFooter } from './PaymentFooter.js';
-export { useCurrentTime } from './useCurrentTime.js';
 export { useOpenCheckout } from './useOpenCheckout.js';
 export { useOrderPayment } from './useOrderPayment.js';

@@ -3,10 +3,11 @@ import { useCallback, useState } from 'react';
 import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useSession } from '../../api/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { countAvailableSeats, isOfferOpen } from '../../domain/booking.js';
 import { isSessionOnSale } from '../../domain/course.js';
 import { useRequireAccount } from '../auth/index.js';
-import { useCurrentTime, useOpenCheckout } from '../checkout/index.js';
+import { useOpenCheckout } from '../checkout/index.js';
 import { useSessionSelection } from './useSessionSelection.js';
 
 /** Returns 'open' if the user can book, and otherwise the reason why not. */

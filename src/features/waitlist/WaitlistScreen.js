@@ -15,9 +15,10 @@ import {
   showToast,
   SkeletonRows,
 } from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { isOfferOpen } from '../../domain/booking.js';
 import { RequireAccount } from '../auth/index.js';
-import { useCurrentTime, useOpenCheckout } from '../checkout/index.js';
+import { useOpenCheckout } from '../checkout/index.js';
 import { WaitlistEntry } from './WaitlistEntry.js';
 
 function LeaveWaitlistSheet({ sessionId, isOffered, onClose }) {

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { useWaitlistEntries } from '../../api/booking.js';
 import { Badge, Cover, ListRow, Section } from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { isOfferOpen } from '../../domain/booking.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
-import { useCurrentTime } from '../checkout/index.js';
 
 const WaitlistRow = memo(function WaitlistRow({ entry }) {
   const { t } = useTranslation('waitlist');

@@ -1,0 +1,98 @@
+const WHEEL_PATH = '/course/ceramics-1';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+function openCheckout(page) {
+  return pressButton(page, /^(Book|Buchen)$/);
+}
+
+async function applyCode(page, code) {
+  await pressButton(page, /discount code|Rabattcode/);
+  await page.getByRole('textbox').fill(code);
+  await page.keyboard.press('Enter');
+}
+
+async function arrangeBuyer({ context, factories }) {
+  return { login: await factories.createUser(context) };
+}
+
+export default [
+  {
+    name: 'tickets',
+    login: 'participant',
+    path: WHEEL_PATH,
+    async steps({ page }) {
+      await openCheckout(page);
+      await pressButton(page, /Increase|erhöhen/);
+      await applyCode(page, 'clay10');
+    },
+  },
+  {
+    name: 'unknown-code',
+    login: 'participant',
+    path: WHEEL_PATH,
+    async steps({ page }) {
+      await openCheckout(page);
+      await applyCode(page, 'clay');
+    },
+  },
+  {
+    name: 'series-with-billing-address',
+    login: 'participant',
+    path: '/course/cooking-1',
+    height: 1400,
+    async steps({ page }) {
+      await pressButton(page, /Select all|wählen$/);
+      await openCheckout(page);
+      await pressButton(page, /Book and pay|Zahlungspflichtig/);
+    },
+  },
+  {
+    name: 'pass-redemption',
+    login: 'participant',
+    path: '/course/yoga-1',
+    steps: ({ page }) => openCheckout(page),
+  },
+  {
+    name: 'pass-purchase',
+    login: 'participant',
+    path: WHEEL_PATH,
+    steps: ({ page }) => pressButton(page, /^Buy|kaufen$/),
+  },
+  {
+    name: 'declined',
+    path: '/course/dance-1',
+    arrange: arrangeBuyer,
+    async steps({ page }) {
+      await openCheckout(page);
+      await pressButton(page, /Book and pay|Zahlungspflichtig/);
+      await page.getByRole('radio', { name: 'Declined card' }).click();
+      await pressButton(page, /^Pay/);
+    },
+  },
+  {
+    name: 'confirming',
+    path: '/course/dance-1',
+    arrange: arrangeBuyer,
+    async steps({ page }) {
+      await page.route(/executeOperation/, (route) =>
+        route.request().postData()?.includes('confirmOrder') ? route.abort() : route.fallback(),
+      );
+      await openCheckout(page);
+      await pressButton(page, /Book and pay|Zahlungspflichtig/);
+      await pressButton(page, /^Pay/);
+    },
+  },
+  {
+    name: 'offline',
+    login: 'participant',
+    path: WHEEL_PATH,
+    async steps({ page, goOffline }) {
+      await openCheckout(page);
+      await goOffline();
+    },
+  },
+  { name: 'empty', login: 'participant', path: '/checkout' },
+];

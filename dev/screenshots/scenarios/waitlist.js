@@ -1,0 +1,40 @@
+async function arrangeSoldOutCourse({ context, factories }) {
+  const course = await factories.createPublishedCourse(context, { capacity: 4 });
+  const order = await factories.createPaidOrder(context, { course, quantity: 4 });
+  const login = await factories.createUser(context);
+  return { course, order, login, path: `/course/${course.id}` };
+}
+
+async function arrangeEntry(server) {
+  const { course, order, login } = await arrangeSoldOutCourse(server);
+  const input = { sessionId: course.sessions[0].id, quantity: 1 };
+  await server.factories.callOperation(server.context, login, 'joinWaitlist', input);
+  return { order, login, path: `/waitlist/${input.sessionId}` };
+}
+
+async function arrangeOffer(server) {
+  const { order, login, path } = await arrangeEntry(server);
+  const input = { ticketId: order.tickets[0].id };
+  await server.factories.callOperation(server.context, order.buyer, 'cancelTicket', input);
+  return { login, path };
+}
+
+export default [
+  { name: 'sold-out', arrange: arrangeSoldOutCourse },
+  {
+    name: 'join',
+    arrange: arrangeSoldOutCourse,
+    steps: ({ page }) => page.getByRole('button', { name: /waitlist|Warteliste/ }).click(),
+  },
+  { name: 'waiting', arrange: arrangeEntry },
+  { name: 'offer', arrange: arrangeOffer },
+  {
+    name: 'decline',
+    arrange: arrangeOffer,
+    steps: ({ page }) => page.getByRole('button', { name: /Decline|ablehnen/ }).click(),
+  },
+  { name: 'gone', login: 'participant', path: '/waitlist/unknown' },
+  { name: 'loading', login: 'participant', path: '/waitlist/unknown', state: 'loading' },
+  { name: 'error', login: 'participant', path: '/waitlist/unknown', state: 'error' },
+  { name: 'offline', arrange: arrangeEntry, state: 'offline' },
+];
