@@ -125,7 +125,7 @@ export function FilterSheet({ search, onApply, onClose }) {
           onChange={(radiusKm) => form.setFieldValue('radiusKm', radiusKm)}
           options={RADIUS_OPTIONS_KM.map((radiusKm) => ({
             value: radiusKm,
-            label: t('filters.radiusOption', { radiusKm }),
+            label: String(radiusKm),
           }))}
         />
       </Field>

@@ -26,8 +26,7 @@ export default {
   },
   filters: {
     title: 'Filter',
-    radius: 'Entfernung',
-    radiusOption: '{{radiusKm}} km',
+    radius: 'Entfernung in km',
     when: 'Wann',
     presets: {
       any: 'Jederzeit',

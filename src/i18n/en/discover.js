@@ -25,8 +25,7 @@ export default {
   },
   filters: {
     title: 'Filters',
-    radius: 'Distance',
-    radiusOption: '{{radiusKm}} km',
+    radius: 'Distance in km',
     when: 'When',
     presets: {
       any: 'Any time',
