@@ -5,6 +5,7 @@ import * as chat from './chat/index.js';
 import * as checkIn from './checkIn/index.js';
 import * as courses from './courses/index.js';
 import * as geocoding from './geocoding/index.js';
+import * as hosting from './hosting/index.js';
 import * as media from './media/index.js';
 import * as moderation from './moderation/index.js';
 import * as notifications from './notifications/index.js';
@@ -25,6 +26,7 @@ const AREAS = [
   checkIn,
   courses,
   geocoding,
+  hosting,
   media,
   moderation,
   notifications,

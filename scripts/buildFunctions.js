@@ -11,7 +11,12 @@ import { assertNoDevSources } from './assertNoDevSources.js';
 const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions');
 const OUTPUT_DIRECTORY = path.resolve(ROOT_DIRECTORY, process.argv[2] ?? 'build/functions');
 // Resolved by path at run time, so esbuild does not report them as imports.
-const DATA_PACKAGES = ['dejavu-fonts-ttf'];
+const DATA_PACKAGES = [
+  'dejavu-fonts-ttf',
+  '@fontsource/unifont',
+  '@expo-google-fonts/dm-sans',
+  '@expo-google-fonts/fraunces',
+];
 
 function readRootJson(fileName) {
   return JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, fileName), 'utf8'));

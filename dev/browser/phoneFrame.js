@@ -14,12 +14,11 @@ const FRAME_CSS = `
 const SYSTEM_BARS_CSS = `
   body > [style*='safe-area-inset-top'] { padding: 47px 0 34px !important; }
   html { background: white; }
-  body::before, body::after { position: fixed; z-index: 100000; pointer-events: none;
-    mix-blend-mode: difference; }
-  body::before { content: '9:41'; top: 16px; left: 36px; color: white;
+  body::before, body::after { position: fixed; z-index: 100000; pointer-events: none; }
+  body::before { content: '9:41'; top: 16px; left: 36px; color: #8E878B;
     font: 16px ${fonts.sansSemiBold}, sans-serif; }
   body::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px;
-    border-radius: 3px; background: white; }
+    border-radius: 3px; background: #8E878B; }
   * { scrollbar-width: none; }
   input:focus, textarea:focus { outline: none; }
 `;

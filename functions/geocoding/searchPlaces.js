@@ -42,9 +42,11 @@ function searchNames(placeIndex, text) {
   const key = createPlaceKey(text);
   const exactPlaces = new Set(findNamedPlaces(placeIndex, text));
   const getWeight = (place) => {
-    if (exactPlaces.has(place)) return EXACT_NAME_WEIGHT;
-    if (createPlaceKey(place.name).startsWith(key)) return 1;
-    return key.length >= MIN_ALTERNATE_PREFIX_LENGTH ? ALTERNATE_PREFIX_WEIGHT : 0;
+    const isOwnName = createPlaceKey(place.name).startsWith(key);
+    const isShortAlternate = !isOwnName && key.length < MIN_ALTERNATE_PREFIX_LENGTH;
+    if (exactPlaces.has(place)) return isShortAlternate ? 1 : EXACT_NAME_WEIGHT;
+    if (isOwnName) return 1;
+    return isShortAlternate ? 0 : ALTERNATE_PREFIX_WEIGHT;
   };
   return [...new Set([...exactPlaces, ...placeIndex.findPlacesByPrefix(text)])]
     .map((place) => ({ place, score: (place.population + 1) * getWeight(place) }))

@@ -24,6 +24,7 @@ export {
   FormSwitchRow,
   FormError,
 } from './forms/formFields.js';
+export { MoneyField } from './forms/MoneyField.js';
 export { useZodForm } from './forms/useZodForm.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';

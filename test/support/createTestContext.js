@@ -8,7 +8,7 @@ export { readDocument } from '../../functions/firestore/documents.js';
 
 const openContexts = [];
 
-afterEach(() => Promise.all(openContexts.splice(0).map(({ db }) => db.terminate())));
+afterAll(() => Promise.all(openContexts.splice(0).map(({ db }) => db.terminate())));
 
 /**
  * Returns a server context with an empty database, in-memory gateways and a clock that stands at

@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     height: sizes.control,
     borderRadius: radii.control,
-    backgroundColor: '#000000',
+    backgroundColor: '#FFFFFF',
   },
   pressed: { opacity: opacities.pressed },
-  label: { color: '#FFFFFF', fontFamily: fonts.sansSemiBold, fontSize: 17 },
+  label: { color: '#000000', fontFamily: fonts.sansSemiBold, fontSize: 17 },
 });
