@@ -3,7 +3,7 @@ import { exportLedger } from './exportLedger.js';
 import { issueFeeInvoices, startFeeInvoices } from './feeInvoices.js';
 import { getInvoicePdf } from './getInvoicePdf.js';
 import { storeInvoicePdf } from './invoiceFiles.js';
-import { createWeeklyPayouts, startWeeklyPayouts } from './payouts.js';
+import { createWeeklyPayouts, retryWeeklyPayout, startWeeklyPayouts } from './payouts.js';
 import { sendPayout } from './sendPayout.js';
 
 export const operations = {
@@ -11,7 +11,13 @@ export const operations = {
   exportLedger: { inputSchema: ledgerExportSchema, access: 'user', handler: exportLedger },
 };
 
-export const jobs = { createWeeklyPayouts, sendPayout, issueFeeInvoices, storeInvoicePdf };
+export const jobs = {
+  createWeeklyPayouts,
+  retryWeeklyPayout,
+  sendPayout,
+  issueFeeInvoices,
+  storeInvoicePdf,
+};
 
 export const scheduledTasks = { startWeeklyPayouts, startFeeInvoices };
 

@@ -3,7 +3,7 @@ import { sumCents } from '../../src/domain/money.js';
 import { getPayoutRunStart, getPayoutWeek } from '../../src/domain/payouts.js';
 import { assertVerified } from '../access.js';
 import { readPage } from '../firestore/documents.js';
-import { runSellerTransaction } from '../firestore/transactions.js';
+import { runSellerTransaction, runTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { readDueEntries, saveDueBalance } from './balances.js';
 import { recordPayout } from './payoutEntries.js';
@@ -80,13 +80,30 @@ export function payDueBalance(context, sellerId) {
   });
 }
 
+/** Job: repeats one seller's weekly payout after an error. */
+export async function retryWeeklyPayout(context, { sellerId, week }) {
+  await createWeeklyPayout(context, sellerId, week);
+}
+
+/** One seller's error must not hold up the sellers on later pages. */
+async function createPayoutOrQueueRetry(context, sellerId, week) {
+  try {
+    await createWeeklyPayout(context, sellerId, week);
+  } catch (error) {
+    context.logger.error(`payout of sellerId ${sellerId} for week ${week} failed`, error);
+    await runTransaction(context, (transaction) =>
+      enqueueJob(context, transaction, 'retryWeeklyPayout', { sellerId, week }),
+    );
+  }
+}
+
 /** Job: handles one page of sellers for the week `period`. */
 export async function createWeeklyPayouts(context, { period, cursor }) {
   const { documents, nextCursor } = await readPage(context.db.collection('verifications'), {
     cursor,
     pageSize: SELLER_PAGE_SIZE,
   });
-  await Promise.all(documents.map(({ id }) => createWeeklyPayout(context, id, period)));
+  await Promise.all(documents.map(({ id }) => createPayoutOrQueueRetry(context, id, period)));
   return nextCursor && { payload: { period, cursor: nextCursor } };
 }
 

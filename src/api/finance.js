@@ -55,7 +55,7 @@ async function fetchFrozenEarnings(db, sellerId, unpaidEntries, payoutAt) {
 }
 
 /** Sums only entries without a payout, so its cost does not grow with the seller's history. */
-export async function fetchBalance(db, sellerId, now) {
+async function fetchBalance(db, sellerId, now) {
   const payoutAt = getNextPayoutRunStart(now);
   const unpaidEntries = query(
     collection(db, 'ledgerEntries'),

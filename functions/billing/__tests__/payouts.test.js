@@ -121,6 +121,17 @@ describe('the weekly run', () => {
     expect(await listPayoutAmounts(context)).toEqual([1745]);
   });
 
+  test('retries a seller whose payout threw an error in a job of its own', async () => {
+    const { context, sellerId } = await createSale();
+    const verification = context.db.doc(`verifications/${sellerId}`);
+    await verification.update({ timeZone: 'Invalid/Zone' });
+    context.clock.setTime(FIRST_MONDAY);
+    await createWeeklyPayouts(context, { period: '2027-03-08', cursor: null });
+    await verification.update({ timeZone: 'Europe/Berlin' });
+    await runDueJobs(context);
+    expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+
   test('does not pay a suspended seller', async () => {
     const { context, sellerId } = await createSale();
     await context.db.doc(`verifications/${sellerId}`).update({ status: 'suspended' });

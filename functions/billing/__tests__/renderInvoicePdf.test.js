@@ -109,16 +109,22 @@ test('104 lines continue over numbered pages with a repeated table header', asyn
   }));
   const pages = await renderPages({ lines, discountCents: 0 });
   expect(pages.join(' ').match(/Room rent/g)).toHaveLength(104);
-  expect(pages.at(-1)).toMatch(/^Description Qty .* Total €27.00 .* Page 7 of 7$/);
+  expect(pages.at(-1)).toMatch(/^Description Qty .* Total €27.00 .* Page 8 of 8$/);
 });
 
-test.each(['Łukasz Şahin', 'Ольга Иванова', 'Ελένη', 'שרה כהן', 'W'.repeat(100)])(
-  'prints the name %s',
-  async (name) => {
-    const text = await renderText({ buyer: { name, address: null } });
-    expect(text.replaceAll(' ', '')).toContain(name.replaceAll(' ', ''));
-  },
-);
+test.each([
+  'Łukasz Şahin',
+  'Ольга Иванова',
+  'Ελένη',
+  'שרה כהן',
+  '王小明',
+  'さくら',
+  '김민준',
+  'W'.repeat(100),
+])('prints the name %s', async (name) => {
+  const text = await renderText({ buyer: { name, address: null } });
+  expect(text.replaceAll(' ', '')).toContain(name.replaceAll(' ', ''));
+});
 
 test.each(['🧘🏽‍♀️✨', '陶芸教室', 'محمد عبد الله', '\u202E\u0000\uD800', '{{x}} $t(total)', ''])(
   'the name and title %j do not block an invoice',
@@ -131,3 +137,8 @@ test.each(['🧘🏽‍♀️✨', '陶芸教室', 'محمد عبد الله', '
     expect(text).toContain('Total €27.00');
   },
 );
+
+test('leaves emoji out of a title', async () => {
+  const text = await renderText({ lines: [{ ...LINE, title: 'Yoga 🧘🏽‍♀️ im Park 🇩🇪' }] });
+  expect(text).toContain('Yoga im Park Ticket');
+});

@@ -9,6 +9,8 @@ const FONT_FILES = {
   sansStrong: '@expo-google-fonts/dm-sans/600SemiBold/DMSans_600SemiBold.ttf',
   serif: '@expo-google-fonts/fraunces/400Regular/Fraunces_400Regular.ttf',
   fallback: 'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
+  // Despite its name, this file holds the whole Basic Multilingual Plane.
+  asian: '@fontsource/unifont/files/unifont-latin-400-normal.woff',
 };
 
 const TEXT_STYLES = {
@@ -20,27 +22,49 @@ const TEXT_STYLES = {
   footer: { font: 'sans', size: 7.5, lineHeight: 11, color: colors.textMuted },
 };
 
-// Latin-1 and common punctuation, which the brand fonts cover. Other text uses the fallback font.
+const RIGHT_TO_LEFT_LETTER = String.raw`[\p{sc=Hebrew}\p{sc=Arabic}]`;
+const RIGHT_TO_LEFT_RUN = String.raw`${RIGHT_TO_LEFT_LETTER}(?:[\p{M} ]*${RIGHT_TO_LEFT_LETTER})*\p{M}*`;
+const ASIAN_RUN = String.raw`[\p{sc=Han}\p{sc=Hangul}\p{sc=Thai}\u3001-\u30FF\uFF01-\uFFEE]+`;
+const RUN_SEPARATOR_PATTERN = new RegExp(`(${RIGHT_TO_LEFT_RUN}|${ASIAN_RUN})`, 'u');
+const ASIAN_PATTERN = new RegExp(ASIAN_RUN, 'u');
+// Latin-1 and common punctuation, which the brand fonts cover.
 const BRAND_FONT_PATTERN = /^[ -ÿ–—‘’‚“”„…€−]*$/;
-const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}\p{Cs}\p{Variation_Selector}\p{Emoji_Modifier}]/gu;
-const RIGHT_TO_LEFT_RUN_PATTERN =
-  /([\p{sc=Hebrew}\p{sc=Arabic}](?:[\p{M} ]*[\p{sc=Hebrew}\p{sc=Arabic}])*\p{M}*)/u;
+const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}\p{Cs}\p{Variation_Selector}]/gu;
+const EMOJI_PATTERN = /(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Presentation}]/gu;
 // With `features`, pdfkit shapes a run as a whole, which keeps right-to-left words in order.
 const RUN_OPTIONS = { lineBreak: false, features: [], baseline: 'alphabetic' };
 
+/** pdfkit reads a font file only when the document first uses it. */
 export function registerFonts(pdf) {
   for (const [name, file] of Object.entries(FONT_FILES)) {
     pdf.registerFont(name, resolvePackageFile(file));
   }
 }
 
+/** Removes emoji, which no embedded font has, and control characters. */
 function normalizeText(text) {
-  return text.normalize('NFC').replace(/\s+/g, ' ').replace(INVISIBLE_PATTERN, '').trim();
+  return text
+    .normalize('NFC')
+    .replace(/\s/g, ' ')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(EMOJI_PATTERN, '')
+    .replace(/ +/g, ' ')
+    .trim();
 }
 
-/** Breaks at spaces, and inside a word only if the word alone exceeds `width`. */
-function wrapText(pdf, text, width) {
-  const fitsWidth = (line) => pdf.widthOfString(line.trimEnd()) <= width;
+/** A run has one font and one direction. */
+function splitRuns(text) {
+  return text.split(RUN_SEPARATOR_PATTERN).filter(Boolean);
+}
+
+function selectFont(run, brandFont) {
+  if (BRAND_FONT_PATTERN.test(run)) return brandFont;
+  return ASIAN_PATTERN.test(run) ? 'asian' : 'fallback';
+}
+
+/** Breaks at spaces, and inside a word only if the word alone is too wide. */
+function wrapText(text, fitsWidth) {
+  if (fitsWidth(text)) return [text];
   const parts = text.split(/(?<= )/).flatMap((word) => (fitsWidth(word) ? [word] : [...word]));
   const lines = [''];
   for (const part of parts) {
@@ -50,25 +74,26 @@ function wrapText(pdf, text, width) {
   return lines.map((line) => line.trim());
 }
 
-/** Returns the `height` of the wrapped text, and `draw(y)`. `column` is `{ x, width, align }`. */
-export function layOutText(pdf, rawText, styleName, { x, width, align = 'left' }) {
+/** Returns the `height` of the wrapped text, and `draw(y)`. The last parameter is its column. */
+export function layOutText(pdf, text, styleName, { x, width, align = 'left' }) {
   const { font, size, lineHeight, color } = TEXT_STYLES[styleName];
-  const text = normalizeText(rawText);
-  const selectFont = () => pdf.font(BRAND_FONT_PATTERN.test(text) ? font : 'fallback', size);
-  const lines = wrapText(selectFont(), text, width);
+  const applyFont = (run) => pdf.font(selectFont(run, font), size);
+  const measureRun = (run) => applyFont(run).widthOfString(run, RUN_OPTIONS);
+  const measureLine = (line) => splitRuns(line).reduce((total, run) => total + measureRun(run), 0);
+  const lines = wrapText(normalizeText(text), (line) => measureLine(line.trimEnd()) <= width);
 
   function drawLine(line, baselineY) {
-    let runX = align === 'right' ? x + width - pdf.widthOfString(line, RUN_OPTIONS) : x;
-    for (const run of line.split(RIGHT_TO_LEFT_RUN_PATTERN).filter(Boolean)) {
-      pdf.text(run, runX, baselineY, RUN_OPTIONS);
-      runX += pdf.widthOfString(run, RUN_OPTIONS);
+    let runX = align === 'right' ? x + width - measureLine(line) : x;
+    for (const run of splitRuns(line)) {
+      applyFont(run).text(run, runX, baselineY, RUN_OPTIONS);
+      runX += measureRun(run);
     }
   }
 
   return {
     height: lines.length * lineHeight,
     draw(y) {
-      selectFont().fillColor(color);
+      pdf.fillColor(color);
       lines.forEach((line, index) => drawLine(line, y + (index + 0.75) * lineHeight));
     },
   };

@@ -48,7 +48,7 @@ function InvoiceContent() {
   return (
     <Screen
       scroll={false}
-      barTitle={invoice && describeTitle(t, invoice)}
+      barTitle={invoice?.number}
       footer={invoice && <ShareButton invoice={invoice} />}
     >
       <QueryContent query={query} skeleton={<PageSkeleton />}>

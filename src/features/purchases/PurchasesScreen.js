@@ -29,7 +29,8 @@ const PurchaseRow = memo(function PurchaseRow({ order }) {
     <ListRow
       title={order.title}
       subtitle={`${contents} · ${formatFullDate(order.createdAt)}`}
-      amount={formatMoney(order.totalCents)}
+      amount={order.passPurchaseId ? null : formatMoney(order.totalCents)}
+      value={order.passPurchaseId ? t('purchases.withPass') : null}
       numberOfLines={2}
       chevron
       onPress={() => router.push(`/purchases/${order.id}`)}

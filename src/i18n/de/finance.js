@@ -121,6 +121,7 @@ export default {
     subtotal: 'Zwischensumme',
     discount: 'Code {{code}}',
     total: 'Gesamt',
+    withPass: 'Mehrfachkarte',
     paidWithPass: 'Mit deiner Mehrfachkarte gebucht',
     refunds: 'Erstattungen',
     refundStatuses: { pending: 'Unterwegs', succeeded: 'Erstattet', failed: 'Verzögert' },

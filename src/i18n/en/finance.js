@@ -121,6 +121,7 @@ export default {
     subtotal: 'Subtotal',
     discount: 'Code {{code}}',
     total: 'Total',
+    withPass: 'With pass',
     paidWithPass: 'Booked with your pass',
     refunds: 'Refunds',
     refundStatuses: { pending: 'On its way', succeeded: 'Refunded', failed: 'Delayed' },
