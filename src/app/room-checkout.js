@@ -1,0 +1,1 @@
+export { RoomCheckoutScreen as default } from '../features/roomSearch/index.js';

@@ -1,0 +1,1 @@
+export { CourseEditorScreen } from './CourseEditorScreen.js';

@@ -1,0 +1,65 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Cover, ListRow, Panel } from '../../components/index.js';
+import { FREE_RENT_CANCELLATION_HOURS, REQUEST_HOURS } from '../../domain/roomBookings.js';
+import { OrderTotals } from '../checkout/index.js';
+import { HouseRules } from './RoomOverview.js';
+import { useScheduleSummary } from './useScheduleSummary.js';
+
+export function needsProviderAnswer({ room, isOwnRoom }) {
+  return room.bookingMode === 'request' && !isOwnRoom;
+}
+
+export function RoomOrderSummary({ quote, schedule }) {
+  const { t } = useTranslation('courseEditor');
+  const summarizeSchedule = useScheduleSummary();
+  const { room, freeSlotCount, slotPriceCents, totalCents } = quote;
+  const [photoId] = room.photos;
+  const rentLabel = t('roomSearch.checkout.line', {
+    count: freeSlotCount,
+    priceCents: slotPriceCents,
+  });
+
+  return (
+    <>
+      <ListRow
+        title={`${room.title} · ${room.studioName}`}
+        subtitle={`${summarizeSchedule(schedule).title}\n${room.address}`}
+        leading={
+          <Cover
+            photoId={photoId}
+            placeholder={room.photoPlaceholders[photoId]}
+            name="room"
+            seed={room.id}
+            style={styles.cover}
+          />
+        }
+      />
+      <OrderTotals
+        lines={[{ label: rentLabel, amountCents: totalCents }]}
+        totalCents={totalCents}
+        sellerId={room.ownerId}
+      />
+      {needsProviderAnswer(quote) ? (
+        <Panel
+          icon={Clock}
+          message={t('roomSearch.checkout.requestTerms', { hours: REQUEST_HOURS })}
+        />
+      ) : null}
+      {quote.isOwnRoom ? null : (
+        <Panel
+          icon={Undo2}
+          message={t('roomSearch.checkout.cancellationTerms', {
+            hours: FREE_RENT_CANCELLATION_HOURS,
+          })}
+        />
+      )}
+      <HouseRules room={room} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { width: 72, height: 72 } });
