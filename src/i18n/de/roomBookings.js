@@ -1,1 +1,220 @@
-export default {};
+export default {
+  statuses: {
+    held: 'Zahlung ausstehend',
+    requested: 'Angefragt',
+    confirmed: 'Bestätigt',
+    declined: 'Abgelehnt',
+    cancelled: 'Storniert',
+    expired: 'Abgelaufen',
+    blocked: 'Gesperrt',
+  },
+  requestBadge: {
+    provider: 'Anfrage · noch {{timeLeft}}',
+    renter: 'Wartet auf Antwort · noch {{timeLeft}}',
+  },
+  series: {
+    oneWeekday: '{{dateCount}} × {{weekday}}, {{times}}, ab {{firstDate}}',
+    dates: '{{dateCount}} Termine, {{times}}, ab {{firstDate}}',
+  },
+  request: {
+    sectionTitle: 'Raumanfragen',
+    accept: 'Annehmen',
+    acceptFor: 'Anfrage von {{name}} annehmen',
+    accepted: 'Buchung bestätigt',
+    acceptedPending: 'Angenommen. Die Buchung ist bestätigt, sobald die Zahlung eingeht.',
+    decline: 'Ablehnen',
+    declineFor: 'Anfrage von {{name}} ablehnen',
+    declineTitle: 'Anfrage ablehnen?',
+    declineMessage: '{{name}} wird benachrichtigt und zahlt nichts.',
+    declineConfirm: 'Anfrage ablehnen',
+    declined: 'Anfrage abgelehnt',
+    keep: 'Offen lassen',
+  },
+  calendar: {
+    title: 'Kalender',
+    day: 'Tag',
+    week: 'Woche',
+    today: 'Heute',
+    previousWeek: 'Vorherige Woche',
+    nextWeek: 'Nächste Woche',
+    allRooms: 'Alle Räume',
+    moreRequests_one: '1 weitere Anfrage anzeigen',
+    moreRequests_other: '{{count}} weitere Anfragen anzeigen',
+    nothingBooked: 'Nichts gebucht',
+    emptyDay: 'Hier erscheinen Buchungen, Anfragen und gesperrte Zeiten dieses Tages.',
+    blockedAllDay: 'Ganztägig gesperrt',
+    blockedRooms: 'Ganztägig gesperrt: {{roomTitles}}',
+    earnings: 'Einnahmen der Woche',
+    earningsDetail_one: '1 Buchung, nach Gebühren',
+    earningsDetail_other: '{{count}} Buchungen, nach Gebühren',
+    noRoomsTitle: 'Noch keine Räume',
+    noRoomsMessage: 'Sobald du einen Raum anbietest, erscheinen hier Buchungen und Anfragen.',
+    addRoom: 'Raum hinzufügen',
+  },
+  block: {
+    title: 'Zeiten sperren',
+    message: 'In dieser Zeit kann niemand den Raum buchen.',
+    room: 'Raum',
+    date: 'Datum',
+    start: 'Von',
+    end: 'Bis',
+    save: 'Diese Zeit sperren',
+    saved: 'Zeit gesperrt',
+    removeTitle: 'Diese Zeit freigeben?',
+    removeMessage: '{{roomTitle}} ist am {{times}} wieder buchbar.',
+    remove: 'Freigeben',
+    keep: 'Gesperrt lassen',
+  },
+  mine: {
+    title: 'Raumbuchungen',
+    emptyTitle: 'Noch kein Raum gebucht',
+    emptyMessage: 'Wähle für einen Kurs einen Studioraum als Ort, dann steht die Buchung hier.',
+    createCourse: 'Kurs erstellen',
+  },
+  detail: {
+    title: 'Raumbuchung',
+    yourCourse: 'Dein Kurs',
+    courseBy: 'Kurs von {{name}}',
+    message: 'Nachricht an {{name}}',
+    invoice: 'Rechnung {{number}}',
+    ownRoom: 'Das ist dein eigener Raum, es fällt keine Miete an.',
+    rent_one: 'Miete, 1 × {{priceCents, money}}',
+    rent_other: 'Miete, {{count}} × {{priceCents, money}}',
+    fee: 'Studiolo-Gebühr, 10 %',
+    processing: 'Zahlungsabwicklung',
+    refunded: 'Erstattet',
+    total: 'Gesamt',
+    net: 'Du erhältst',
+    netBeforeProcessing: 'Vor Zahlungsabwicklung',
+    dates_one: 'Termin',
+    dates_other: 'Termine',
+    showAllDates: 'Alle {{dateCount}} Termine anzeigen',
+    refundableUntil: 'Kostenlos stornierbar bis {{deadline}}',
+    notRefundable: 'Keine Erstattung bei Stornierung',
+    cancelledBy: {
+      you: 'Von dir storniert',
+      renter: 'Von der Kursleitung storniert',
+      provider: 'Vom Studio storniert',
+      support: 'Von Studiolo storniert',
+    },
+    cancel: 'Stornieren',
+    cancelDate: '{{date}} stornieren',
+    cancelAll: 'Alle {{dateCount}} kommenden Termine stornieren',
+    chooseRoom: 'Anderen Raum wählen',
+    houseRules: 'Hausregeln',
+  },
+  notices: {
+    renter: {
+      held: 'Die Zahlung ist noch offen. Schließe sie bis {{deadline}} in deinem Kurs ab.',
+      requested:
+        '{{name}} kann bis {{deadline}} antworten. {{totalCents, money}} sind reserviert und werden nur bei einer Zusage abgebucht.',
+      accepted: '{{name}} hat zugesagt. Die Buchung ist bestätigt, sobald deine Zahlung eingeht.',
+      declined:
+        '{{name}} kann diese Termine nicht anbieten. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
+      expired:
+        'Die Buchung wurde nicht rechtzeitig bestätigt. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
+      cancelled:
+        'Die Buchung kam nicht zustande. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
+    },
+    provider: {
+      held: '{{name}} kann die Zahlung bis {{deadline}} abschließen.',
+      requested:
+        'Antworte bis {{deadline}}. Nimmst du an, werden {{totalCents, money}} abgebucht und überschneidende Anfragen abgelehnt.',
+      accepted:
+        'Du hast zugesagt. Die Buchung ist bestätigt, sobald die Zahlung von {{name}} eingeht.',
+      declined: '{{name}} wurde benachrichtigt und zahlt nichts.',
+      expired: 'Die Buchung wurde nicht rechtzeitig bestätigt. {{name}} zahlt nichts.',
+      cancelled: 'Die Buchung kam nicht zustande. {{name}} zahlt nichts.',
+    },
+  },
+  cancel: {
+    title_one: '{{start, date}} stornieren?',
+    title_other: '{{count}} Termine stornieren?',
+    fullRefund: 'Du bekommst {{refundCents, money}} zurück.',
+    partialRefund:
+      'Du bekommst {{refundCents, money}} zurück. Termine in weniger als 48 Stunden werden nicht erstattet.',
+    noRefund: 'Weniger als 48 Stunden vor Beginn wird die Miete nicht erstattet.',
+    providerRefund: '{{name}} bekommt {{refundCents, money}} zurück.',
+    sessions_one:
+      'Ist der Kurs veröffentlicht, wird dieser Termin abgesagt und seine Tickets werden erstattet.',
+    sessions_other:
+      'Ist der Kurs veröffentlicht, werden diese Termine abgesagt und ihre Tickets erstattet.',
+    confirm_one: 'Termin stornieren',
+    confirm_other: '{{count}} Termine stornieren',
+    keep: 'Buchung behalten',
+    done_one: 'Termin storniert',
+    done_other: '{{count}} Termine storniert',
+  },
+  withdraw: {
+    open: 'Zurückziehen',
+    title: 'Buchung zurückziehen?',
+    message:
+      'Du zahlst nichts. Dein Kurs bleibt gespeichert, und du kannst einen anderen Raum wählen.',
+    confirm: 'Buchung zurückziehen',
+  },
+  errors: {
+    'slot-unavailable_one': 'Der Raum ist an einem Termin nicht mehr frei.',
+    'slot-unavailable_other': 'Der Raum ist an {{count}} Terminen nicht mehr frei.',
+    'slot-unavailable': 'Der Raum ist an manchen dieser Termine nicht mehr frei.',
+    'nothing-to-book': 'Es gibt keine kommenden Termine mehr zu buchen.',
+    'request-closed': 'Diese Anfrage ist schon beantwortet, zurückgezogen oder abgelaufen.',
+    'capture-failed': 'Die Zahlung ist fehlgeschlagen, die Zeiten bleiben frei.',
+    'booking-not-cancellable': 'Nach ihrem Beginn lässt sich eine Buchung nicht mehr stornieren.',
+    'rent-refund-changed':
+      'Die Erstattung beträgt jetzt {{refundCents, money}}. Bestätige erneut, um zu stornieren.',
+    'block-in-past': 'Diese Zeit ist schon vorbei.',
+    'block-overlaps': 'Diese Zeit überschneidet sich mit einer Buchung oder einer anderen Sperre.',
+  },
+  notificationTypes: {
+    'room-booked': {
+      title: '{{title}} ist gebucht',
+      body_one: '{{renterName}} hat {{start, dateTime}} gebucht.',
+      body_other: '{{renterName}} hat {{count}} Termine ab {{start, dateTime}} gebucht.',
+    },
+    'room-requested': {
+      title: 'Neue Anfrage für {{title}}',
+      body_one: '{{renterName}} fragt {{start, dateTime}} an.',
+      body_other: '{{renterName}} fragt {{count}} Termine ab {{start, dateTime}} an.',
+    },
+    'room-request-accepted': {
+      title: '{{title}} ist bestätigt',
+      body: '{{providerName}} hat deine Anfrage für {{courseTitle}} angenommen.',
+    },
+    'room-request-declined': {
+      title: 'Deine Anfrage für {{title}} wurde abgelehnt',
+      body: 'Du zahlst nichts. Wähle einen anderen Raum für {{courseTitle}}.',
+    },
+    'room-request-expired': {
+      title: 'Deine Anfrage für {{title}} ist abgelaufen',
+      body: 'Du zahlst nichts. Wähle einen anderen Raum für {{courseTitle}}.',
+    },
+    'room-request-missed': {
+      title: 'Eine Anfrage für {{title}} ist abgelaufen',
+      body: 'Die Anfrage von {{renterName}} wurde nicht rechtzeitig bestätigt.',
+    },
+    'room-request-withdrawn': {
+      title: 'Eine Anfrage für {{title}} wurde zurückgezogen',
+      body: '{{renterName}} braucht den Raum nicht mehr.',
+    },
+    'room-payment-failed': {
+      title: '{{title}} ist nicht gebucht',
+      body: 'Deine Zahlung ist fehlgeschlagen. Frage den Raum für {{courseTitle}} erneut an.',
+    },
+    'room-cancelled-by-renter': {
+      title: 'Stornierung in {{title}}',
+      body_one: '{{renterName}} hat {{start, dateTime}} storniert.',
+      body_other: '{{renterName}} hat {{count}} Termine ab {{start, dateTime}} storniert.',
+    },
+    'room-cancelled-by-provider': {
+      title: '{{providerName}} hat {{title}} storniert',
+      body_one:
+        '{{courseTitle}} fällt am {{start, dateTime}} aus. Miete und verkaufte Tickets werden erstattet.',
+      body_other:
+        '{{count}} Termine von {{courseTitle}} ab {{start, dateTime}} fallen aus. Miete und verkaufte Tickets werden erstattet.',
+    },
+    'room-cancelled-by-support': {
+      title: 'Eine Buchung von {{title}} hat sich geändert',
+      body: 'Studiolo hat einen oder mehrere Termine von {{courseTitle}} storniert und erstattet.',
+    },
+  },
+};

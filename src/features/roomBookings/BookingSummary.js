@@ -1,0 +1,105 @@
+import { useRouter } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider, ListRow, Panel, SummaryRow } from '../../components/index.js';
+import { getOrderBookingStatus } from '../../domain/roomBookings.js';
+import { useFormat } from '../../i18n/useFormat.js';
+
+/** Says what an unconfirmed status means for the money, and what happens next. */
+export function StatusNotice({ order, role }) {
+  const { t } = useTranslation('roomBookings');
+  const { formatDeadline } = useFormat();
+  if (order.paidAt !== null) return null;
+  const status = getOrderBookingStatus(order);
+  const key = status === 'held' && order.acceptedAt !== null ? 'accepted' : status;
+  return (
+    <Panel
+      message={t(`notices.${role}.${key}`, {
+        name: role === 'renter' ? order.sellerName : order.buyerName,
+        totalCents: order.totalCents,
+        deadline: order.expiresAt && formatDeadline(order.expiresAt, order.timeZone),
+      })}
+    />
+  );
+}
+
+export function BookingLinks({ order, role }) {
+  const { t } = useTranslation('roomBookings');
+  const router = useRouter();
+  const isRenter = role === 'renter';
+  const [userId, name] = isRenter
+    ? [order.sellerId, order.sellerName]
+    : [order.userId, order.buyerName];
+  const openChat = () =>
+    router.push({ pathname: '/direct-chat', params: { userId, roomId: order.roomId } });
+
+  return (
+    <View>
+      <ListRow icon={MapPin} title={order.studioName} subtitle={order.address} />
+      <ListRow
+        icon={BookOpen}
+        title={order.courseTitle}
+        subtitle={isRenter ? t('detail.yourCourse') : t('detail.courseBy', { name })}
+        onPress={isRenter ? () => router.push(`/my-courses/${order.courseId}`) : undefined}
+      />
+      {order.userId === order.sellerId ? null : (
+        <ListRow icon={MessageCircle} title={t('detail.message', { name })} onPress={openChat} />
+      )}
+      {order.invoiceNumber ? (
+        <ListRow
+          icon={Receipt}
+          title={t('detail.invoice', { number: order.invoiceNumber })}
+          onPress={() => router.push(`/invoice/${order.id}`)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function RentPanel({ order, role }) {
+  const { t } = useTranslation('roomBookings');
+  const { formatMoney } = useFormat();
+  if (order.status === 'failed') return null;
+  if (order.totalCents === 0) return <Panel message={t('detail.ownRoom')} />;
+  const isProvider = role === 'provider';
+  const isPaid = order.paidAt !== null;
+  // Refunds reverse fees in ways that only the ledger knows, so the net amount is then in Finance.
+  const showsNet = isProvider && order.refundedCents === 0;
+  const deductions = showsNet
+    ? { fee: order.feeCents, processing: order.processingCents }
+    : { refunded: order.refundedCents };
+  const rows = Object.entries(deductions).filter(([, cents]) => cents > 0);
+  const totalCents = rows.reduce((total, [, cents]) => total - cents, order.totalCents);
+  const netKey = isPaid ? 'detail.net' : 'detail.netBeforeProcessing';
+
+  return (
+    <Panel>
+      <SummaryRow
+        label={t('detail.rent', {
+          count: order.items.length,
+          priceCents: order.items[0].priceCents,
+        })}
+        amount={formatMoney(order.totalCents)}
+      />
+      {rows.map(([name, cents]) => (
+        <SummaryRow
+          key={name}
+          variant="muted"
+          label={t(`detail.${name}`)}
+          amount={formatMoney(-cents)}
+        />
+      ))}
+      <Divider />
+      <SummaryRow
+        variant="total"
+        label={t(showsNet ? netKey : 'detail.total')}
+        amount={formatMoney(totalCents)}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,82 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useRentedOrders } from '../../api/roomBookings.js';
+import {
+  ConnectionBanner,
+  EmptyState,
+  List,
+  ListRow,
+  QueryContent,
+  Screen,
+} from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { describeSeries } from './describeSeries.js';
+import { StatusBadge } from './StatusBadge.js';
+
+function isAbandonedCheckout(order) {
+  return order.status === 'failed' && order.requestedAt === null;
+}
+
+const OrderRow = memo(function OrderRow({ order }) {
+  const { t } = useTranslation('roomBookings');
+  const router = useRouter();
+  const format = useFormat();
+  const isCharged = order.status !== 'failed' && order.totalCents > order.refundedCents;
+  return (
+    <ListRow
+      eyebrow={order.courseTitle}
+      title={`${order.title} · ${order.studioName}`}
+      subtitle={describeSeries(order, { t, format })}
+      amount={isCharged ? format.formatPrice(order.totalCents - order.refundedCents) : undefined}
+      onPress={() => router.push(`/room-booking/${order.id}`)}
+    >
+      <StatusBadge order={order} role="renter" style={styles.badge} />
+    </ListRow>
+  );
+});
+
+const renderOrder = ({ item }) => <OrderRow order={item} />;
+
+export function MyBookingsScreen() {
+  const { t } = useTranslation('roomBookings');
+  const router = useRouter();
+  const query = useRentedOrders();
+
+  return (
+    <Screen
+      title={t('mine.title')}
+      fallbackHref="/hosting"
+      scroll={false}
+      banner={<ConnectionBanner query={query} />}
+    >
+      <QueryContent query={query}>
+        {(orders) => (
+          <List
+            query={query}
+            data={orders.filter((order) => !isAbandonedCheckout(order))}
+            renderItem={renderOrder}
+            empty={
+              <EmptyState
+                artwork="room"
+                title={t('mine.emptyTitle')}
+                message={t('mine.emptyMessage')}
+                action={{
+                  label: t('mine.createCourse'),
+                  onPress: () => router.push('/course-editor'),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});

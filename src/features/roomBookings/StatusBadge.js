@@ -1,0 +1,27 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/index.js';
+import { getOrderBookingStatus } from '../../domain/roomBookings.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
+
+const TONES = { held: 'warning', confirmed: 'success', declined: 'error' };
+
+function RequestBadge({ order, role, style }) {
+  const { t } = useTranslation('roomBookings');
+  const { formatDuration } = useFormat();
+  const minutesLeft = Math.max(1, differenceInMinutes(order.expiresAt, useCurrentTime()));
+  const timeLeft = formatDuration(
+    minutesLeft < 60 ? minutesLeft : minutesLeft - (minutesLeft % 60),
+  );
+  return <Badge tone="warning" label={t(`requestBadge.${role}`, { timeLeft })} style={style} />;
+}
+
+/** The status of a room order as its 'renter' or 'provider' (`role`) sees it. */
+export function StatusBadge({ order, role, style }) {
+  const { t } = useTranslation('roomBookings');
+  const status = getOrderBookingStatus(order);
+  if (status === 'requested') return <RequestBadge order={order} role={role} style={style} />;
+  return <Badge tone={TONES[status]} label={t(`statuses.${status}`)} style={style} />;
+}

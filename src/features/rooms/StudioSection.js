@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Cover, ListRow, Section, TextButton } from '../../components/index.js';
+import { spacing } from '../../theme/index.js';
+
+const RoomRow = memo(function RoomRow({ room, isVerified }) {
+  const { t } = useTranslation('rooms');
+  const router = useRouter();
+  const [photoId] = room.photos;
+  const isListed = room.active && isVerified;
+
+  return (
+    <ListRow
+      title={room.title}
+      subtitle={t('list.roomSummary', { count: room.capacity, priceCents: room.hourlyPriceCents })}
+      leading={
+        <Cover
+          name="room"
+          seed={room.id}
+          photoId={photoId}
+          placeholder={room.photoPlaceholders[photoId]}
+          style={styles.cover}
+        />
+      }
+      onPress={() => router.push({ pathname: '/room-editor', params: { roomId: room.id } })}
+    >
+      <View style={styles.badges}>
+        <Badge
+          tone={isListed ? 'success' : 'warning'}
+          label={t(isListed ? 'list.listed' : 'list.unlisted')}
+        />
+        <Badge label={t(`bookingModes.${room.bookingMode}.label`)} />
+      </View>
+    </ListRow>
+  );
+});
+
+export function StudioSection({ studio, rooms, isVerified }) {
+  const { t } = useTranslation('rooms');
+  const router = useRouter();
+  const openEditor = (pathname) => router.push({ pathname, params: { studioId: studio.id } });
+
+  return (
+    <Section
+      title={studio.name}
+      subtitle={studio.address}
+      action={{
+        label: t('common:actions.edit'),
+        accessibilityLabel: t('list.editStudio', { name: studio.name }),
+        onPress: () => openEditor('/studio-editor'),
+      }}
+    >
+      {rooms.map((room) => (
+        <RoomRow key={room.id} room={room} isVerified={isVerified} />
+      ))}
+      <TextButton
+        icon={Plus}
+        label={t('list.addRoom')}
+        accessibilityLabel={t('list.addRoomTo', { name: studio.name })}
+        onPress={() => openEditor('/room-editor')}
+        style={styles.addButton}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 84, height: 84 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  addButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -1,0 +1,131 @@
+import { act } from '@testing-library/react-native';
+
+import {
+  backend,
+  renderApp,
+  screen,
+  userEvent,
+  waitUntil,
+} from '../../../../test/support/screen/index.js';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+async function pickTime(app, fieldName, time) {
+  await pressButton(fieldName);
+  await act(() => app.services.datePicker.pickDate(new Date(`2024-01-15T${time}`)));
+  await pressButton('Done');
+}
+
+async function enterBasics() {
+  await fillField('Room name', 'Large hall');
+  await fillField('Capacity', '24');
+  await pressButton('Continue');
+  await screen.findByRole('heading', { name: 'Amenities and rules' });
+}
+
+async function continueToHours() {
+  await pressButton('Continue');
+  await screen.findByRole('heading', { name: 'Opening hours' });
+}
+
+async function createRequest() {
+  const room = await backend.createRoom({ bookingMode: 'request' });
+  const order = await backend.createRoomOrder({ room, schedule: { durationMinutes: 120 } });
+  return { room, order, date: order.course.schedule.startDate };
+}
+
+test('takes a provider from an empty account to a listed room', async () => {
+  await renderApp({ path: '/my-rooms', user: await backend.createVerifiedProvider() });
+
+  await pressButton('Add your studio');
+  await fillField('Studio name', 'Studio Licht');
+  await fillField('Street and number', 'Oranienstr. 25');
+  await fillField('Postcode', '10999');
+  await fillField('City', 'Berlin');
+  await pressButton('Confirm pin');
+  await pressButton('Save and add a room');
+  await enterBasics();
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Mirrors' }));
+  await continueToHours();
+  await pressButton('Continue');
+  await fillField('Price per hour', '28,50');
+  await pressButton('Save room');
+
+  expect(await screen.findByText('Listed')).toBeOnTheScreen();
+  expect(await backend.listDocuments('rooms')).toMatchObject([
+    { title: 'Large hall', capacity: 24, hourlyPriceCents: 2850, amenities: ['mirrors'] },
+  ]);
+});
+
+test('names reversed and overlapping opening hours at their fields', async () => {
+  const studio = await backend.createStudio();
+  const path = `/room-editor?studioId=${studio.id}`;
+  const app = await renderApp({ path, user: studio.provider });
+  await enterBasics();
+  await continueToHours();
+  await pressButton('Add hours on Monday');
+  await pickTime(app, 'Monday, period 2, from', '20:00');
+  await pickTime(app, 'Tuesday, period 1, until', '08:00');
+
+  await pressButton('Continue');
+
+  expect(
+    await screen.findByHintText('This overlaps other hours on this day.'),
+  ).toHaveAccessibleName('Monday, period 2, from');
+  expect(screen.getByHintText('The end must be after the start.')).toHaveAccessibleName(
+    'Tuesday, period 1, until',
+  );
+});
+
+test('shows an accepted request as a booking in the calendar', async () => {
+  const { room, date } = await createRequest();
+  await renderApp({ path: `/room-calendar?date=${date}`, user: room.provider });
+
+  await pressButton('Accept the request from Mara Keller');
+
+  expect(await screen.findByText('18:30–20:30 · Mara Keller · €56')).toBeOnTheScreen();
+});
+
+test('shows a declined request to the renter and leaves no charge', async () => {
+  const { room, order } = await createRequest();
+  await renderApp({ path: '/room-calendar', user: room.provider });
+
+  await pressButton('Decline the request from Mara Keller');
+  await pressButton('Decline request');
+  await waitUntil(async () => {
+    const payment = await backend.callPaymentGateway('getPayment', { paymentId: order.paymentRef });
+    return payment.status === 'cancelled';
+  });
+  await renderApp({ path: '/my-bookings', user: order.buyer });
+
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});
+
+test('shows blocked hours in the calendar', async () => {
+  const room = await backend.createRoom();
+  await renderApp({ path: '/room-calendar', user: room.provider });
+  await pressButton('Next week');
+
+  await pressButton('Block hours');
+  await pressButton('Block these hours');
+
+  expect(await screen.findByRole('button', { name: 'Blocked, 12:00–13:00' })).toBeOnTheScreen();
+});
+
+test('states the refund before a provider cancels a booking', async () => {
+  const room = await backend.createRoom();
+  const order = await backend.createRoomOrder({ room });
+  await renderApp({ path: `/room-booking/${order.id}`, user: room.provider });
+
+  await pressButton(/^Cancel /);
+  await screen.findByText('Mara Keller gets €42.00 back.');
+  await pressButton('Cancel this date');
+
+  expect(await screen.findByText('Cancelled by you')).toBeOnTheScreen();
+});

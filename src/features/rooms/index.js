@@ -1,0 +1,3 @@
+export { MyRoomsScreen } from './MyRoomsScreen.js';
+export { RoomEditorScreen } from './RoomEditorScreen.js';
+export { StudioEditorScreen } from './StudioEditorScreen.js';
