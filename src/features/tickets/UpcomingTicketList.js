@@ -4,6 +4,7 @@ import { useUpcomingTickets } from '../../api/tickets.js';
 import { ConnectionBanner, List, QueryContent, SkeletonRows } from '../../components/index.js';
 import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { groupUpcomingTickets } from '../../domain/tickets.js';
+import { WaitlistSection } from '../waitlist/index.js';
 import { NextTicketCard } from './NextTicketCard.js';
 import { NoTicketsState } from './NoTicketsState.js';
 import { TicketRow } from './TicketRow.js';
@@ -23,7 +24,10 @@ export function UpcomingTicketList() {
         renderItem={({ item }) => (
           <TicketRow ticket={item.tickets[0]} seatCount={item.tickets.length} />
         )}
-        header={nextGroup ? <NextTicketCard tickets={nextGroup.tickets} now={now} /> : null}
+        header={
+          nextGroup ? <NextTicketCard tickets={nextGroup.tickets} now={now} /> : <WaitlistSection />
+        }
+        footer={nextGroup ? <WaitlistSection /> : null}
         empty={nextGroup ? null : <NoTicketsState tab="upcoming" />}
       />
     );

@@ -1,1 +1,97 @@
-export default {};
+export default {
+  title: 'Attendees',
+  broadcast: 'Broadcast message',
+  ofTotal: 'of {{ticketCount}} checked in',
+  progress: '{{checkedInCount}} of {{ticketCount}} checked in',
+  waitlist_one: '{{count}} person is on the waitlist for {{spots}}.',
+  waitlist_other: '{{count}} people are on the waitlist for {{spots}}.',
+  spots_one: '{{count}} spot',
+  spots_other: '{{count}} spots',
+  search: 'Search by name',
+  tabs: { expected: 'Expected · {{total}}', checkedIn: 'Checked in · {{total}}' },
+  seat: {
+    ticket: { single: 'Ticket', numbered: 'Ticket {{seatNumber}} of {{seatCount}}' },
+    pass: { single: 'Pass', numbered: 'Pass · {{seatNumber}} of {{seatCount}}' },
+  },
+  admitted: {
+    scanned: 'Scanned at {{checkedInAt, time}}',
+    manual: 'By hand at {{checkedInAt, time}}',
+  },
+  checkIn: { button: 'Check in', label: 'Check in {{holderName}}' },
+  undo: { button: 'Undo', label: 'Undo check-in of {{holderName}}' },
+  empty: {
+    title: 'No bookings for this date',
+    message: 'People appear here as soon as they book.',
+    search: 'Nobody with that name has a ticket for this date.',
+    expected: 'Everyone is checked in.',
+    checkedIn: 'Nobody is checked in yet.',
+  },
+  offline: "You're offline. Check-in still works.",
+  offlinePending_one: "You're offline. {{count}} check-in will sync later.",
+  offlinePending_other: "You're offline. {{count}} check-ins will sync later.",
+  cancelled: 'This date is cancelled, and its tickets are refunded.',
+  window: {
+    'check-in-not-open': 'Check-in opens on {{opensAt, dateTime}}.',
+    'check-in-closed': 'Check-in closed 48 hours after the end.',
+  },
+  conflict: {
+    title: 'Conflict: {{holderName}}',
+    double: 'One ticket was let in more than once ({{times}}). The first time counts.',
+    refunded: 'Let in at {{times}} with a refunded ticket. The refund stands.',
+  },
+  failed: {
+    'check-in': 'Check-in of {{holderName}} not saved',
+    undo: 'Undo for {{holderName}} not saved',
+    dismiss: 'Dismiss',
+  },
+  scanner: {
+    title: 'Scan tickets',
+    hint: 'Point at the QR code',
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
+    manual: 'Check in by name',
+    next: 'Scan next',
+    deniedTitle: 'No access to the camera',
+    deniedMessage: 'Allow the camera in Settings to scan tickets, or check people in by name.',
+  },
+  outcomes: {
+    accepted: { title: 'Checked in', message: 'This ticket is valid.' },
+    'already-checked-in': {
+      title: 'Already checked in at {{checkedInAt, time}}',
+      message: 'Each ticket lets one person in. Ask whether they have another.',
+    },
+    'check-in-not-open': {
+      title: 'Too early',
+      message: 'Check-in opens on {{opensAt, dateTime}}.',
+    },
+    'check-in-closed': {
+      title: 'This session has ended',
+      message: 'You can check people in by name for 48 hours after the end.',
+    },
+    verifying: { title: 'Checking', message: "This ticket isn't on your list yet." },
+    unverified: {
+      title: "Can't verify offline",
+      message: "This ticket isn't on the downloaded list. Connect and scan it again.",
+    },
+    'verification-failed': {
+      title: "Couldn't verify",
+      message: "This ticket isn't on your list, and checking it failed. Scan it again.",
+    },
+    'wrong-session': {
+      title: 'Wrong session',
+      message: 'This ticket is for another date or course.',
+    },
+    'ticket-moved': {
+      title: 'Moved to another date',
+      message: 'The date of this ticket was changed, so this code is no longer valid.',
+    },
+    cancelled: { title: 'Cancelled ticket', message: 'This ticket is no longer valid.' },
+    'not-a-ticket': { title: 'Not a ticket', message: "This code isn't a Studiolo ticket." },
+  },
+  errors: {
+    'check-in-not-open': 'Check-in opens 2 hours before the start.',
+    'check-in-closed': 'Check-in for this date has closed.',
+    'ticket-moved': 'This ticket was moved to another date.',
+    'too-many-admissions': 'A ticket can be checked in at most {{limit}} times.',
+  },
+};

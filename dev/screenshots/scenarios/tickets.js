@@ -1,0 +1,67 @@
+import { subDays } from 'date-fns/subDays';
+
+import { withTime } from '../../seed/withTime.js';
+
+async function arrangeNewUser({ context, factories }) {
+  return { login: await factories.createUser(context) };
+}
+
+/** Returns an `arrange` function that opens a new buyer's ticket, after `changeTicket` if given. */
+function createTicketArranger({ daysAgo = 0, quantity = 1, changeTicket } = {}) {
+  return async ({ context, factories }) => {
+    const saleContext = withTime(context, subDays(new Date(), daysAgo));
+    const course = await factories.createPublishedCourse(saleContext, {
+      schedule: { weekCount: 4 },
+    });
+    const sessions = course.sessions.slice(0, 2);
+    const order = await factories.createPaidOrder(saleContext, { course, sessions, quantity });
+    const [ticket] = order.tickets;
+    await changeTicket?.({ context, factories, ticket });
+    return { login: order.buyer, path: `/ticket/${ticket.id}` };
+  };
+}
+
+async function arrangeUnusedPass({ context, factories }) {
+  const course = await factories.createPublishedCourse(context);
+  const pass = await factories.createPass(context, { course });
+  return { login: (await factories.createPassPurchase(context, { pass })).buyer };
+}
+
+function createButtonSteps(...names) {
+  return async ({ page }) => {
+    for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+  };
+}
+
+const list = { login: 'participant', path: '/tickets' };
+const arrangeTicket = createTicketArranger();
+const checkIn = ({ context, factories, ticket }) => factories.checkInTicket(context, { ticket });
+const refund = ({ context, factories, ticket }) =>
+  factories.refundTicketAsAdmin(context, { ticket });
+
+export default [
+  { name: 'upcoming', ...list },
+  { name: 'upcoming-offline', ...list, state: 'offline' },
+  { name: 'upcoming-empty', ...list, arrange: arrangeNewUser },
+  { name: 'past', ...list, path: '/tickets?tab=past' },
+  { name: 'past-loading', ...list, path: '/tickets?tab=past', state: 'loading' },
+  { name: 'past-error', ...list, path: '/tickets?tab=past', state: 'error' },
+  { name: 'passes', ...list, path: '/tickets?tab=passes' },
+  {
+    name: 'return-pass',
+    path: '/tickets?tab=passes',
+    arrange: arrangeUnusedPass,
+    steps: createButtonSteps('Return'),
+  },
+  { name: 'guest', path: '/tickets' },
+  { name: 'ticket', arrange: createTicketArranger({ quantity: 2 }) },
+  { name: 'ticket-checked-in', arrange: createTicketArranger({ changeTicket: checkIn }) },
+  { name: 'ticket-cancelled', arrange: createTicketArranger({ changeTicket: refund }) },
+  { name: 'ticket-attended', arrange: createTicketArranger({ daysAgo: 5, changeTicket: checkIn }) },
+  { name: 'ticket-loading', ...list, path: '/ticket/unknown', state: 'loading' },
+  { name: 'ticket-not-found', ...list, path: '/ticket/unknown' },
+  { name: 'calendar', arrange: arrangeTicket, steps: createButtonSteps('Calendar') },
+  { name: 'more', arrange: arrangeTicket, steps: createButtonSteps('More') },
+  { name: 'change-date', arrange: arrangeTicket, steps: createButtonSteps('More', 'Change date') },
+  { name: 'cancel', arrange: arrangeTicket, steps: createButtonSteps('More', 'Cancel ticket') },
+];

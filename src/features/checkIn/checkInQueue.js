@@ -1,0 +1,29 @@
+import { getAttendeesQueryKey } from '../../api/attendees.js';
+import { callOperation, createSyncQueueHook } from '../../api/index.js';
+import { applyQueueItems } from './applyQueueItems.js';
+
+async function sendQueueItem({ functions, userId, queryClient }, item) {
+  const { type, ticketId, sessionId, method, admissionIds } = item.payload;
+  if (type === 'undo') {
+    await callOperation(functions, 'undoCheckIn', { ticketId, admissionIds });
+  } else {
+    await callOperation(functions, 'checkInTicket', {
+      admissionId: item.id,
+      ticketId,
+      sessionId,
+      method,
+      admittedAt: item.createdAt.toISOString(),
+    });
+  }
+  // The item leaves the queue now, and the listener may report its effect only later.
+  queryClient.setQueryData(
+    getAttendeesQueryKey(userId, sessionId),
+    (tickets) => tickets && applyQueueItems(tickets, [item]),
+  );
+}
+
+/**
+ * A payload is `{ ticketId, sessionId, holderName }` with `{ type: 'check-in', method }` or
+ * `{ type: 'undo', admissionIds }`. The item's id and createdAt are the admission's id and time.
+ */
+export const useCheckInQueue = createSyncQueueHook('checkIns', sendQueueItem);

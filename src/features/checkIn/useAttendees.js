@@ -1,0 +1,50 @@
+import { useCallback, useMemo } from 'react';
+
+import { listActiveAdmissions } from '../../domain/checkIn.js';
+import { applyQueueItems } from './applyQueueItems.js';
+import { useCheckInQueue } from './checkInQueue.js';
+
+/** The session's tickets with this phone's unsent changes applied, and the actions on them. */
+export function useAttendees(sessionId, storedTickets) {
+  const { items, enqueueItem, removeItem } = useCheckInQueue();
+  const [pendingItems, failedItems] = useMemo(() => {
+    const sessionItems = items.filter(({ payload }) => payload.sessionId === sessionId);
+    return [
+      sessionItems.filter(({ status }) => status === 'pending'),
+      sessionItems.filter(({ status }) => status === 'failed'),
+    ];
+  }, [items, sessionId]);
+  const tickets = useMemo(
+    () => applyQueueItems(storedTickets, pendingItems),
+    [storedTickets, pendingItems],
+  );
+
+  const checkInTicket = useCallback(
+    ({ id, holderName }, method) =>
+      enqueueItem({ type: 'check-in', ticketId: id, sessionId, holderName, method }),
+    [enqueueItem, sessionId],
+  );
+  const undoCheckIn = useCallback(
+    (ticket) =>
+      enqueueItem({
+        type: 'undo',
+        ticketId: ticket.id,
+        sessionId,
+        holderName: ticket.holderName,
+        admissionIds: listActiveAdmissions(ticket).map(({ id }) => id),
+      }),
+    [enqueueItem, sessionId],
+  );
+
+  const validTickets = tickets.filter(({ status }) => status === 'valid');
+  return {
+    tickets,
+    validTickets,
+    checkedInCount: validTickets.filter(({ checkIn }) => checkIn !== 'none').length,
+    pendingCount: pendingItems.length,
+    failedItems,
+    checkInTicket,
+    undoCheckIn,
+    dismissFailedItem: removeItem,
+  };
+}
