@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { MoneyField } from '../../components/forms/MoneyField.js';
-import { FormChoiceField, FormSwitchRow, FormTextField } from '../../components/index.js';
+import {
+  FormChoiceField,
+  FormSwitchRow,
+  FormTextField,
+  MoneyField,
+} from '../../components/index.js';
 import { MAX_ROOM_PHOTOS } from '../../domain/limits.js';
 import { parseMoneyInput } from '../../domain/money.js';
 import { calculatePlatformFee } from '../../domain/pricing.js';
