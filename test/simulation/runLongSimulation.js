@@ -37,7 +37,8 @@ await runCommand(async () => {
   await startEmulators({ names: DATABASE_EMULATORS });
   const runCount = Math.ceil(Number(values.operations) / OPERATIONS_PER_RUN);
   const seeds = Array.from({ length: runCount }, (_, index) => Number(values.seed) + index);
-  const results = await pLimit(CONCURRENT_RUN_COUNT).map(seeds, runAndReport);
+  const limitConcurrency = pLimit(CONCURRENT_RUN_COUNT);
+  const results = await Promise.all(seeds.map((seed) => limitConcurrency(runAndReport, seed)));
   const failureCount = results.filter((isPassed) => !isPassed).length;
   console.log(
     `${runCount * OPERATIONS_PER_RUN} operations, ${failureCount} of ${runCount} runs failed`,
