@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../components/index.js';
-
-export default function HostingRoute() {
-  const { t } = useTranslation('auth');
-  return <Screen tab title={t('tabs.hosting')} />;
-}
+export { HostingScreen as default } from '../../features/hosting/index.js';

@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../components/index.js';
-
-export default function ProfileRoute() {
-  const { t } = useTranslation('auth');
-  return <Screen tab title={t('tabs.profile')} />;
-}
+export { ProfileScreen as default } from '../../features/profile/index.js';

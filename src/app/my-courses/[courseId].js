@@ -1,0 +1,1 @@
+export { HostedCourseScreen as default } from '../../features/hosting/index.js';

@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useNextCourseSession, useOwnCourses } from '../../api/hosting.js';
+import {
+  Button,
+  ConnectionBanner,
+  EmptyState,
+  List,
+  ListRow,
+  QueryContent,
+  Screen,
+  SkeletonRows,
+} from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { RequireSeller } from '../verification/index.js';
+import { CourseCover } from './CourseCover.js';
+import { CourseStatusBadge } from './CourseStatusBadge.js';
+import { describeSchedule } from './describeSchedule.js';
+import { describeSeats } from './describeSeats.js';
+
+const CourseRow = memo(function CourseRow({ course }) {
+  const { t } = useTranslation('hosting');
+  const router = useRouter();
+  const format = useFormat();
+  const { data: nextSession } = useNextCourseSession(course);
+
+  function describeDates() {
+    if (course.status !== 'published' || !nextSession)
+      return describeSchedule(format, course.schedule);
+    const day = format.formatRelativeDay(nextSession.start, course.timeZone);
+    const time = format.formatTime(nextSession.start, course.timeZone);
+    return `${day}, ${time} · ${describeSeats(t, course, nextSession)}`;
+  }
+
+  return (
+    <ListRow
+      leading={<CourseCover course={course} />}
+      title={course.title}
+      subtitle={describeDates()}
+      numberOfLines={2}
+      onPress={() => router.push(`/my-courses/${course.id}`)}
+    >
+      <CourseStatusBadge course={course} nextSession={nextSession} style={styles.badge} />
+    </ListRow>
+  );
+});
+
+function renderCourse({ item }) {
+  return <CourseRow course={item} />;
+}
+
+function CourseList() {
+  const { t } = useTranslation('hosting');
+  const router = useRouter();
+  const courses = useOwnCourses();
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('courses.title')}
+      fallbackHref="/hosting"
+      banner={<ConnectionBanner query={courses} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('courses.create')}
+          onPress={() => router.push('/course-editor')}
+        />
+      }
+    >
+      <QueryContent query={courses} skeleton={<SkeletonRows leading="cover" />}>
+        {(items) =>
+          items.length > 0 ? (
+            <List query={courses} data={items} renderItem={renderCourse} />
+          ) : (
+            <EmptyState title={t('courses.emptyTitle')} message={t('courses.emptyMessage')} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function MyCoursesScreen() {
+  const { t } = useTranslation('hosting');
+  return (
+    <RequireSeller role="leader" title={t('courses.title')}>
+      <CourseList />
+    </RequireSeller>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});

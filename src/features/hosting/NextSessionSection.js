@@ -1,0 +1,88 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCourse } from '../../api/courses.js';
+import { useNextSessions } from '../../api/hosting.js';
+import {
+  Button,
+  ErrorBanner,
+  ListRow,
+  Panel,
+  Section,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { radii } from '../../theme/index.js';
+import { describeSeats } from './describeSeats.js';
+import { NextSessionCard } from './NextSessionCard.js';
+
+const CARD_HEIGHT = 220;
+
+/** A tab stays mounted for days, so the time is read again whenever it is opened. */
+function useFocusTime() {
+  const [focusTime, setFocusTime] = useState(() => new Date());
+  useFocusEffect(useCallback(() => setFocusTime(new Date()), []));
+  return focusTime;
+}
+
+function FollowingSessionRow({ session, now }) {
+  const { t } = useTranslation('hosting');
+  const router = useRouter();
+  const { formatRelativeDay, formatTime } = useFormat();
+  const { data: course } = useCourse(session.courseId);
+
+  if (!course) return null;
+  const day = formatRelativeDay(session.start, course.timeZone, now);
+  return (
+    <ListRow
+      eyebrow={t('home.following', { day, time: formatTime(session.start, course.timeZone) })}
+      title={course.title}
+      subtitle={describeSeats(t, course, session)}
+      numberOfLines={2}
+      onPress={() => router.push(`/attendees/${session.id}`)}
+    />
+  );
+}
+
+function NoSessionsPanel() {
+  const { t } = useTranslation('hosting');
+  const router = useRouter();
+  return (
+    <Panel icon={CalendarPlus} title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+      <Button compact label={t('courses.create')} onPress={() => router.push('/course-editor')} />
+    </Panel>
+  );
+}
+
+function SectionFallback({ query }) {
+  const { t } = useTranslation();
+  if (query.isError && !query.isFetching) {
+    const action = { label: t('actions.retry'), onPress: () => query.refetch() };
+    return <ErrorBanner error={query.error} action={action} />;
+  }
+  return (
+    <SkeletonGroup>
+      <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+export function NextSessionSection() {
+  const now = useFocusTime();
+  const sessions = useNextSessions();
+  const [nextSession, followingSession] = sessions.data?.filter(({ end }) => end > now) ?? [];
+  const course = useCourse(nextSession?.courseId);
+
+  if (!sessions.data) return <SectionFallback query={sessions} />;
+  if (!nextSession) return <NoSessionsPanel />;
+  if (!course.data) return <SectionFallback query={course} />;
+  return (
+    <Section>
+      <NextSessionCard course={course.data} session={nextSession} now={now} />
+      {followingSession ? <FollowingSessionRow session={followingSession} now={now} /> : null}
+    </Section>
+  );
+}

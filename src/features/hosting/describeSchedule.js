@@ -1,0 +1,11 @@
+import { isSingleDate } from '../../domain/schedule.js';
+
+/** "Tue 12 Jan, 18:30" or "Tue, Thu 18:30 · 12 Jan – 30 Mar". `format` is from useFormat. */
+export function describeSchedule(format, schedule) {
+  const { startDate, endDate, startTime, weekdays } = schedule;
+  if (isSingleDate(schedule)) return `${format.formatShortDate(startDate)}, ${startTime}`;
+  const weekdayNames = [...weekdays]
+    .sort()
+    .map((weekday) => format.formatIsoWeekday(weekday, 'short'));
+  return `${weekdayNames.join(', ')} ${startTime} · ${format.formatDateRange(startDate, endDate)}`;
+}

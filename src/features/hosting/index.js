@@ -1,0 +1,3 @@
+export { HostedCourseScreen } from './HostedCourseScreen.js';
+export { HostingScreen } from './HostingScreen.js';
+export { MyCoursesScreen } from './MyCoursesScreen.js';

@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import Presentation from 'lucide-react-native/icons/presentation';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../api/index.js';
+import { ListRow, Section } from '../../components/index.js';
+import { hasSellerRole } from '../../domain/profile.js';
+import { VerificationBadge } from '../verification/index.js';
+import { LanguageRow } from './LanguageRow.js';
+
+export function AccountSection() {
+  const { t } = useTranslation('profile');
+  const router = useRouter();
+  const { profile } = useSession();
+
+  return (
+    <Section title={t('account')}>
+      {hasSellerRole(profile) ? (
+        <ListRow
+          icon={ShieldCheck}
+          title={t('verification:title')}
+          trailing={<VerificationBadge status={profile.verificationStatus} />}
+          chevron
+          onPress={() => router.push('/verification')}
+        />
+      ) : (
+        <ListRow
+          icon={Presentation}
+          title={t('startHosting.title')}
+          subtitle={t('startHosting.subtitle')}
+          onPress={() => router.push('/profile/edit')}
+        />
+      )}
+      <LanguageRow />
+    </Section>
+  );
+}

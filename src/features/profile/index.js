@@ -1,0 +1,3 @@
+export { DataCreditsScreen } from './DataCreditsScreen.js';
+export { EditProfileScreen } from './EditProfileScreen.js';
+export { ProfileScreen } from './ProfileScreen.js';

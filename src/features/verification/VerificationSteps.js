@@ -1,0 +1,69 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+
+import {
+  Button,
+  ConnectionBanner,
+  ErrorBanner,
+  Screen,
+  StepProgress,
+  TextButton,
+  useDiscardGuard,
+} from '../../components/index.js';
+import { FIELDS_BY_STEP } from './stepFields.js';
+import { useVerificationForm } from './useVerificationForm.js';
+
+export function VerificationSteps({ defaultValues, onSubmitted }) {
+  const { t } = useTranslation('verification');
+  const router = useRouter();
+  const { form, step, stepIndex, stepCount, isLastStep, setStepIndex, submitStep } =
+    useVerificationForm({ defaultValues, onSubmitted });
+  // The draft keeps every other field.
+  const { discardSheet } = useDiscardGuard(form.values.iban !== '');
+  const StepFields = FIELDS_BY_STEP[step.name];
+  const position = { step: stepIndex + 1, stepCount };
+
+  useFocusEffect(
+    useCallback(() => {
+      if (stepIndex === 0) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepIndex(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stepIndex, setStepIndex]),
+  );
+
+  function leaveScreen() {
+    if (router.canGoBack()) router.back();
+    else router.replace('/hosting');
+  }
+
+  return (
+    <Screen
+      barTitle={t('title')}
+      actions={<TextButton label={t('later')} onPress={leaveScreen} />}
+      progress={<StepProgress {...position} />}
+      eyebrow={t('common:step', position)}
+      title={t(`steps.${step.name}.title`)}
+      subtitle={t(`steps.${step.name}.subtitle`)}
+      banner={<ConnectionBanner offlineMessage={t('offline')} />}
+      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : leaveScreen}
+      footer={
+        <>
+          <ErrorBanner error={form.formError} />
+          <Button
+            label={t(isLastStep ? 'submit' : 'common:actions.continue')}
+            loading={form.isSubmitting}
+            onPress={submitStep}
+          />
+        </>
+      }
+    >
+      <StepFields form={form} onSubmit={submitStep} />
+      {discardSheet}
+    </Screen>
+  );
+}
