@@ -1,0 +1,108 @@
+const WEEKLY = { weekCount: 5, startsInDays: 40, startTime: '10:00' };
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function createEditorScenario(course, step) {
+  return { login: course.leader, path: `/course-editor?courseId=${course.id}&step=${step}` };
+}
+
+function arrangeDraft(step, options = {}) {
+  return async ({ context, factories }) => {
+    const draft = await factories.createDraftCourse(context, {
+      schedule: WEEKLY,
+      capacity: 12,
+      ...options,
+    });
+    return createEditorScenario(draft, step);
+  };
+}
+
+/** Arranges a draft without a room, and a room that is blocked on the draft's last date. */
+async function arrangeRoomSearch({ context, factories }) {
+  const draft = await factories.createDraftCourse(context, {
+    schedule: WEEKLY,
+    capacity: 12,
+    venueType: 'room',
+  });
+  const room = await factories.createRoom(context, {
+    title: 'Garden loft',
+    blockedDates: [draft.schedule.endDate],
+  });
+  await factories.createRoom(context, { studio: room.studio, bookingMode: 'request' });
+  return createEditorScenario(draft, 'venue');
+}
+
+function arrangeRoomOrder(bookingMode, step) {
+  return async ({ context, factories }) => {
+    const room = await factories.createRoom(context, { bookingMode });
+    const order = await factories.createRoomOrder(context, {
+      room,
+      schedule: WEEKLY,
+      capacity: 12,
+    });
+    return createEditorScenario(order.course, step);
+  };
+}
+
+async function arrangeRoomCheckout({ context, factories }) {
+  const draft = await factories.createDraftCourse(context, { schedule: WEEKLY, venueType: 'room' });
+  const room = await factories.createRoom(context, { bookingMode: 'request' });
+  return { login: draft.leader, path: `/room-checkout?courseId=${draft.id}&roomId=${room.id}` };
+}
+
+export default [
+  { name: 'details', login: 'leader', path: '/course-editor' },
+  {
+    name: 'details-invalid',
+    login: 'leader',
+    path: '/course-editor',
+    steps: ({ page }) => pressButton(page, 'Continue'),
+  },
+  {
+    name: 'photos',
+    arrange: async ({ context, users }) => {
+      const courses = await context.db
+        .collection('courses')
+        .where('leaderId', '==', users.leader.id)
+        .get();
+      const course =
+        courses.docs.find((snapshot) => snapshot.get('photos').length > 0) ?? courses.docs[0];
+      return { login: 'leader', path: `/course-editor?courseId=${course.id}&step=photos` };
+    },
+  },
+  { name: 'schedule', arrange: arrangeDraft('schedule'), height: 1050 },
+  {
+    name: 'venue-pin',
+    arrange: arrangeDraft('venue'),
+    height: 1000,
+    async steps({ page }) {
+      await page.getByLabel('Street and number').fill('Adalbertstraße 9');
+      await page.getByRole('button', { name: 'Confirm pin' }).waitFor();
+    },
+  },
+  { name: 'review', arrange: arrangeDraft('review') },
+  { name: 'review-offline', arrange: arrangeDraft('review'), state: 'offline' },
+  { name: 'loading', arrange: arrangeDraft('review'), state: 'loading' },
+  { name: 'error', arrange: arrangeDraft('review'), state: 'error' },
+  {
+    name: 'preview',
+    arrange: arrangeDraft('review'),
+    steps: ({ page }) => pressButton(page, 'Preview'),
+  },
+  { name: 'room-search', arrange: arrangeRoomSearch, height: 1200 },
+  {
+    name: 'room-search-empty',
+    arrange: arrangeDraft('venue', { venueType: 'room', capacity: 400 }),
+  },
+  {
+    name: 'room-detail',
+    arrange: arrangeRoomSearch,
+    height: 1400,
+    steps: ({ page }) => pressButton(page, /^Garden loft/),
+  },
+  { name: 'room-checkout', arrange: arrangeRoomCheckout },
+  { name: 'room-requested', arrange: arrangeRoomOrder('request', 'review') },
+  { name: 'room-price', arrange: arrangeRoomOrder('instant', 'price') },
+];

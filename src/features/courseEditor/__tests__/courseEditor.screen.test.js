@@ -1,0 +1,267 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { payTotal, pressButton } from '../../../../test/support/screen/bookingSteps.js';
+import {
+  chooseRoom,
+  completeDetails,
+  enterAddress,
+  enterText,
+  pickDate,
+  pressControl,
+} from '../../../../test/support/screen/editorSteps.js';
+import { backend, renderApp, screen, waitUntil } from '../../../../test/support/screen/index.js';
+import { addDaysToDate } from '../../../domain/dates.js';
+
+function openEditor(course, step = 'review') {
+  return renderApp({
+    path: `/course-editor?courseId=${course.id}&step=${step}`,
+    user: course.leader,
+  });
+}
+
+async function openNewCourse() {
+  return renderApp({ path: '/course-editor', user: await backend.createVerifiedLeader() });
+}
+
+/** Presses `buttonName` on the review, and returns the course as saved. */
+async function saveCourse(buttonName) {
+  await pressButton(buttonName);
+  await waitUntil(() => screen.getPathname().startsWith('/my-courses/'));
+  return backend.readDocument(screen.getPathname().replace('/my-courses/', 'courses/'));
+}
+
+describe('a new course', () => {
+  test('names invalid input at its field and keeps the rest', async () => {
+    await openNewCourse();
+    await enterText('Title', 'a'.repeat(101));
+    await enterText('Description', 'A calm flow.');
+
+    await pressButton('Continue');
+
+    await screen.findByText('Check the marked fields.');
+    expect(screen.getByLabelText('Title')).toHaveProp(
+      'accessibilityHint',
+      'Use at most 100 characters.',
+    );
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('A calm flow.');
+  });
+
+  test('resumes at the same step after a restart', async () => {
+    const app = await openNewCourse();
+    await completeDetails('Evening yin');
+
+    await app.restart({ path: '/course-editor', isOnline: false });
+    await screen.findByRole('heading', { name: 'Show your course' });
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Evening yin');
+  });
+
+  test('goes one step back on the hardware back button', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openNewCourse();
+    await completeDetails();
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    await act(() => handleBackPress());
+
+    expect(await screen.findByRole('heading', { name: 'What will you teach?' })).toBeOnTheScreen();
+  });
+});
+
+describe('photos', () => {
+  test('refuses a corrupt photo', async () => {
+    const app = await openEditor(await backend.createDraftCourse(), 'photos');
+    app.services.photoPicker.setPhotos([
+      { uri: 'file:///corrupt.jpg', base64: 'bm90IGEgcGhvdG8=' },
+    ]);
+
+    await pressButton('Add photos');
+
+    expect(await screen.findByText(/^We couldn’t open this photo/)).toBeOnTheScreen();
+  });
+
+  test('saves photos in the chosen order', async () => {
+    await openEditor(await backend.createDraftCourse(), 'photos');
+    await pressButton('Add photos');
+    await screen.findByLabelText('Photo 1 of 1');
+    await pressButton('Add photos');
+    const [{ uri: secondPhotoUrl }] = (await screen.findByLabelText('Photo 2 of 2')).props.source;
+
+    await pressButton('Move photo 2 earlier');
+    await pressButton('Review course');
+
+    const { photos } = await saveCourse('Save draft');
+    expect(secondPhotoUrl).toContain(photos[0]);
+  });
+});
+
+describe('the venue', () => {
+  test('shows "Address not found" at a postcode of another city', async () => {
+    await openEditor(await backend.createDraftCourse(), 'venue');
+    await enterAddress({ postcode: '10999', city: 'Hamburg' });
+
+    await pressButton('Review course');
+
+    await screen.findByText('Check the marked fields.');
+    expect(screen.getByLabelText('Postcode').props.accessibilityHint).toMatch(/^Address not found/);
+  });
+
+  test('needs a confirmed pin after the address changed', async () => {
+    await openEditor(await backend.createDraftCourse(), 'venue');
+    await enterText('Street and number', 'Adalbertstraße 9');
+
+    await pressButton('Review course');
+
+    expect(await screen.findByText(/^Confirm the pin on the map/)).toBeOnTheScreen();
+  });
+});
+
+test.each(['8,50', '8.50'])(
+  'saves "%s" as 850 cents in German, also after reopening',
+  async (text) => {
+    const leader = await backend.createVerifiedLeader({ language: 'de' });
+    const draft = await backend.createDraftCourse({ leader });
+    const app = await openEditor(draft, 'price');
+    await enterText('Preis pro Person', text);
+    await pressButton('Kurs prüfen');
+    const firstSave = await saveCourse('Entwurf speichern');
+
+    await app.restart({ path: `/course-editor?courseId=${draft.id}` });
+    const secondSave = await saveCourse('Entwurf speichern');
+
+    expect([firstSave.priceCents, secondSave.priceCents]).toEqual([850, 850]);
+  },
+);
+
+test('omits an unticked date from the series', async () => {
+  const draft = await backend.createDraftCourse({
+    schedule: { startDate: '2035-03-06', weekCount: 3 },
+  });
+  await openEditor(draft, 'schedule');
+
+  await pressControl('checkbox', /13 March/);
+  await pressButton('Review course');
+
+  expect((await saveCourse('Save draft')).schedule.skippedDates).toEqual(['2035-03-13']);
+});
+
+describe('publishing', () => {
+  test('needs verification', async () => {
+    const leader = await backend.createUser({ roles: ['leader'] });
+
+    await openEditor(await backend.createDraftCourse({ leader }));
+
+    await screen.findByRole('button', { name: 'Open verification' });
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  test('needs a connection', async () => {
+    const app = await openEditor(await backend.createDraftCourse());
+    await screen.findByRole('button', { name: 'Publish', disabled: false });
+
+    await app.setOnline(false);
+
+    expect(
+      await screen.findByRole('button', { name: 'Publish', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a published course', () => {
+  test('states the consequence of a new time for sold tickets', async () => {
+    const course = await backend.createPublishedCourse();
+    await backend.createPaidOrder({ course, quantity: 2 });
+    await openEditor(course, 'schedule');
+    await pressButton('Increase Duration');
+    await pressButton('Review course');
+
+    await pressButton('Save changes');
+
+    await screen.findByText(/^This affects 2 sold tickets/);
+    expect((await saveCourse('Save and notify')).schedule.durationMinutes).toBe(105);
+  });
+
+  test('opens the step of a capacity that the server refuses', async () => {
+    const course = await backend.createPublishedCourse();
+    await backend.createPaidOrder({ course, quantity: 3 });
+    await openEditor(course, 'price');
+    await enterText('Spots', '2');
+    await pressButton('Review course');
+
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByText('One date already has 3 booked. Enter at least 3.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spots')).toHaveDisplayValue('2');
+  });
+
+  test('is duplicated as a draft with new dates', async () => {
+    const course = await backend.createPublishedCourse();
+    const startDate = addDaysToDate(course.schedule.startDate, 10);
+    const app = await renderApp({
+      path: `/course-editor?duplicateOf=${course.id}`,
+      user: course.leader,
+    });
+    await pressButton('Continue');
+    await screen.findByRole('heading', { name: 'Show your course' });
+    await pressButton('Continue');
+    await pickDate(app, 'Date', startDate);
+    await pressButton('Continue');
+    await screen.findByRole('heading', { name: 'Where is it?' });
+    await pressButton('Continue');
+    await pressButton('Review course');
+
+    const duplicate = await saveCourse('Save draft');
+
+    expect(duplicate).toMatchObject({
+      title: course.title,
+      status: 'draft',
+      schedule: { startDate },
+    });
+  });
+});
+
+describe('a course in a room', () => {
+  test('skips the dates on which the chosen room is not free', async () => {
+    const draft = await backend.createDraftCourse({
+      venueType: 'room',
+      schedule: { weekCount: 3 },
+    });
+    await backend.createRoom({ blockedDates: [draft.schedule.endDate] });
+    await openEditor(draft, 'venue');
+    await screen.findByRole('heading', { name: 'Free on most dates' });
+
+    await chooseRoom('Choose and skip 1 date');
+
+    expect(await screen.findByText('2 dates to book for €84.00')).toBeOnTheScreen();
+  });
+
+  test('offers to publish as soon as the provider accepts', async () => {
+    const room = await backend.createRoom({ bookingMode: 'request' });
+    const order = await backend.createRoomOrder({ room });
+    await openEditor(order.course);
+    await screen.findByText('Awaiting provider');
+
+    await backend.acceptRoomRequest(order);
+
+    expect((await saveCourse('Publish')).status).toBe('published');
+  });
+
+  test('books only the further dates of an extended series', async () => {
+    const room = await backend.createRoom();
+    const course = await backend.createRoomCourse({ room, schedule: { weekCount: 2 } });
+    const app = await openEditor(course, 'schedule');
+    await screen.findByText(/^The room fixes these times/);
+    await pickDate(app, 'Last date', addDaysToDate(course.schedule.endDate, 14));
+    await pressButton('Review course');
+
+    await pressButton('Continue to room booking');
+    await payTotal('€84.00');
+
+    await waitUntil(() => screen.getPathname() === '/course-editor');
+    expect(await backend.listSessions(course)).toHaveLength(4);
+  });
+});
