@@ -34,6 +34,7 @@ export function CourseDates({ course, booking }) {
         session={session}
         timeZone={course.timeZone}
         seatCount={booking.countSeats(session)}
+        ownTicketCount={booking.countOwnTickets(session.id)}
         isSelected={selectedIds.includes(session.id)}
         waitlistEntry={booking.findWaitlistEntry(session.id)}
         onToggle={isOpen ? selection.toggleSession : undefined}

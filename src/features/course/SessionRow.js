@@ -13,6 +13,7 @@ export const SessionRow = memo(function SessionRow({
   session,
   timeZone,
   seatCount,
+  ownTicketCount = 0,
   isSelected,
   waitlistEntry,
   onToggle,
@@ -22,6 +23,9 @@ export const SessionRow = memo(function SessionRow({
   const { t } = useTranslation('course');
   const { formatDate, formatTime } = useFormat();
   const isSoldOut = seatCount === 0;
+  const availability = isSoldOut
+    ? t('common:soldOut')
+    : t('common:spotsLeft', { count: seatCount });
   const rowProps = {
     leading: (
       <Text
@@ -34,7 +38,10 @@ export const SessionRow = memo(function SessionRow({
       </Text>
     ),
     title: formatDate(session.start, timeZone),
-    subtitle: isSoldOut ? t('common:soldOut') : t('common:spotsLeft', { count: seatCount }),
+    subtitle:
+      ownTicketCount > 0
+        ? `${availability} · ${t('dates.ownTickets', { count: ownTicketCount })}`
+        : availability,
   };
 
   if (!onToggle) return <ListRow {...rowProps} />;

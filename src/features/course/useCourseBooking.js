@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useSession } from '../../api/index.js';
+import { useUpcomingTickets } from '../../api/tickets.js';
 import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { countAvailableSeats, isOfferOpen } from '../../domain/booking.js';
 import { isSessionOnSale } from '../../domain/course.js';
@@ -28,6 +29,7 @@ export function useCourseBooking({ courseId, course, leader, preferredSessionId 
   const openCheckout = useOpenCheckout();
   const sessionsQuery = useScheduledSessions(courseId);
   const holds = useOwnHolds(courseId);
+  const { data: tickets = [] } = useUpcomingTickets();
   const [waitlistSessionId, setWaitlistSessionId] = useState(null);
 
   const sessions = (sessionsQuery.data ?? []).filter((session) => isSessionOnSale(session, now));
@@ -58,6 +60,8 @@ export function useCourseBooking({ courseId, course, leader, preferredSessionId 
     sessions,
     selection,
     countSeats,
+    countOwnTickets: (id) =>
+      tickets.filter(({ sessionId, status }) => sessionId === id && status === 'valid').length,
     findWaitlistEntry,
     bookSelectedSessions,
     buyPass: (passId) => openCheckout({ courseId, passId }),

@@ -20,6 +20,8 @@ export default {
     clearSelection: 'Auswahl aufheben',
     showAll: 'Alle {{dateCount}} Termine anzeigen',
     showFewer: 'Weniger Termine anzeigen',
+    ownTickets_one: 'Du hast ein Ticket',
+    ownTickets_other: 'Du hast {{count}} Tickets',
     waitlist: 'Warteliste',
     joinWaitlistFor: 'Auf die Warteliste für {{date}}',
     noneTitle: 'Keine Termine mehr',

@@ -20,6 +20,8 @@ export default {
     clearSelection: 'Clear selection',
     showAll: 'Show all {{dateCount}} dates',
     showFewer: 'Show fewer dates',
+    ownTickets_one: 'You have a ticket',
+    ownTickets_other: 'You have {{count}} tickets',
     waitlist: 'Join waitlist',
     joinWaitlistFor: 'Join waitlist for {{date}}',
     noneTitle: 'No dates left',

@@ -46,6 +46,15 @@ describe('Course detail', () => {
     expect(await screen.findByLabelText('8 × €20.00, €160.00')).toBeOnTheScreen();
   });
 
+  test('marks a date for which the user has tickets', async () => {
+    const course = await backend.createPublishedCourse({ capacity: 10 });
+    const { buyer } = await backend.createPaidOrder({ course, quantity: 2 });
+
+    await renderApp({ path: `/course/${course.id}`, user: buyer });
+
+    expect(await screen.findByText('8 spots left · You have 2 tickets')).toBeOnTheScreen();
+  });
+
   test('says that a course was cancelled', async () => {
     const course = await backend.createPublishedCourse();
     await backend.callOperation(course.leader, 'cancelCourse', { courseId: course.id });
