@@ -1,6 +1,9 @@
-import { checkVAT, countries } from 'jsvat-next';
+import * as jsvat from 'jsvat-next';
 
 import { createTextSchema } from './fields.js';
+
+// Node detects no named exports in this CommonJS package, and bundlers give it no default export.
+const { checkVAT, countries } = jsvat.default ?? jsvat;
 
 // A country prefix before a digit. National tax numbers have no common format or checksum.
 const VAT_ID_PATTERN = /^(ATU|[A-Z]{2})\s*\d/i;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { addressSchema } from './address.js';
 import { createTextSchema, dateSchema, idSchema } from './fields.js';
 import { MAX_NAME_LENGTH } from './limits.js';
+import { taxNumberSchema } from './taxNumber.js';
 
 export const BUSINESS_TYPES = ['individual', 'company', 'nonprofit'];
 export const VAT_MODES = ['small-business', 'exempt', 'rate'];
@@ -18,7 +19,7 @@ export const verificationFields = {
   dateOfBirth: dateSchema,
   address: addressSchema,
   businessType: z.enum(BUSINESS_TYPES, { error: 'required' }),
-  taxNumber: createTextSchema(30).regex(/\d{2}/, { error: 'invalid-tax-number' }),
+  taxNumber: taxNumberSchema,
   vatMode: z.enum(VAT_MODES, { error: 'required' }),
   vatPercent: z
     .number({ error: 'invalid-number' })

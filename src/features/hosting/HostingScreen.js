@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { queryKeys, useSession } from '../../api/index.js';
 import { ConnectionBanner, ListRow, Screen, Section } from '../../components/index.js';
+import { PendingRequestsSection } from '../roomBookings/index.js';
 import { RequireSeller, VerificationNotice } from '../verification/index.js';
 import { NextSessionSection } from './NextSessionSection.js';
 
@@ -43,6 +44,7 @@ function HostingHome() {
     >
       <VerificationNotice />
       {roles.includes('leader') ? <NextSessionSection /> : null}
+      {roles.includes('provider') ? <PendingRequestsSection /> : null}
       <Section title={t('home.manage')}>
         {links.map(({ name, href, icon }) => (
           <ListRow

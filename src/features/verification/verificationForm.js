@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { addressSchema } from '../../domain/address.js';
-import { taxNumberSchema } from '../../domain/taxNumber.js';
 import { hasMinimumAge, MIN_SELLER_AGE, verificationFields } from '../../domain/verification.js';
 
 export const EMPTY_VALUES = {
@@ -29,13 +28,13 @@ function hasValidVatRate({ vatMode, vatPercent }) {
 
 /** Returns the steps in order, each `{ name, schema }`. `today` is YYYY-MM-DD. */
 export function createSteps(today) {
-  const { businessType, legalName, dateOfBirth, vatMode, iban } = verificationFields;
+  const { businessType, legalName, dateOfBirth, taxNumber, vatMode, iban } = verificationFields;
   const adultDateOfBirth = dateOfBirth.refine((date) => hasMinimumAge(date, today), {
     error: 'under-age',
     params: { limit: MIN_SELLER_AGE },
   });
   const taxSchema = z
-    .object({ taxNumber: taxNumberSchema, vatMode, vatPercent: z.string() })
+    .object({ taxNumber, vatMode, vatPercent: z.string() })
     .refine(hasValidVatRate, { path: ['vatPercent'], error: 'invalid-vat-rate' });
   return [
     {

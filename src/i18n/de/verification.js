@@ -107,7 +107,13 @@ export default {
       title: 'Du bist verifiziert',
       body: 'Du kannst veröffentlichen, Buchungen annehmen und Geld erhalten.',
     },
-    'verification-rejected': { title: 'Wir konnten dich nicht verifizieren', body: '{{reason}}' },
-    'verification-suspended': { title: 'Deine Angebote sind gesperrt', body: '{{reason}}' },
+    'verification-rejected': {
+      title: 'Wir konnten dich nicht verifizieren',
+      body: 'Korrigiere deine Angaben und sende sie erneut. {{reason}}',
+    },
+    'verification-suspended': {
+      title: 'Deine Angebote sind gesperrt',
+      body: 'Verkäufe und Auszahlungen ruhen. {{reason}}',
+    },
   },
 };

@@ -104,7 +104,13 @@ export default {
       title: "You're verified",
       body: 'You can publish, take bookings and get paid.',
     },
-    'verification-rejected': { title: "We couldn't verify you", body: '{{reason}}' },
-    'verification-suspended': { title: 'Your hosting is suspended', body: '{{reason}}' },
+    'verification-rejected': {
+      title: "We couldn't verify you",
+      body: 'Correct your details and submit them again. {{reason}}',
+    },
+    'verification-suspended': {
+      title: 'Your hosting is suspended',
+      body: 'Sales and payouts are paused. {{reason}}',
+    },
   },
 };

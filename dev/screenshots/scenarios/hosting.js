@@ -1,0 +1,76 @@
+const LONG_TITLE =
+  'Glazing and raku firing in the courtyard: a long weekend for people who already throw their own pots';
+
+async function arrangeNewLeader({ context, factories }) {
+  return { login: await factories.createUser(context, { roles: ['leader'] }) };
+}
+
+async function arrangeBookedCourse({ context, factories }) {
+  const course = await factories.createPublishedCourse(context, {
+    capacity: 3,
+    priceCents: 1500,
+    schedule: { weekCount: 6 },
+  });
+  const [firstSession, secondSession, thirdSession] = course.sessions;
+  for (const session of [firstSession, firstSession, firstSession, secondSession]) {
+    await factories.createPaidOrder(context, { course, sessions: [session] });
+  }
+  const user = await factories.createUser(context);
+  await factories.callOperation(context, user, 'joinWaitlist', {
+    sessionId: firstSession.id,
+    quantity: 2,
+  });
+  await factories.callOperation(context, course.leader, 'cancelSession', {
+    sessionId: thirdSession.id,
+  });
+  return { login: course.leader, path: `/my-courses/${course.id}` };
+}
+
+async function arrangeDraft({ context, factories }) {
+  const draft = await factories.createDraftCourse(context, { title: LONG_TITLE });
+  return { login: draft.leader, path: `/my-courses/${draft.id}` };
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function selectMenuItem(page, name) {
+  await pressButton(page, 'Course options');
+  await pressButton(page, name);
+}
+
+export default [
+  { name: 'home', path: '/hosting', login: 'leader' },
+  { name: 'home-provider', path: '/hosting', login: 'provider' },
+  { name: 'home-unverified', path: '/hosting', arrange: arrangeNewLeader },
+  { name: 'courses', path: '/my-courses', login: 'leader' },
+  { name: 'courses-empty', path: '/my-courses', arrange: arrangeNewLeader },
+  ...['loading', 'error', 'offline'].flatMap((state) => [
+    { name: `home-${state}`, path: '/hosting', login: 'leader', state },
+    { name: `courses-${state}`, path: '/my-courses', login: 'leader', state },
+  ]),
+  { name: 'course', arrange: arrangeBookedCourse },
+  { name: 'course-not-found', path: '/my-courses/missing', login: 'leader' },
+  {
+    name: 'course-menu',
+    arrange: arrangeBookedCourse,
+    steps: ({ page }) => pressButton(page, 'Course options'),
+  },
+  {
+    name: 'cancel-session',
+    arrange: arrangeBookedCourse,
+    steps: ({ page }) => pressButton(page, /^Cancel \w{3} \d/),
+  },
+  {
+    name: 'cancel-course',
+    arrange: arrangeBookedCourse,
+    steps: ({ page }) => selectMenuItem(page, 'Cancel course'),
+  },
+  { name: 'draft', arrange: arrangeDraft },
+  {
+    name: 'delete-draft',
+    arrange: arrangeDraft,
+    steps: ({ page }) => selectMenuItem(page, 'Delete draft'),
+  },
+];

@@ -1,0 +1,58 @@
+async function arrangeNewLeader({ context, factories }) {
+  return { login: await factories.createUser(context, { roles: ['leader'] }) };
+}
+
+async function arrangeOffers({ context, factories }) {
+  const course = await factories.createPublishedCourse(context);
+  const { leader } = course;
+  await factories.createPass(context, { course, visits: 5, priceCents: 9000, active: false });
+  await factories.createPassPurchase(context, {
+    pass: await factories.createPass(context, { course }),
+  });
+  await factories.createDiscountCode(context, { leader, code: 'AUTUMN', validUntil: '2025-11-30' });
+  await factories.createDiscountCode(context, { leader, code: 'FRIEND', amountOffCents: 500 });
+  const discountCode = await factories.createDiscountCode(context, { leader, maxUses: 20 });
+  await factories.createPaidOrder(context, { course, discountCode });
+  return { login: leader };
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+export default [
+  { name: 'passes', path: '/offers', arrange: arrangeOffers },
+  { name: 'passes-empty', path: '/offers', arrange: arrangeNewLeader },
+  { name: 'codes', path: '/offers?tab=codes', arrange: arrangeOffers },
+  { name: 'codes-empty', path: '/offers?tab=codes', arrange: arrangeNewLeader },
+  ...['loading', 'error', 'offline'].map((state) => ({
+    name: state,
+    path: '/offers',
+    login: 'leader',
+    state,
+  })),
+  {
+    name: 'pass-course',
+    path: '/offers/pass',
+    login: 'leader',
+    steps: ({ page }) => pressButton(page, 'Course'),
+  },
+  {
+    name: 'pass-edit',
+    path: '/offers',
+    arrange: arrangeOffers,
+    steps: ({ page }) => pressButton(page, /10 visits/),
+  },
+  {
+    name: 'code-invalid',
+    path: '/offers/code',
+    login: 'leader',
+    steps: ({ page }) => pressButton(page, 'Save code'),
+  },
+  {
+    name: 'code-edit',
+    path: '/offers?tab=codes',
+    arrange: arrangeOffers,
+    steps: ({ page }) => pressButton(page, /FRIEND/),
+  },
+];

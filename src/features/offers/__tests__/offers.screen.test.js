@@ -1,0 +1,81 @@
+import { backend, renderApp, screen, userEvent } from '../../../../test/support/screen/index.js';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+async function submitNewCode(leader, code) {
+  await renderApp({ path: '/offers', user: leader });
+  await userEvent.press(await screen.findByRole('tab', { name: 'Discount codes' }));
+  await pressButton('New code');
+  await fillField('Code', code);
+  await fillField('Percent off', '15');
+  await pressButton('Save code');
+}
+
+async function turnOffActiveSwitch() {
+  await userEvent.press(await screen.findByRole('switch', { name: 'Active' }));
+}
+
+test('lists a created code in upper case', async () => {
+  await submitNewCode(await backend.createVerifiedLeader(), ' spring15 ');
+
+  expect(await screen.findByRole('button', { name: /^SPRING15.*Active.*−15%/ })).toBeOnTheScreen();
+});
+
+test('refuses a duplicate code at its field', async () => {
+  const leader = await backend.createVerifiedLeader();
+  await backend.createDiscountCode({ leader, code: 'CLAY10' });
+
+  await submitNewCode(leader, 'clay10');
+
+  expect(await screen.findByText(/^You already have this code/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Percent off')).toHaveDisplayValue('15');
+});
+
+test('deactivates a used code', async () => {
+  const course = await backend.createPublishedCourse();
+  const discountCode = await backend.createDiscountCode({ leader: course.leader, maxUses: 5 });
+  await backend.createPaidOrder({ course, discountCode });
+  await renderApp({ path: '/offers?tab=codes', user: course.leader });
+  await pressButton(/^CLAY10.*1 of 5 used/);
+
+  await turnOffActiveSwitch();
+  await pressButton('Save code');
+
+  expect(await screen.findByText('Inactive')).toBeOnTheScreen();
+  expect(await backend.listDocuments('discountCodes')).toMatchObject([{ active: false, uses: 1 }]);
+});
+
+test('creates a pass for the chosen course', async () => {
+  const course = await backend.createPublishedCourse({ title: 'Raku firing' });
+  await renderApp({ path: '/offers', user: course.leader });
+  await pressButton('New pass');
+  await pressButton('Course');
+  await userEvent.press(await screen.findByRole('radio', { name: /^Raku firing/ }));
+  await fillField('Price', '149,50');
+
+  await pressButton('Save pass');
+
+  expect(await screen.findByText('10 visits in 180 days')).toBeOnTheScreen();
+  expect(await backend.listDocuments('passes')).toMatchObject([
+    { courseId: course.id, priceCents: 14950, active: true },
+  ]);
+});
+
+test('deactivates a sold pass', async () => {
+  const course = await backend.createPublishedCourse();
+  await backend.createPassPurchase({ pass: await backend.createPass({ course }) });
+  await renderApp({ path: '/offers', user: course.leader });
+  await pressButton(/^10 visits.*1 sold/);
+
+  await turnOffActiveSwitch();
+  await pressButton('Save pass');
+
+  expect(await screen.findByText('Inactive')).toBeOnTheScreen();
+  expect(await backend.listDocuments('passes')).toMatchObject([{ active: false, soldCount: 1 }]);
+});
