@@ -1,5 +1,6 @@
 import { createCandidate, createPlaceMatch } from './candidates.js';
-import { calculateDistanceKm, findMinimum, findNearest } from './distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
+import { findMinimum, findNearest } from './distance.js';
 import { loadPlaceIndex } from './placeIndex.js';
 
 const MAX_DISTRICT_DISTANCE_KM = 2.5;

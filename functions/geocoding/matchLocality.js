@@ -1,5 +1,5 @@
 import { createPlaceMatch, createPostcodeMatch } from './candidates.js';
-import { calculateDistanceKm } from './distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
 import { createPlaceKey, normalizePostcode, shortenPlaceName } from './normalize.js';
 import { getCity } from './placeIndex.js';
 

@@ -1,7 +1,8 @@
 import { formatAddress, isStreetPrecision } from '../../src/domain/address.js';
 import { OperationError } from '../../src/domain/errors.js';
 import { createCandidate } from './candidates.js';
-import { calculateDistanceKm, findNearest } from './distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
+import { findNearest } from './distance.js';
 import { matchAddress } from './geocodeAddress.js';
 import { getCity } from './placeIndex.js';
 

@@ -2,7 +2,7 @@ import { OperationError } from '../../src/domain/errors.js';
 import { calculateRent } from '../../src/domain/rooms.js';
 import { assertOwner } from '../access.js';
 import { readDocuments, readQuery, requireDocument } from '../firestore/documents.js';
-import { calculateDistanceKm } from '../geocoding/distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
 import {
   assertRentableSchedule,
   findFixedRoomId,

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { calculateDistanceKm, findNearest } from '../../functions/geocoding/distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
+import { findNearest } from '../../functions/geocoding/distance.js';
 import { matchLocality } from '../../functions/geocoding/matchLocality.js';
 import {
   createHouseNumberKey,

@@ -3,7 +3,8 @@ import { createRequire } from 'node:module';
 
 import Papa from 'papaparse';
 
-import { calculateDistanceKm, findNearest } from '../../functions/geocoding/distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
+import { findNearest } from '../../functions/geocoding/distance.js';
 import { groupItems } from './groupItems.js';
 import { EURO_AREA_COUNTRIES, GERMAN_NAMES, GERMAN_REGION_NAMES } from './placeNames.js';
 

@@ -1,0 +1,65 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { createUser } from '../../dev/factories/index.js';
+import { createTestContext } from '../../test/support/createTestContext.js';
+
+const runFile = promisify(execFile);
+// Inside the repository, so that the bundle finds its packages in node_modules.
+const BUNDLE_DIRECTORY = 'build/functions-test';
+
+const PRODUCTION_VARIABLES = {
+  FUNCTIONS_URL: 'https://functions.example',
+  QR_SIGNING_KEY: 'test-signing-key',
+  OPERATOR_LEGAL_NAME: 'Studiolo GmbH',
+  OPERATOR_STREET: 'Musterstraße 1',
+  OPERATOR_POSTCODE: '10115',
+  OPERATOR_CITY: 'Berlin',
+  OPERATOR_TAX_NUMBER: 'DE123456789',
+  OPERATOR_VAT_PERCENT: '19',
+  OPERATOR_TIME_ZONE: 'Europe/Berlin',
+};
+
+beforeAll(() => runFile(process.execPath, ['scripts/buildFunctions.js', BUNDLE_DIRECTORY]));
+
+async function callBundle(operationName, variables = {}) {
+  const context = createTestContext();
+  const user = await createUser(context);
+  const args = ['test/support/loadProductionFunctions.js', `${BUNDLE_DIRECTORY}/index.js`];
+  const { stdout } = await runFile(process.execPath, [...args, operationName, user.id], {
+    env: {
+      ...process.env,
+      ...PRODUCTION_VARIABLES,
+      ...variables,
+      GCLOUD_PROJECT: context.db.projectId,
+    },
+  });
+  return JSON.parse(stdout);
+}
+
+test('exposes exactly the production functions, all in the EU region', async () => {
+  const region = ['europe-west3'];
+
+  expect((await callBundle('getFeeSchedule')).regions).toEqual({
+    backOffice: region,
+    executeOperation: region,
+    getCoursePage: region,
+    getInvoicePdf: region,
+    getPhoto: region,
+    onMessageCreated: region,
+    paymentWebhook: region,
+    runJob: region,
+    runScheduledTasks: region,
+    uploadPhoto: region,
+  });
+});
+
+test('refuses payment calls until a gateway is configured', async () => {
+  expect((await callBundle('getFeeSchedule')).errorCode).toBe('payments-unavailable');
+});
+
+test('names a missing environment variable', async () => {
+  const { errorMessage } = await callBundle('getFeeSchedule', { OPERATOR_TAX_NUMBER: '' });
+
+  expect(errorMessage).toBe('environment variable OPERATOR_TAX_NUMBER is not set');
+});
