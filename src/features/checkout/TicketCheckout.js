@@ -6,6 +6,7 @@ import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useOperation } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
+import { showToast } from '../../components/index.js';
 import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { CancellationNotice } from './CancellationNotice.js';
@@ -33,6 +34,11 @@ function listTotalLines(
   return lines;
 }
 
+function describeVenue({ venueName, address }) {
+  const [street] = address.split(',');
+  return venueName ? `${venueName}, ${street}` : address;
+}
+
 function getRefundType({ passPurchase, totalCents }) {
   if (passPurchase) return 'visit';
   return totalCents > 0 ? 'money' : 'none';
@@ -55,7 +61,15 @@ export function TicketCheckout({ cart, course, onComplete }) {
   });
   const payment = useOrderPayment({
     attemptKey: `ticket/${course.id}`,
-    onSuccess: ({ itemIds }) => onComplete(`/ticket/${itemIds[0]}`),
+    onSuccess({ itemIds, orderInput }) {
+      if (orderInput.sessionIds.some((id) => cart.sessionIds.includes(id))) {
+        onComplete(`/ticket/${itemIds[0]}`);
+        return;
+      }
+      // The order is an earlier one for other dates, so this cart is still to be paid.
+      showToast(t('earlierOrderConfirmed'));
+      payment.reset();
+    },
     onError({ code }) {
       // The course's price follows the server by itself; the code's terms do not.
       if (code === 'price-changed' && cart.discount) {
@@ -81,7 +95,7 @@ export function TicketCheckout({ cart, course, onComplete }) {
   const { timeZone } = course;
 
   function changeCart(changes) {
-    payment.clearError();
+    if (payment.status === 'failed') payment.reset();
     updateCart(changes);
   }
 
@@ -115,10 +129,7 @@ export function TicketCheckout({ cart, course, onComplete }) {
       blockerAction={getBlockerAction()}
       onPay={payForTickets}
     >
-      <OrderHeader
-        course={course}
-        lines={[describeSessions(), [course.venueName, course.address].filter(Boolean).join(', ')]}
-      />
+      <OrderHeader course={course} lines={[describeSessions(), describeVenue(course)]} />
       {sessions.length > 1 ? <SessionSummary sessions={sessions} timeZone={timeZone} /> : null}
       <TicketOptions cart={cart} quote={quote} disabled={payment.isLocked} onChange={changeCart} />
       <OrderTotals

@@ -16,8 +16,9 @@ function applyOrderStatus({ getAttempt, setAttempt }, order) {
     setAttempt({ ...getAttempt(), submittedOrderId: order.orderId });
     return order;
   }
+  const orderInput = JSON.parse(getAttempt().serializedInput);
   setAttempt(null);
-  if (!CLOSED_ORDER_STATUSES.includes(order.status)) return order;
+  if (!CLOSED_ORDER_STATUSES.includes(order.status)) return { ...order, orderInput };
   const { orderId, status, failureReason } = order;
   throw new OperationError(
     ERROR_CODES_BY_FAILURE_REASON[failureReason] ?? 'order-not-completed',

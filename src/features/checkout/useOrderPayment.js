@@ -32,7 +32,8 @@ function getPaymentStatus(mutation, isSubmitted) {
 /**
  * Pays an order at most once, also across timeouts and restarts. `attemptKey` names what is bought,
  * such as `ticket/${courseId}`. `pay(orderInput)` takes createOrder's input without `requestId`.
- * `onSuccess({ orderId, status, itemIds })` runs once the order is 'paid' or 'authorized'.
+ * `onSuccess({ orderId, status, itemIds, orderInput })` runs once the order is 'paid' or
+ * 'authorized', also for an order of an earlier visit. `reset()` then allows another order.
  *
  * `status` is 'idle', 'paying', 'pending' (submitted; the result is polled), 'paid', 'authorized' or
  * 'failed' (with `error`). While `isLocked`, the screen must not let the order change.
@@ -94,12 +95,17 @@ export function useOrderPayment({ attemptKey, onSuccess, onError }) {
     return () => clearInterval(timerId);
   }, [isSubmitted, isOnline]);
 
+  function reset() {
+    isRunningRef.current = false;
+    mutation.reset();
+  }
+
   const status = getPaymentStatus(mutation, isSubmitted);
   return {
     pay,
     status,
     error: mutation.error,
     isLocked: status !== 'idle' && status !== 'failed',
-    clearError: () => mutation.isError && mutation.reset(),
+    reset,
   };
 }

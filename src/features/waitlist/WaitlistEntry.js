@@ -4,10 +4,30 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Cover, ListRow, Panel, Text } from '../../components/index.js';
+import {
+  Cover,
+  ListRow,
+  Panel,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+  Text,
+} from '../../components/index.js';
 import { WAITLIST_OFFER_HOURS } from '../../domain/deadlines.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { spacing } from '../../theme/index.js';
+import { radii, spacing } from '../../theme/index.js';
+
+export function WaitlistEntrySkeleton() {
+  return (
+    <>
+      <SkeletonRows count={1} leading="cover" />
+      <SkeletonGroup>
+        <Skeleton height={172} radius={radii.card} />
+        <Skeleton height={96} radius={radii.card} />
+      </SkeletonGroup>
+    </>
+  );
+}
 
 export function WaitlistEntry({ entry }) {
   const { t } = useTranslation('waitlist');

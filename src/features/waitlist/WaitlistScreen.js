@@ -13,13 +13,12 @@ import {
   QueryContent,
   Screen,
   showToast,
-  SkeletonRows,
 } from '../../components/index.js';
 import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { isOfferOpen } from '../../domain/booking.js';
 import { RequireAccount } from '../auth/index.js';
 import { useOpenCheckout } from '../checkout/index.js';
-import { WaitlistEntry } from './WaitlistEntry.js';
+import { WaitlistEntry, WaitlistEntrySkeleton } from './WaitlistEntry.js';
 
 function LeaveWaitlistSheet({ sessionId, isOffered, onClose }) {
   const { t } = useTranslation('waitlist');
@@ -94,7 +93,7 @@ function WaitlistDetail({ sessionId }) {
       footer={isActive ? footer : null}
       onRefresh={entryQuery.refetch}
     >
-      <QueryContent query={entryQuery} skeleton={<SkeletonRows count={1} leading="cover" />}>
+      <QueryContent query={entryQuery} skeleton={<WaitlistEntrySkeleton />}>
         {() => (isActive ? <WaitlistEntry entry={entry} /> : goneState)}
       </QueryContent>
       {isLeaving ? (

@@ -15,6 +15,7 @@ export default {
   keepBookableDates: 'Mit den anderen Terminen fortfahren',
   chooseAnotherDate: 'Anderen Termin wählen',
   offline: 'Du bist offline. Deine Auswahl ist gespeichert; geh online, um zu buchen.',
+  earlierOrderConfirmed: 'Deine frühere Buchung für diesen Kurs ist bestätigt',
   pending: {
     title: 'Deine Zahlung wird bestätigt',
     message: 'Du musst nicht noch einmal zahlen. Du kannst die Seite verlassen, wir melden uns.',

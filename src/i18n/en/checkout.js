@@ -15,6 +15,7 @@ export default {
   keepBookableDates: 'Continue with the other dates',
   chooseAnotherDate: 'Choose another date',
   offline: "You're offline. Your selection is saved; connect to book.",
+  earlierOrderConfirmed: 'Your earlier booking for this course is confirmed',
   pending: {
     title: 'Confirming your payment',
     message: "You don't need to pay again. You can leave this screen, and we'll notify you.",

@@ -23,6 +23,16 @@ async function payWithDeclinedCard(total) {
   await screen.findByText(/Your card was declined/);
 }
 
+async function payAndLoseConnection(app) {
+  app.services.paymentSheet.present = async ({ clientSecret }) => {
+    const result = await backend.callPaymentGateway('confirmPayment', { clientSecret });
+    await app.setOnline(false);
+    return result;
+  };
+  await pressButton('Book and pay €20.00');
+  await screen.findByText(/You don't need to pay again/);
+}
+
 describe('payment', () => {
   test('retries the same order for the last seat after a decline and a restart', async () => {
     const app = await openCheckout(await backend.createPublishedCourse({ capacity: 1 }));
@@ -51,18 +61,24 @@ describe('payment', () => {
 
   test('confirms a payment after a restart when the connection dropped behind the sheet', async () => {
     const app = await openCheckout(await backend.createPublishedCourse());
-    app.services.paymentSheet.present = async ({ clientSecret }) => {
-      const result = await backend.callPaymentGateway('confirmPayment', { clientSecret });
-      await app.setOnline(false);
-      return result;
-    };
-    await pressButton('Book and pay €20.00');
-    await screen.findByText(/You don't need to pay again/);
+    await payAndLoseConnection(app);
 
     await app.restart({ path: '/checkout' });
 
     expect(await waitForTicket()).toMatchObject({ paidCents: 2000 });
     expect(app.services.paymentSheet.requests).toEqual([]);
+  });
+
+  test('keeps a cart for other dates when an earlier payment is confirmed', async () => {
+    const course = await backend.createPublishedCourse({ schedule: { weekCount: 2 } });
+    const app = await openCheckout(course);
+    await payAndLoseConnection(app);
+    await app.restart({ path: `/course/${course.id}?sessionId=${course.sessions[1].id}` });
+
+    await pressButton('Book');
+    await payTotal('€20.00');
+
+    expect(await waitForTicket()).toMatchObject({ sessionId: course.sessions[1].id });
   });
 
   test('is blocked while offline', async () => {
