@@ -25,8 +25,3 @@ export async function downloadPdfText(context, { url, headers }) {
   if (!response.ok) throw new Error(`GET ${url} failed with status ${response.status}`);
   return (await extractPdfPages(await response.arrayBuffer())).join(' ');
 }
-
-/** Stores only the fields of a dispute that payouts read. */
-export async function saveOpenDispute({ db }, { id: orderId, sellerId, userId }) {
-  await db.doc(`disputes/${orderId}`).set({ orderId, sellerId, userId, status: 'open' });
-}

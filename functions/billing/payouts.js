@@ -103,7 +103,8 @@ export async function createWeeklyPayouts(context, { period, cursor }) {
     cursor,
     pageSize: SELLER_PAGE_SIZE,
   });
-  await Promise.all(documents.map(({ id }) => createPayoutOrQueueRetry(context, id, period)));
+  // In sequence, because concurrent transactions contend for the locks of their queries.
+  for (const { id } of documents) await createPayoutOrQueueRetry(context, id, period);
   return nextCursor && { payload: { period, cursor: nextCursor } };
 }
 

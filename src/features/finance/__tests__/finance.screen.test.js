@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 
 import {
@@ -8,6 +9,7 @@ import {
   userEvent,
   waitUntil,
 } from '../../../../test/support/screen/index.js';
+import { countFirestoreReads } from '../../../../test/support/screen/countFirestoreReads.js';
 
 /** One €20 ticket whose earnings are due, and two whose session is a month away. */
 async function createSales() {
@@ -35,9 +37,38 @@ describe('Finance', () => {
     expect(await screen.findByText('€17.45')).toBeOnTheScreen();
   });
 
+  test('breaks the selected month down to its net', async () => {
+    const leader = await backend.createVerifiedLeader();
+    backend.clock.setTime(subDays(startOfMonth(new Date()), 10));
+    await backend.createPaidOrder({ course: await backend.createPublishedCourse({ leader }) });
+    await renderApp({ path: '/finance', user: leader });
+    await screen.findByText('No sales in this month');
+
+    await pressButton('Previous month');
+
+    expect(screen.getByLabelText('Sales, €20.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Studiolo fee, −€2.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Payment processing, −€0.55')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Net earnings, €17.45')).toBeOnTheScreen();
+  });
+
+  test('opens with fewer document reads than the seller has orders', async () => {
+    const course = await backend.createPublishedCourse();
+    const buyer = await backend.createUser();
+    for (let index = 0; index < 10; index += 1) await backend.createPaidOrder({ course, buyer });
+
+    const readCount = await countFirestoreReads(async () => {
+      await renderApp({ path: '/finance', user: course.leader });
+      await screen.findByLabelText('Net earnings, €174.50');
+    });
+
+    expect(readCount).toBeGreaterThan(0);
+    expect(readCount).toBeLessThan(10);
+  });
+
   test('shows the amount that an open dispute freezes', async () => {
     const { leader, dueOrder } = await createSales();
-    await backend.saveOpenDispute(dueOrder);
+    await backend.createDispute({ order: dueOrder });
     await renderApp({ path: '/finance', user: leader });
     expect(await screen.findByText(/^€17.45 is held/)).toBeOnTheScreen();
   });
