@@ -1,26 +1,9 @@
 import { readDocuments } from '../firestore/documents.js';
-import { createPushPayload } from './createPushPayload.js';
+import { runTransaction } from '../firestore/transactions.js';
+import { enqueueNotification } from './enqueueNotification.js';
+import { sendPush } from './sendPush.js';
 
-async function deliverNotification(context, { notification, recipient, storedNotification }) {
-  const { id, ...data } = notification;
-  const reference = context.db.doc(`notifications/${id}`);
-  if (!storedNotification) {
-    await reference.set({
-      ...data,
-      isRead: false,
-      isPushed: false,
-      createdAt: context.clock.now(),
-    });
-  }
-  await context.pushGateway.send(recipient.id, createPushPayload(notification, recipient.language));
-  await reference.update({ isPushed: true });
-}
-
-/**
- * Stores and pushes each `{ id, userId, type, params, path }` that has not been delivered yet. A
- * push that is repeated after a crash has the same id, by which the PushGateway drops it.
- */
-export async function deliverNotifications(context, notifications) {
+async function readPendingDeliveries(context, notifications) {
   const [recipients, storedNotifications] = await Promise.all([
     readDocuments(
       context,
@@ -31,12 +14,51 @@ export async function deliverNotifications(context, notifications) {
       notifications.map(({ id }) => `notifications/${id}`),
     ),
   ]);
-  const deliveries = notifications
+  return notifications
     .map((notification, index) => ({
       notification,
       recipient: recipients[index],
       storedNotification: storedNotifications[index],
     }))
     .filter(({ recipient, storedNotification }) => recipient && !storedNotification?.isPushed);
-  await Promise.all(deliveries.map((delivery) => deliverNotification(context, delivery)));
+}
+
+async function storeAndPush(context, { notification, recipient, storedNotification }) {
+  const { id, ...data } = notification;
+  const reference = context.db.doc(`notifications/${id}`);
+  if (!storedNotification) {
+    await reference.set({
+      ...data,
+      isRead: false,
+      isPushed: false,
+      createdAt: context.clock.now(),
+    });
+  }
+  await sendPush(context, recipient, notification);
+  await reference.update({ isPushed: true });
+}
+
+/** The job for one notification. It throws on a failure, so that the job runner retries it. */
+export async function sendNotification(context, notification) {
+  const [delivery] = await readPendingDeliveries(context, [notification]);
+  if (delivery) await storeAndPush(context, delivery);
+}
+
+/**
+ * Stores and pushes each `{ id, userId, type, params, path }` that has not been delivered yet. A
+ * push that is repeated after a crash has the same id, by which the PushGateway drops it. A failed
+ * delivery becomes its own job, so that it cannot block the later pages of a fan-out.
+ */
+export async function deliverNotifications(context, notifications) {
+  const deliveries = await readPendingDeliveries(context, notifications);
+  const results = await Promise.allSettled(
+    deliveries.map((delivery) => storeAndPush(context, delivery)),
+  );
+  const failedDeliveries = deliveries.filter((_, index) => results[index].status === 'rejected');
+  if (failedDeliveries.length === 0) return;
+  await runTransaction(context, (transaction) => {
+    for (const { notification } of failedDeliveries) {
+      enqueueNotification(context, transaction, notification);
+    }
+  });
 }

@@ -1,5 +1,34 @@
-import { deliverNotifications } from './deliverNotifications.js';
+import { z } from 'zod';
 
-export const jobs = {
-  sendNotification: (context, notification) => deliverNotifications(context, [notification]),
+import { createTextSchema, idSchema } from '../../src/domain/fields.js';
+import { notificationPreferencesSchema } from '../../src/domain/notifications.js';
+import { sendNotification } from './deliverNotifications.js';
+import { markAllNotificationsRead, markNotificationRead } from './markRead.js';
+import { saveNotificationPreferences, savePushToken } from './settings.js';
+
+const MAX_PUSH_TOKEN_LENGTH = 1024;
+
+export const operations = {
+  markNotificationRead: {
+    inputSchema: z.object({ notificationId: idSchema }),
+    access: 'user',
+    handler: markNotificationRead,
+  },
+  markAllNotificationsRead: {
+    inputSchema: z.object({}),
+    access: 'user',
+    handler: markAllNotificationsRead,
+  },
+  saveNotificationPreferences: {
+    inputSchema: notificationPreferencesSchema.partial(),
+    access: 'user',
+    handler: saveNotificationPreferences,
+  },
+  savePushToken: {
+    inputSchema: z.object({ pushToken: createTextSchema(MAX_PUSH_TOKEN_LENGTH) }),
+    access: 'user',
+    handler: savePushToken,
+  },
 };
+
+export const jobs = { sendNotification };

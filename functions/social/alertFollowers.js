@@ -4,6 +4,7 @@ import { deliverNotifications } from '../notifications/deliverNotifications.js';
 
 export async function alertFollowers(context, { courseId, cursor = null, pageSize = 250 }) {
   const course = await requireDocument(context, `courses/${courseId}`);
+  if (course.status !== 'published') return null;
   const leader = await requireDocument(context, `publicProfiles/${course.leaderId}`);
   const { documents: follows, nextCursor } = await readPage(
     context.db.collection('follows').where('leaderId', '==', course.leaderId),

@@ -1,1 +1,44 @@
-export default {};
+export default {
+  title: 'Reviews',
+  count_one: '{{count}} review',
+  count_other: '{{count}} reviews',
+  distribution: '{{stars}} out of 5 stars: {{reviewCount}}',
+  attendeesOnly: 'Only people who were checked in can rate a course.',
+  emptyTitle: 'No reviews yet',
+  backToCourse: 'Back to the course',
+  formerMember: 'Former member',
+  you: '{{name}} (you)',
+  edited: '{{date}} · edited',
+  report: 'Report the review by {{name}}',
+  rate: 'Rate this course',
+  edit: 'Edit your review',
+  form: {
+    title: 'How was it?',
+    editTitle: 'Your review',
+    guestMessage: 'Sign in to rate a course that you attended.',
+    prompt: 'Tap a star',
+    starLabels: { 1: 'Poor', 2: 'Not great', 3: 'Okay', 4: 'Good', 5: 'Excellent' },
+    text: 'What should others know?',
+    placeholder: 'The teaching, the group, the room…',
+    length: '{{length}} of {{limit}} characters',
+    publicNotice: 'Your review is public and shows your name, {{name}}.',
+    submit: 'Submit review',
+    save: 'Save changes',
+    saved: 'Thank you. Your review is published.',
+  },
+  unavailable: {
+    'not-attended': {
+      title: "You can't rate this course yet",
+      message: 'You can rate it once a session that you were checked in to has ended.',
+    },
+    removed: {
+      title: 'Your review was removed',
+      message: "It broke Studiolo's rules, so you can't rate this course again.",
+    },
+  },
+  errors: {
+    'stars-required': 'Choose 1 to 5 stars.',
+    'not-attended': 'You can rate once a session that you were checked in to has ended.',
+    'review-removed': "Your review was removed, so you can't rate this course again.",
+  },
+};
