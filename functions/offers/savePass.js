@@ -6,9 +6,13 @@ import { runSellerTransaction } from '../firestore/transactions.js';
 async function assertBelowPassLimit({ db }, transaction, courseId) {
   const passes = await transaction.query(db.collection('passes').where('courseId', '==', courseId));
   if (passes.length >= MAX_PASSES_PER_COURSE) {
-    throw new OperationError('too-many', `courseId ${courseId} has ${passes.length} passes`, {
-      limit: MAX_PASSES_PER_COURSE,
-    });
+    throw new OperationError(
+      'too-many-passes',
+      `courseId ${courseId} has ${passes.length} passes`,
+      {
+        limit: MAX_PASSES_PER_COURSE,
+      },
+    );
   }
 }
 
