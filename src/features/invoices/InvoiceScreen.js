@@ -40,7 +40,6 @@ function ShareButton({ invoice }) {
 }
 
 function InvoiceContent() {
-  const { t } = useTranslation('finance');
   const { invoiceId } = useLocalSearchParams();
   const query = useInvoicePdf(invoiceId);
   const invoice = query.data?.invoice;
