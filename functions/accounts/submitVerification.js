@@ -7,8 +7,9 @@ import { resolveVenue } from '../geocoding/resolveVenue.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { setVerificationStatus } from './verificationStatus.js';
 
+/** A verified seller submits again to change their details; sales pause until the gateway decides. */
 function assertCanSubmit({ id, verificationStatus }) {
-  if (!['none', 'rejected'].includes(verificationStatus)) {
+  if (['pending', 'suspended'].includes(verificationStatus)) {
     throw new OperationError(
       'verification-already-submitted',
       `userId ${id} has verificationStatus ${verificationStatus}`,

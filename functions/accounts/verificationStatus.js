@@ -14,9 +14,11 @@ export async function setVerificationStatus(context, transaction, { userId, stat
     isVerified,
     vatPercent: verification.vatPercent,
   });
+  if (isVerified !== (user.verificationStatus === 'verified')) {
+    enqueueJob(context, transaction, 'syncLeaderListings', { leaderId: userId });
+  }
   if (status === user.verificationStatus || status === 'pending') return;
 
-  enqueueJob(context, transaction, 'syncLeaderListings', { leaderId: userId });
   enqueueNotification(context, transaction, {
     userId,
     type: `verification-${status}`,

@@ -109,6 +109,17 @@ describe('submitVerification', () => {
     });
   });
 
+  test('lets a verified seller change the payout account', async () => {
+    await submitVerification(context, leader);
+
+    await submitVerification(context, leader, { iban: 'DE02120300000000202051' });
+
+    expect(await readDocument(context, `verifications/${leader.id}`)).toMatchObject({
+      status: 'verified',
+      ibanLast4: '2051',
+    });
+  });
+
   test('unlists the courses of a leader whom the gateway rejects later', async () => {
     await submitVerification(context, leader);
     await createPublishedCourse(context, { leader });
