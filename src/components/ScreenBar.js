@@ -6,9 +6,11 @@ import { Text } from './Text.js';
 
 /** The fixed row at the top of a screen. */
 export function ScreenBar({ leading, title, actions, onDark }) {
+  // Equal sides centre the title.
+  const sideStyle = [styles.side, actions && styles.wideSide];
   return (
     <View style={styles.bar}>
-      <View style={title ? styles.side : styles.leading}>{leading}</View>
+      <View style={title ? sideStyle : styles.leading}>{leading}</View>
       {title ? (
         <Text
           variant="bodyStrong"
@@ -21,7 +23,7 @@ export function ScreenBar({ leading, title, actions, onDark }) {
           {title}
         </Text>
       ) : null}
-      <HeaderActions style={title ? styles.side : null}>{actions}</HeaderActions>
+      <HeaderActions style={title ? sideStyle : null}>{actions}</HeaderActions>
     </View>
   );
 }
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   leading: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
-  side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget * 2, flexDirection: 'row' },
+  side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  wideSide: { minWidth: sizes.touchTarget * 2 },
   title: { flexShrink: 1 },
 });
