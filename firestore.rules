@@ -189,6 +189,64 @@ service cloud.firestore {
       allow create, update: if isValidLink(blockId, 'blockedUserId', 'publicProfiles');
     }
 
+    // Chat. No client reads `conversations`, which lists the ids of all members.
+
+    function getConversation(conversationId) {
+      return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+    }
+
+    function isMember(conversationId) {
+      return isSignedIn() && request.auth.uid in getConversation(conversationId).memberIds;
+    }
+
+    function hasBlocked(userId, blockedUserId) {
+      return exists(/databases/$(database)/documents/userBlocks/$(userId + '_' + blockedUserId));
+    }
+
+    function acceptsMessages(conversation) {
+      let memberIds = conversation.memberIds;
+      return conversation.type == 'course'
+        || (memberIds.size() == 2
+          && !hasBlocked(memberIds[0], memberIds[1])
+          && !hasBlocked(memberIds[1], memberIds[0]));
+    }
+
+    function isValidMessage(messageId, data) {
+      return messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && hasExactlyFields(
+          ['conversationId', 'senderId', 'senderName', 'body', 'isBroadcast', 'isRemoved', 'sentAt'])
+        && isUser(data.senderId)
+        && data.senderName == get(/databases/$(database)/documents/users/$(data.senderId)).data.displayName
+        && data.conversationId is string
+        && data.body is string
+        && data.body.trim().size() > 0
+        && data.body.size() <= 2000
+        && data.isBroadcast == false
+        && data.isRemoved == false
+        && data.sentAt == request.time;
+    }
+
+    match /messages/{messageId} {
+      // A sender's retry checks whether the message is stored, also after their access has ended.
+      allow get: if canReadAs('senderId');
+      allow read: if isMember(resource.data.conversationId);
+      allow create: if isValidMessage(messageId, request.resource.data)
+        && isMember(request.resource.data.conversationId)
+        && acceptsMessages(getConversation(request.resource.data.conversationId));
+    }
+
+    match /inboxEntries/{entryId} {
+      allow list: if isUser(resource.data.userId);
+      allow get: if hasOwnId(entryId);
+      // The minute covers the clock skew between Cloud Functions and Firestore.
+      allow update: if isUser(resource.data.userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['lastReadAt', 'isMuted'])
+        && request.resource.data.isMuted is bool
+        && request.resource.data.lastReadAt is timestamp
+        && request.resource.data.lastReadAt >= resource.data.lastReadAt
+        && request.resource.data.lastReadAt <= request.time + duration.value(1, 'm');
+    }
+
     // Back office
 
     match /reports/{reportId} {

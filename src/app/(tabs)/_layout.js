@@ -1,5 +1,6 @@
+import { useUnreadChatCount } from '../../features/chat/index.js';
 import { AppTabs } from '../../features/shell/index.js';
 
 export default function TabsLayout() {
-  return <AppTabs />;
+  return <AppTabs badgeCounts={{ inbox: useUnreadChatCount() }} />;
 }

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/index.js';
+import { RequireAccount } from '../../features/auth/index.js';
+import { InboxScreen } from '../../features/chat/index.js';
 
 export default function InboxRoute() {
-  const { t } = useTranslation('auth');
-  return <Screen tab title={t('tabs.inbox')} />;
+  const { t } = useTranslation('chat');
+  return (
+    <RequireAccount title={t('inbox.title')} message={t('inbox.guestMessage')} artwork="cooking">
+      <InboxScreen />
+    </RequireAccount>
+  );
 }

@@ -1,0 +1,72 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import { readDocument, readDocuments, readPage, toDocument } from '../firestore/documents.js';
+import { runTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { createCourseHeader, createPeerHeader, summarizeMessage } from './inboxEntries.js';
+import { pushMessage } from './pushMessage.js';
+
+/** A precondition replaces a transaction, whose locks would queue the triggers of a busy chat. */
+async function storeLastMessage(context, entry, { message, header }) {
+  const snapshot = await context.db.doc(`inboxEntries/${entry.id}`).get();
+  if (!snapshot.exists || toDocument(snapshot).lastMessage?.sentAt >= message.sentAt) return;
+  try {
+    await snapshot.ref.update(
+      { ...header, lastMessage: summarizeMessage(message), lastActivityAt: message.sentAt },
+      { lastUpdateTime: snapshot.updateTime },
+    );
+  } catch (error) {
+    if (![GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(error.code)) throw error;
+    await storeLastMessage(context, entry, { message, header });
+  }
+}
+
+async function excludeBlockers(context, entries, senderId) {
+  const blocks = await readDocuments(
+    context,
+    entries.map(({ userId }) => `userBlocks/${userId}_${senderId}`),
+  );
+  return entries.filter((_, index) => blocks[index] === null);
+}
+
+/** Returns the current title and picture of each entry, which follow a renamed course or user. */
+async function readHeaders(context, conversationId, entries) {
+  const course = await readDocument(context, `courses/${conversationId}`);
+  if (course) return entries.map(() => createCourseHeader(course));
+  const profiles = await readDocuments(
+    context,
+    entries.map(({ peerId }) => `publicProfiles/${peerId}`),
+  );
+  return profiles.map(createPeerHeader);
+}
+
+/** Updates one page of the members' inbox entries and sends their pushes. */
+export async function distributeMessage(context, { messageId, cursor = null, pageSize = 250 }) {
+  const message = await readDocument(context, `messages/${messageId}`);
+  if (!message) return null;
+  const { documents, nextCursor } = await readPage(
+    context.db.collection('inboxEntries').where('conversationId', '==', message.conversationId),
+    { cursor, pageSize },
+  );
+  const entries = await excludeBlockers(context, documents, message.senderId);
+  const headers = await readHeaders(context, message.conversationId, entries);
+  await Promise.all(
+    entries.map((entry, index) =>
+      storeLastMessage(context, entry, { message, header: headers[index] }),
+    ),
+  );
+  if (!message.isRemoved) {
+    const currentEntries = entries.map((entry, index) => ({ ...entry, ...headers[index] }));
+    await pushMessage(context, message, currentEntries);
+  }
+  return nextCursor && { payload: { messageId, cursor: nextCursor, pageSize } };
+}
+
+/** Runs at least once and in any order. A job continues after the first page of members. */
+export async function handleMessageCreated(context, { messageId, pageSize }) {
+  const continuation = await distributeMessage(context, { messageId, pageSize });
+  if (!continuation) return;
+  await runTransaction(context, (transaction) =>
+    enqueueJob(context, transaction, 'distributeMessage', continuation.payload),
+  );
+}

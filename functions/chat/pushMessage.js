@@ -1,0 +1,44 @@
+import { readDocuments } from '../firestore/documents.js';
+import { deriveId } from '../firestore/ids.js';
+import { createPushPayload } from '../notifications/createPushPayload.js';
+import { deliverNotifications } from '../notifications/deliverNotifications.js';
+import { createPreview } from './inboxEntries.js';
+
+function createNotification(message, entry) {
+  return {
+    // The messages of one broadcast share broadcastId, so a member of two courses is notified once.
+    id: deriveId('message', message.broadcastId ?? message.id, entry.userId),
+    userId: entry.userId,
+    type: message.isBroadcast ? 'broadcast' : `${entry.type}-message`,
+    params: {
+      senderName: message.senderName,
+      title: entry.title,
+      preview: createPreview(message.body),
+    },
+    path: `/chat/${message.conversationId}`,
+  };
+}
+
+async function sendPushes(context, notifications) {
+  const users = await readDocuments(
+    context,
+    notifications.map(({ userId }) => `users/${userId}`),
+  );
+  await Promise.all(
+    users.map(
+      (user, index) =>
+        user &&
+        context.pushGateway.send(user.id, createPushPayload(notifications[index], user.language)),
+    ),
+  );
+}
+
+/** A broadcast overrides mute and is listed in Notifications. Any other message is only a push. */
+export async function pushMessage(context, message, entries) {
+  const notifications = entries
+    .filter(({ userId }) => userId !== message.senderId)
+    .filter(({ isMuted }) => message.isBroadcast || !isMuted)
+    .map((entry) => createNotification(message, entry));
+  if (message.isBroadcast) await deliverNotifications(context, notifications);
+  else await sendPushes(context, notifications);
+}

@@ -1,0 +1,63 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePublicProfile } from '../../api/publicProfiles.js';
+import { useUserBlocks } from '../../api/userBlocks.js';
+import {
+  Avatar,
+  ConnectionBanner,
+  EmptyState,
+  List,
+  ListRow,
+  QueryContent,
+  Screen,
+  SkeletonRows,
+} from '../../components/index.js';
+import { UnblockButton } from './UnblockButton.js';
+
+const BlockedUserRow = memo(function BlockedUserRow({ userId }) {
+  const { t } = useTranslation('chat');
+  const { data: profile } = usePublicProfile(userId);
+  const name =
+    profile?.displayName ?? t(profile === null ? 'formerMember' : 'blocking.unknownName');
+  return (
+    <ListRow
+      title={name}
+      leading={<Avatar name={profile?.displayName} photoUrl={profile?.photoUrl} />}
+      trailing={<UnblockButton compact userId={userId} name={name} />}
+    />
+  );
+});
+
+export function BlockedUsersScreen() {
+  const { t } = useTranslation('chat');
+  const query = useUserBlocks();
+
+  return (
+    <Screen
+      scroll={false}
+      fallbackHref="/inbox"
+      title={t('blocking.title')}
+      subtitle={t('blocking.subtitle')}
+      banner={<ConnectionBanner query={query} />}
+    >
+      <QueryContent query={query} skeleton={<SkeletonRows count={3} leading="avatar" />}>
+        {(blocks) =>
+          blocks.length === 0 ? (
+            <EmptyState
+              icon={UserX}
+              title={t('blocking.emptyTitle')}
+              message={t('blocking.emptyMessage')}
+            />
+          ) : (
+            <List
+              data={blocks}
+              renderItem={({ item }) => <BlockedUserRow userId={item.blockedUserId} />}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

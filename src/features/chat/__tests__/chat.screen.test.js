@@ -1,0 +1,177 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent } from '@testing-library/react-native';
+
+import {
+  backend,
+  renderApp,
+  screen,
+  userEvent,
+  waitFor,
+  waitUntil,
+} from '../../../../test/support/screen/index.js';
+
+async function createCourseChat() {
+  const course = await backend.createPublishedCourse();
+  const { buyer, tickets } = await backend.createPaidOrder({ course });
+  await backend.runDueJobs();
+  return { course, buyer, tickets, conversationId: course.id, path: `/chat/${course.id}` };
+}
+
+async function createDirectChat() {
+  const room = await backend.createRoom();
+  const leader = await backend.createVerifiedLeader();
+  return {
+    leader,
+    provider: room.provider,
+    path: `/direct-chat?userId=${room.ownerId}&roomId=${room.id}`,
+  };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function sendText(text) {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  fireEvent.press(await screen.findByLabelText('Send'));
+}
+
+async function listStoredBodies() {
+  const messages = await backend.listDocuments('messages');
+  return messages.sort((first, second) => first.sentAt - second.sentAt).map(({ body }) => body);
+}
+
+async function isStoredOnDevice(text) {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return entries.some(([, value]) => value.includes(text));
+}
+
+test("a participant's message is unread in the leader's Inbox until it is opened", async () => {
+  const { course, buyer, path } = await createCourseChat();
+  await renderApp({ path, user: buyer });
+  await sendText('Do I need an apron?');
+  await screen.findByLabelText(/^You, Do I need an apron\?, .*, Sent$/);
+
+  await renderApp({ path: '/inbox', user: course.leader });
+  await screen.findByLabelText('Inbox, 1');
+  await pressButton(/Unread, Jonas: Do I need an apron\?/);
+  await screen.findByLabelText(/^Jonas Neumann, Do I need an apron\?/);
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
+});
+
+test('a muted chat does not count in the tab badge', async () => {
+  const { course, buyer, conversationId } = await createCourseChat();
+  await backend.sendMessage({ conversationId, sender: course.leader });
+  await renderApp({ path: '/inbox', user: buyer });
+
+  await userEvent.longPress(await screen.findByRole('button', { name: /Unread/ }));
+  await userEvent.press(await screen.findByRole('switch', { name: 'Mute' }));
+  await pressButton('Close');
+
+  await screen.findByRole('button', { name: /Unread, Muted/ });
+  expect(screen.getByLabelText('Inbox')).toBeOnTheScreen();
+});
+
+test('the last refund ends access and removes the stored messages', async () => {
+  const { course, buyer, tickets, conversationId, path } = await createCourseChat();
+  await renderApp({ path, user: buyer });
+  await screen.findByText('Say hello');
+  const message = await backend.sendMessage({ conversationId, sender: course.leader });
+  await screen.findByText('Mara Keller · Course leader');
+  await waitUntil(() => isStoredOnDevice(message.id));
+
+  await backend.callOperation(buyer, 'cancelTicket', { ticketId: tickets[0].id });
+
+  expect(await screen.findByText("You're not in this chat")).toBeOnTheScreen();
+  await waitUntil(async () => !(await isStoredOnDevice(message.id)));
+});
+
+test('a broadcast is set apart in the chat and pushed to the participant', async () => {
+  const { course, buyer, path } = await createCourseChat();
+  await renderApp({ path, user: course.leader });
+
+  await pressButton('Broadcast message');
+  await userEvent.paste(await screen.findByLabelText('Your message'), 'Use the side door');
+  await pressButton('Send broadcast');
+
+  expect(await screen.findByLabelText(/^Broadcast, You, Use the side door/)).toBeOnTheScreen();
+  await waitUntil(async () =>
+    (await backend.listPushMessages(buyer)).some(({ body }) => body === 'Use the side door'),
+  );
+});
+
+test("blocking hides a sender's messages until they are unblocked", async () => {
+  const { course, buyer, conversationId, path } = await createCourseChat();
+  await backend.sendMessage({ conversationId, sender: buyer, body: 'Buy my watches' });
+  await renderApp({ path, user: course.leader });
+
+  await userEvent.longPress(await screen.findByRole('button', { name: /Buy my watches/ }));
+  await pressButton('Block Jonas Neumann');
+  await pressButton('Block');
+  await screen.findByText('Jonas Neumann is blocked');
+  await waitFor(() => expect(screen.queryByText('Buy my watches')).toBeNull());
+
+  await pressButton('Back');
+  await pressButton('Blocked people');
+  await pressButton('Unblock Jonas Neumann');
+  await screen.findByText('Nobody is blocked');
+  await pressButton('Back');
+  expect(await screen.findByText('Jonas: Buy my watches')).toBeOnTheScreen();
+});
+
+test('a direct message fails during a block and is sent by a retry afterwards', async () => {
+  const { leader, provider, path } = await createDirectChat();
+  await renderApp({ path, user: leader });
+  await screen.findByText('Say hello');
+  await backend.blockUser({ user: provider, blockedUser: leader });
+
+  await sendText('Is there a sink?');
+  await pressButton(/Is there a sink\?, .*, Not sent$/);
+  await backend.unblockUser({ user: provider, blockedUser: leader });
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText(/Is there a sink\?, .*, Sent$/)).toBeOnTheScreen();
+});
+
+test('earlier messages load only on request, without a gap after a new message', async () => {
+  const { course, buyer, conversationId, path } = await createCourseChat();
+  const spammer = await backend.createUser();
+  await backend.blockUser({ user: buyer, blockedUser: spammer });
+  // Hidden messages fill the page, so that the list renders every remaining row.
+  const senders = [course.leader, course.leader, ...Array(29).fill(spammer)];
+  for (const [index, sender] of senders.entries()) {
+    await backend.storeMessage({ conversationId, sender, body: `Message ${index}` });
+  }
+  await renderApp({ path, user: buyer });
+  await screen.findByText('Message 1');
+  expect(screen.queryByText('Message 0')).toBeNull();
+
+  await pressButton('Show earlier messages');
+  await screen.findByText('Message 0');
+  await backend.storeMessage({ conversationId, sender: course.leader, body: 'Message 31' });
+
+  await screen.findByText('Message 31');
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
+});
+
+test('50 offline messages arrive once and in order after a restart and a lost connection', async () => {
+  const { buyer, path } = await createCourseChat();
+  const bodies = Array.from({ length: 50 }, (_, index) => `Message ${index}`);
+  const app = await renderApp({ path, user: buyer });
+  await screen.findByText('Say hello');
+  await app.setOnline(false);
+  for (const body of bodies) await sendText(body);
+  await app.restart({ path, isOnline: false });
+  await screen.findByLabelText(/^You, Message 49, .*, Sending$/);
+
+  await app.setOnline(true);
+  await waitUntil(async () => (await listStoredBodies()).length >= 5);
+  await app.setOnline(false);
+  expect((await listStoredBodies()).length).toBeLessThan(50);
+  await app.setOnline(true);
+
+  await screen.findByLabelText(/^You, Message 49, .*, Sent$/, {}, { timeout: 90_000 });
+  expect(await listStoredBodies()).toEqual(bodies);
+});
