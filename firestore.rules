@@ -129,8 +129,7 @@ service cloud.firestore {
     // Rooms
 
     match /studios/{studioId} {
-      allow get: if isSignedIn();
-      allow list: if canReadAs('ownerId');
+      allow read: if canReadAs('ownerId');
     }
 
     match /rooms/{roomId} {

@@ -1,7 +1,7 @@
 import { readDocuments } from '../firestore/documents.js';
 import { deriveId } from '../firestore/ids.js';
-import { createPushPayload } from '../notifications/createPushPayload.js';
 import { deliverNotifications } from '../notifications/deliverNotifications.js';
+import { sendPush } from '../notifications/sendPush.js';
 import { createPreview } from './inboxEntries.js';
 
 function createNotification(message, entry) {
@@ -24,11 +24,11 @@ async function sendPushes(context, notifications) {
     context,
     notifications.map(({ userId }) => `users/${userId}`),
   );
+  // The Inbox already shows the message, so a failed push must not hold up the next page.
+  const logFailure = (error) => context.logger.error('push of a chat message failed', error);
   await Promise.all(
     users.map(
-      (user, index) =>
-        user &&
-        context.pushGateway.send(user.id, createPushPayload(notifications[index], user.language)),
+      (user, index) => user && sendPush(context, user, notifications[index]).catch(logFailure),
     ),
   );
 }
