@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 const WEEKLY = { weekCount: 5, startsInDays: 40, startTime: '10:00' };
 
 function pressButton(page, name) {
@@ -17,6 +19,17 @@ function arrangeDraft(step, options = {}) {
     });
     return createEditorScenario(draft, step);
   };
+}
+
+async function arrangePhotos({ context, factories }) {
+  const leader = await factories.createVerifiedLeader(context);
+  const photoIds = [];
+  for (const background of ['#E8A798', '#2F5D50', '#E2A33D']) {
+    const image = sharp({ create: { width: 800, height: 600, channels: 3, background } });
+    const base64 = (await image.jpeg().toBuffer()).toString('base64');
+    photoIds.push((await factories.uploadPhoto(context, leader, base64)).id);
+  }
+  return arrangeDraft('photos', { leader, photoIds })({ context, factories });
 }
 
 /** Arranges a draft without a room, and a room that is blocked on the draft's last date. */
@@ -60,18 +73,7 @@ export default [
     path: '/course-editor',
     steps: ({ page }) => pressButton(page, 'Continue'),
   },
-  {
-    name: 'photos',
-    arrange: async ({ context, users }) => {
-      const courses = await context.db
-        .collection('courses')
-        .where('leaderId', '==', users.leader.id)
-        .get();
-      const course =
-        courses.docs.find((snapshot) => snapshot.get('photos').length > 0) ?? courses.docs[0];
-      return { login: 'leader', path: `/course-editor?courseId=${course.id}&step=photos` };
-    },
-  },
+  { name: 'photos', arrange: arrangePhotos },
   { name: 'schedule', arrange: arrangeDraft('schedule'), height: 1050 },
   {
     name: 'venue-pin',

@@ -96,7 +96,7 @@ export function useCourseEditor(start) {
     courseId,
     course,
     isPublished,
-    isLoadingSessions: sessionsQuery.isLoading,
+    isLoadingSessions: isPublished && sessionsQuery.data === undefined,
     timeZone,
     form,
     steps,

@@ -1,8 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../api/courses.js';
+import { queryKeys } from '../../api/index.js';
 import { useRoomQuote } from '../../api/roomSearch.js';
 import { ErrorState, FormError, QueryContent, Screen } from '../../components/index.js';
 import { requiresBillingAddress } from '../../domain/pricing.js';
@@ -24,6 +26,7 @@ function findBlocker({ conflicts, freeSlotCount }) {
 function RoomCheckout({ courseId, roomId }) {
   const { t } = useTranslation('courseEditor');
   const router = useRouter();
+  const queryClient = useQueryClient();
   const scrollRef = useRef(null);
   const courseQuery = useCourse(courseId);
   const course = courseQuery.data;
@@ -40,7 +43,7 @@ function RoomCheckout({ courseId, roomId }) {
     attemptKey: `room/${courseId}`,
     onSuccess: returnToEditor,
     // A refusal can mean a new price or a date that was just taken.
-    onError: () => quoteQuery.refetch(),
+    onError: () => queryClient.invalidateQueries({ queryKey: queryKeys.rooms('quote') }),
   });
 
   function payRent(billingAddress) {

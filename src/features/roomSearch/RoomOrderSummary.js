@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Cover, ListRow, Panel } from '../../components/index.js';
 import { FREE_RENT_CANCELLATION_HOURS, REQUEST_HOURS } from '../../domain/roomBookings.js';
+import { listScheduleDates } from '../../domain/schedule.js';
 import { OrderTotals } from '../checkout/index.js';
 import { HouseRules } from './RoomOverview.js';
 import { useScheduleSummary } from './useScheduleSummary.js';
@@ -18,6 +19,10 @@ export function RoomOrderSummary({ quote, schedule }) {
   const summarizeSchedule = useScheduleSummary();
   const { room, freeSlotCount, slotPriceCents, totalCents } = quote;
   const [photoId] = room.photos;
+  const { title: times, subtitle: dates } = summarizeSchedule(schedule);
+  // The order of an extension covers only some dates of the schedule.
+  const coversSchedule = listScheduleDates(schedule).length === freeSlotCount;
+  const lines = coversSchedule ? [times, dates, room.address] : [times, room.address];
   const rentLabel = t('roomSearch.checkout.line', {
     count: freeSlotCount,
     priceCents: slotPriceCents,
@@ -27,7 +32,7 @@ export function RoomOrderSummary({ quote, schedule }) {
     <>
       <ListRow
         title={`${room.title} · ${room.studioName}`}
-        subtitle={`${summarizeSchedule(schedule).title}\n${room.address}`}
+        subtitle={lines.join('\n')}
         leading={
           <Cover
             photoId={photoId}

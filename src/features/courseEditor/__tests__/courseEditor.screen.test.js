@@ -82,6 +82,17 @@ describe('photos', () => {
     expect(await screen.findByText(/^We couldn’t open this photo/)).toBeOnTheScreen();
   });
 
+  test('refuses an oversized photo', async () => {
+    const app = await openEditor(await backend.createDraftCourse(), 'photos');
+    app.services.photoPicker.setPhotos([
+      { uri: 'file:///large.jpg', base64: 'A'.repeat(7_000_000) },
+    ]);
+
+    await pressButton('Add photos');
+
+    expect(await screen.findByText(/^This photo is larger than 5 MB/)).toBeOnTheScreen();
+  });
+
   test('saves photos in the chosen order', async () => {
     await openEditor(await backend.createDraftCourse(), 'photos');
     await pressButton('Add photos');
@@ -106,6 +117,18 @@ describe('the venue', () => {
 
     await screen.findByText('Check the marked fields.');
     expect(screen.getByLabelText('Postcode').props.accessibilityHint).toMatch(/^Address not found/);
+  });
+
+  test('saves the moved pin of the chosen candidate of an ambiguous city', async () => {
+    const app = await openEditor(await backend.createDraftCourse(), 'venue');
+    await enterAddress({ postcode: '1861 AA', city: 'Bergen' });
+
+    await pressControl('radio', /Bergen$/);
+    await act(() => app.services.map.movePin({ lat: 52.67, lng: 4.7 }));
+    await pressButton('Confirm pin');
+    await pressButton('Review course');
+
+    expect(await saveCourse('Save draft')).toMatchObject({ city: 'Bergen', lat: 52.67, lng: 4.7 });
   });
 
   test('needs a confirmed pin after the address changed', async () => {
@@ -235,6 +258,25 @@ describe('a course in a room', () => {
     await screen.findByRole('heading', { name: 'Free on most dates' });
 
     await chooseRoom('Choose and skip 1 date');
+
+    expect(await screen.findByText('2 dates to book for €84.00')).toBeOnTheScreen();
+  });
+
+  test('offers to skip a date that was taken before payment', async () => {
+    const draft = await backend.createDraftCourse({
+      venueType: 'room',
+      schedule: { weekCount: 3 },
+    });
+    const room = await backend.createRoom();
+    await openEditor(draft, 'venue');
+    await chooseRoom();
+    await pressButton('Continue to room booking');
+    await screen.findByRole('button', { name: 'Book and pay €126.00' });
+    await backend.createRoomOrder({ room, schedule: { startDate: draft.schedule.endDate } });
+
+    await pressButton('Book and pay €126.00');
+    await pressButton('Back to your course');
+    await pressButton('Skip these dates');
 
     expect(await screen.findByText('2 dates to book for €84.00')).toBeOnTheScreen();
   });
