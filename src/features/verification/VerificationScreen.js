@@ -12,7 +12,7 @@ function SubmittedVerification({ status }) {
   const verification = useVerification();
   const [isResubmitting, setIsResubmitting] = useState(false);
 
-  if (isResubmitting && status === 'rejected') {
+  if (isResubmitting && ['rejected', 'verified'].includes(status)) {
     return (
       <VerificationSteps
         defaultValues={createResubmissionValues(verification.data)}

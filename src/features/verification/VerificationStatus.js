@@ -10,6 +10,7 @@ import {
   QueryContent,
   Screen,
   Section,
+  showToast,
   SkeletonRows,
   Text,
   useAnnouncement,
@@ -17,6 +18,7 @@ import {
 import { formatAddress } from '../../domain/address.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useServices } from '../../services/ServicesProvider.js';
+import { UpdateDetailsButton } from './UpdateDetailsButton.js';
 import { VerificationBadge } from './VerificationBadge.js';
 
 function SubmittedDetails({ verification }) {
@@ -58,7 +60,10 @@ function StatusActions({ status, canResubmit, onResubmit }) {
     return <Button label={t('resubmit')} disabled={!canResubmit} onPress={onResubmit} />;
   }
   if (status === 'suspended' && config.supportEmail) {
-    const openMailApp = () => externalApps.openUrl(`mailto:${config.supportEmail}`);
+    const openMailApp = () =>
+      externalApps
+        .openUrl(`mailto:${config.supportEmail}`)
+        .catch(() => showToast(t('noMailApp', { email: config.supportEmail }), { tone: 'info' }));
     return <Button label={t('contactSupport')} onPress={openMailApp} />;
   }
   return <Button label={t('openHosting')} onPress={() => router.dismissTo('/hosting')} />;
@@ -94,6 +99,9 @@ export function VerificationStatus({ verification, onResubmit }) {
       <QueryContent query={verification} skeleton={<SkeletonRows count={4} />}>
         {(details) => (details ? <SubmittedDetails verification={details} /> : null)}
       </QueryContent>
+      {status === 'verified' && verification.data ? (
+        <UpdateDetailsButton onConfirm={onResubmit} />
+      ) : null}
     </Screen>
   );
 }

@@ -45,10 +45,10 @@ export function useVerificationForm({ defaultValues, onSubmitted }) {
     },
   });
 
-  const { dirty, values } = form;
+  const { values } = form;
   useEffect(() => {
-    if (dirty) saveDraft(values);
-  }, [dirty, values, saveDraft]);
+    saveDraft(values);
+  }, [values, saveDraft]);
 
   function submitStep() {
     if (isLastStep) form.submit();

@@ -5,6 +5,13 @@ export default {
   submit: 'Zur Prüfung senden',
   resubmit: 'Korrigieren und neu senden',
   contactSupport: 'Support kontaktieren',
+  noMailApp: 'Schreib uns an {{email}}.',
+  update: {
+    action: 'Angaben ändern',
+    title: 'Deine Angaben ändern?',
+    message:
+      'Sobald du Änderungen sendest, ruhen Verkäufe und Auszahlungen, bis sie geprüft sind. Verkaufte Tickets bleiben gültig.',
+  },
   openHosting: 'Zu deinen Angeboten',
   offline: 'Du bist offline. Du kannst alles ausfüllen und senden, sobald du verbunden bist.',
   reason: 'Grund',

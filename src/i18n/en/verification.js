@@ -5,6 +5,13 @@ export default {
   submit: 'Submit for verification',
   resubmit: 'Correct and resubmit',
   contactSupport: 'Contact support',
+  noMailApp: 'Write to us at {{email}}.',
+  update: {
+    action: 'Update details',
+    title: 'Update your details?',
+    message:
+      'Once you submit changes, sales and payouts pause until they have been checked. Tickets that you already sold stay valid.',
+  },
   openHosting: 'Go to Hosting',
   offline: "You're offline. You can fill this in now and submit once you're connected.",
   reason: 'Reason',

@@ -1,3 +1,4 @@
+import { countFirestoreReads } from '../../../../test/support/screen/countFirestoreReads.js';
 import {
   backend,
   renderApp,
@@ -44,6 +45,19 @@ test('shows the seats and the waitlist of the next date in My courses', async ()
   await renderApp({ path: '/my-courses', user: course.leader });
 
   expect(await screen.findByText(/2 of 2 booked · 1 waiting for 2 spots/)).toBeOnTheScreen();
+});
+
+test('opens My courses with at most 60 reads for 35 published courses', async () => {
+  const leader = await backend.createVerifiedLeader();
+  for (let index = 0; index < 35; index += 1) await backend.createPublishedCourse({ leader });
+
+  const readCount = await countFirestoreReads(async () => {
+    await renderApp({ path: '/my-courses', user: leader });
+    await waitFor(() => expect(screen.getAllByText(/0 of 10 booked/)).toHaveLength(20));
+  });
+
+  expect(readCount).toBeGreaterThanOrEqual(40);
+  expect(readCount).toBeLessThanOrEqual(60);
 });
 
 test('opens the attendees of a past session', async () => {

@@ -26,6 +26,12 @@ async function completeIdentityStep(app, legalName) {
   await pressButton('Continue');
 }
 
+async function skipToPayoutStep() {
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
+}
+
 async function submitNewVerification(
   app,
   { legalName = 'Lena Hoffmann', postcode = '10999' } = {},
@@ -63,9 +69,7 @@ test('verifies a rejected seller who resubmits the prefilled form with a new nam
 
   await pressButton('Correct and resubmit');
   await fillField('Legal name', 'Lena Hoffmann');
-  await pressButton('Continue');
-  await pressButton('Continue');
-  await pressButton('Continue');
+  await skipToPayoutStep();
   await fillField('IBAN', IBAN);
   await pressButton('Submit for verification');
 
@@ -75,6 +79,19 @@ test('verifies a rejected seller who resubmits the prefilled form with a new nam
     taxNumber: '14/123/45678',
     vatPercent: 19,
   });
+});
+
+test('lets a verified seller change the payout account', async () => {
+  await openVerification({ legalName: 'Lena Hoffmann' });
+  await pressButton('Update details');
+  await screen.findByText(/sales and payouts pause/);
+  await pressButton('Continue');
+
+  await skipToPayoutStep();
+  await fillField('IBAN', 'DE02120300000000202051');
+  await pressButton('Submit for verification');
+
+  expect(await screen.findByText('Ending in 2051')).toBeOnTheScreen();
 });
 
 test('returns to the address step when the server finds no such address', async () => {
