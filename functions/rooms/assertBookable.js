@@ -29,6 +29,9 @@ export function assertCourseFitsRoom({ course, room, entries }) {
 /** Throws unless the room is open and free in every slot of `order`, apart from its own holds. */
 export async function assertSlotsFree(transaction, order) {
   const room = await transaction.require(`rooms/${order.roomId}`);
+  if (room.isRemoved) {
+    throw new OperationError('room-unavailable', `an admin removed roomId ${room.id}`);
+  }
   const intervals = await readIntervals(transaction, order, order.items);
   const conflicts = findConflicts({
     room,

@@ -17,6 +17,8 @@ async function assertBelowRoomLimit({ db, userId }, transaction) {
 
 function assertEditable(context, room, studioId) {
   assertOwner(context, room, 'ownerId');
+  if (room.isRemoved)
+    throw new OperationError('room-removed', `an admin removed roomId ${room.id}`);
   if (room.studioId !== studioId) {
     throw new OperationError('invalid-input', `studioId of roomId ${room.id} cannot change`);
   }

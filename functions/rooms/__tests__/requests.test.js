@@ -108,6 +108,14 @@ test('refuses to accept a request in hours that were blocked since', async () =>
   });
 });
 
+test('refuses to accept a request for a room that an admin removed since', async () => {
+  await context.db.doc(`rooms/${room.id}`).update({ active: false, isRemoved: true });
+
+  await expect(acceptRoomRequest(context, order)).rejects.toMatchObject({
+    code: 'room-unavailable',
+  });
+});
+
 describe('expiry', () => {
   test('keeps a request open until 48 hours have passed', async () => {
     context.clock.advance(48 * HOUR_MS - 1);

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -34,6 +35,7 @@ function WeekNavigation({ date, today, onChange }) {
         color="primary"
         label={t('calendar.previousWeek')}
         onPress={() => onChange(addDaysToDate(date, -7))}
+        style={styles.previousButton}
       />
       <TextButton label={t('calendar.today')} onPress={() => onChange(today)} />
       <IconButton
@@ -149,3 +151,8 @@ export function RoomCalendarScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Resets the negative margin of a header icon, which would overlap the Today button.
+  previousButton: { marginRight: 0 },
+});

@@ -7,11 +7,18 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Cover, ListRow, Section, TextButton } from '../../components/index.js';
 import { spacing } from '../../theme/index.js';
 
+const STATUS_TONES = { listed: 'success', unlisted: 'warning', removed: 'error' };
+
+function getListingStatus(room, isVerified) {
+  if (room.isRemoved) return 'removed';
+  return room.active && isVerified ? 'listed' : 'unlisted';
+}
+
 const RoomRow = memo(function RoomRow({ room, isVerified }) {
   const { t } = useTranslation('rooms');
   const router = useRouter();
   const [photoId] = room.photos;
-  const isListed = room.active && isVerified;
+  const status = getListingStatus(room, isVerified);
 
   return (
     <ListRow
@@ -29,10 +36,7 @@ const RoomRow = memo(function RoomRow({ room, isVerified }) {
       onPress={() => router.push({ pathname: '/room-editor', params: { roomId: room.id } })}
     >
       <View style={styles.badges}>
-        <Badge
-          tone={isListed ? 'success' : 'warning'}
-          label={t(isListed ? 'list.listed' : 'list.unlisted')}
-        />
+        <Badge tone={STATUS_TONES[status]} label={t(`list.${status}`)} />
         <Badge label={t(`bookingModes.${room.bookingMode}.label`)} />
       </View>
     </ListRow>

@@ -14,6 +14,7 @@ export default {
     roomSummary_other: '{{count}} Personen · {{priceCents, price}} pro Stunde',
     listed: 'Sichtbar',
     unlisted: 'Nicht sichtbar',
+    removed: 'Von Studiolo entfernt',
     unverified: 'Du kannst deine Räume schon vorbereiten und nach der Verifizierung anbieten.',
     verify: 'Zur Verifizierung',
   },

@@ -14,6 +14,7 @@ export default {
     roomSummary_other: '{{count}} people · {{priceCents, price}} an hour',
     listed: 'Listed',
     unlisted: 'Not listed',
+    removed: 'Removed by Studiolo',
     unverified: 'You can prepare your rooms now, and list them once you’re verified.',
     verify: 'Open verification',
   },

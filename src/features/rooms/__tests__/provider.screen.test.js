@@ -88,6 +88,7 @@ test('shows an accepted request as a booking in the calendar', async () => {
   await renderApp({ path: `/room-calendar?date=${date}`, user: room.provider });
 
   await pressButton('Accept the request from Mara Keller');
+  await screen.findByText('Booking confirmed');
 
   expect(await screen.findByText('18:30–20:30 · Mara Keller · €56')).toBeOnTheScreen();
 });
