@@ -7,11 +7,9 @@ export default {
   unfollowed: 'Du folgst {{name}} nicht mehr.',
   leader: {
     verified: 'Verifizierte Kursleitung',
-    role: 'Kursleitung',
     rating_one: '{{rating}} aus {{count}} Bewertung',
     rating_other: '{{rating}} aus {{count}} Bewertungen',
     courses: 'Kurse',
-    noDate: 'Keine kommenden Termine',
     noCoursesTitle: 'Gerade keine Kurse',
     noCoursesMessage: 'Folge {{name}}, um vom nächsten zu erfahren.',
     unknownTitle: 'Dieses Profil gibt es nicht mehr',

@@ -7,11 +7,9 @@ export default {
   unfollowed: 'You no longer follow {{name}}.',
   leader: {
     verified: 'Verified course leader',
-    role: 'Course leader',
     rating_one: '{{rating}} from {{count}} review',
     rating_other: '{{rating}} from {{count}} reviews',
     courses: 'Courses',
-    noDate: 'No upcoming dates',
     noCoursesTitle: 'No courses right now',
     noCoursesMessage: 'Follow {{name}} to hear about the next one.',
     unknownTitle: 'This profile is no longer available',

@@ -1,0 +1,1 @@
+export { LeaderScreen as default } from '../../features/social/index.js';

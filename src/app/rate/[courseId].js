@@ -1,0 +1,1 @@
+export { RateCourseScreen as default } from '../../features/reviews/index.js';

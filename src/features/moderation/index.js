@@ -1,0 +1,2 @@
+export { ReportButton } from './ReportButton.js';
+export { ReportScreen } from './ReportScreen.js';

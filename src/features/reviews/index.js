@@ -1,0 +1,3 @@
+export { CourseReviews } from './CourseReviews.js';
+export { RateCourseScreen } from './RateCourseScreen.js';
+export { ReviewsScreen } from './ReviewsScreen.js';

@@ -1,0 +1,96 @@
+import { useRouter } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFollowedLeaders } from '../../api/follows.js';
+import {
+  Avatar,
+  ConnectionBanner,
+  EmptyState,
+  List,
+  ListRow,
+  QueryContent,
+  Screen,
+  SkeletonRows,
+} from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
+import { RequireAccount } from '../auth/index.js';
+import { FollowToggle } from './FollowButton.js';
+
+const LeaderRow = memo(function LeaderRow({ leader }) {
+  const { t } = useTranslation('social');
+  const { formatRating } = useFormat();
+  const router = useRouter();
+  const { displayName, photoUrl, city, ratingAvg, ratingCount } = leader;
+  const subtitle =
+    ratingCount > 0
+      ? t('leader.rating', { rating: formatRating(ratingAvg), count: ratingCount })
+      : city;
+
+  // The button is beside the row, because a screen reader cannot reach a nested control.
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={<Avatar name={displayName} photoUrl={photoUrl} />}
+        title={displayName}
+        subtitle={subtitle}
+        numberOfLines={2}
+        chevron={false}
+        onPress={() => router.push(`/leader/${leader.id}`)}
+        style={styles.leader}
+      />
+      <FollowToggle leader={leader} isFollowing />
+    </View>
+  );
+});
+
+function renderLeader({ item }) {
+  return <LeaderRow leader={item} />;
+}
+
+function FollowingList() {
+  const { t } = useTranslation('social');
+  const router = useRouter();
+  const leadersQuery = useFollowedLeaders();
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('list.title')}
+      subtitle={leadersQuery.data?.length === 0 ? null : t('list.subtitle')}
+      banner={<ConnectionBanner query={leadersQuery} />}
+    >
+      <QueryContent query={leadersQuery} skeleton={<SkeletonRows leading="avatar" />}>
+        {(leaders) =>
+          leaders.length > 0 ? (
+            <List query={leadersQuery} data={leaders} renderItem={renderLeader} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+              action={{ label: t('findCourses'), onPress: () => router.dismissTo('/') }}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function FollowingScreen() {
+  const { t } = useTranslation('social');
+  return (
+    <RequireAccount title={t('list.title')} message={t('list.guestMessage')}>
+      <FollowingList />
+    </RequireAccount>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  leader: { flex: 1 },
+});
