@@ -3,8 +3,15 @@ import { describeIssue } from '../src/domain/fields.js';
 import { assertAccess } from './access.js';
 import { readDocument } from './firestore/documents.js';
 
+/** A text field's length limit can cut an emoji in half, and Firestore rejects the lone surrogate. */
+function replaceLoneSurrogates(input) {
+  return JSON.parse(JSON.stringify(input), (key, value) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+}
+
 function parseInput(inputSchema, input) {
-  const { success, data, error } = inputSchema.safeParse(input ?? {});
+  const { success, data, error } = inputSchema.safeParse(replaceLoneSurrogates(input ?? {}));
   if (success) return data;
   const [issue] = error.issues;
   const { code, details } = describeIssue(issue);

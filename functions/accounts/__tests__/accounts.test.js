@@ -47,6 +47,12 @@ describe('saveProfile', () => {
     expect((await readUser(admin)).roles).toEqual(['admin']);
   });
 
+  test('stores a name that ends in half an emoji', async () => {
+    const user = await createUser(context, { displayName: 'Mia \ud83d' });
+
+    expect((await readUser(user)).displayName).toBe('Mia \ufffd');
+  });
+
   test('stores appleSub from the ID token', async () => {
     const token = { firebase: { identities: { 'apple.com': ['000123.abc'] } } };
     const account = { ...(await createAccount(context)), token };
