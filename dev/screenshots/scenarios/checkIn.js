@@ -34,6 +34,8 @@ function createScanScenario(name, selectCode) {
     arrange: createSessionArranger('scanner'),
     async steps({ page, tickets }) {
       await page.getByLabel('Ticket code').fill(selectCode(tickets));
+      // An accepted result closes on a timer, which would fire before the capture.
+      await page.clock.pauseAt(Date.now() + 5000);
       await page.getByLabel('Ticket code').press('Enter');
     },
   };

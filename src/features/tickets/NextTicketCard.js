@@ -55,7 +55,14 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   text: { flex: 1, gap: 2 },
-  cover: { width: 88, height: 108, borderTopLeftRadius: 44, borderTopRightRadius: 44 },
+  cover: {
+    width: 88,
+    height: 108,
+    borderWidth: 2,
+    borderColor: colors.cream,
+    borderTopLeftRadius: 44,
+    borderTopRightRadius: 44,
+  },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  useIsOffline,
 } from '../../components/index.js';
 import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { canRateAfterTicket, listSeats } from '../../domain/tickets.js';
@@ -76,10 +77,12 @@ function TicketLoader({ initialTicketId }) {
   const { t } = useTranslation('tickets');
   const [ticketId, setTicketId] = useState(initialTicketId);
   const query = useTicket(ticketId);
+  const isOffline = useIsOffline();
 
   if (query.data) return <LoadedTicket ticket={query.data} onSelectTicket={setTicketId} />;
+  const isLoading = query.data === undefined && query.isFetching && !isOffline;
   return (
-    <Screen barTitle={t('ticket')} fallbackHref="/tickets">
+    <Screen tone={isLoading ? 'plum' : 'light'} barTitle={t('ticket')} fallbackHref="/tickets">
       <QueryContent
         query={query}
         skeleton={
