@@ -67,7 +67,15 @@ async function seedDirectChats(context, { rooms, leaders, users: { leader, provi
   ]);
 }
 
+/** Seeding has just created these entries, which would put empty chats first. */
+async function backdateEmptyChats({ db, clock }) {
+  const { docs } = await db.collection('inboxEntries').where('lastMessage', '==', null).get();
+  const lastActivityAt = subMinutes(clock.now(), 5 * DAY_MINUTES);
+  await Promise.all(docs.map(({ ref }) => ref.update({ lastActivityAt })));
+}
+
 export async function seedChat(context, seed) {
   await seedCourseChats(context, seed);
   await seedDirectChats(context, seed);
+  await backdateEmptyChats(context);
 }

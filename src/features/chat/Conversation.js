@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -42,8 +43,9 @@ function ChatFooter({ entry, isPeerBlocked, onSend }) {
   );
 }
 
-function EmptyChat({ entry, query }) {
+function EmptyChat({ entry, query, isPeerBlocked }) {
   const { t } = useTranslation('chat');
+  if (isPeerBlocked) return <EmptyState icon={Ban} title={t('chat.hiddenTitle')} />;
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
       <QueryContent query={query} skeleton={<ChatSkeleton />}>
@@ -67,6 +69,7 @@ export function Conversation({ entry }) {
   const { messages, recentQuery, history } = useMessages(conversationId);
   const { items, enqueueItem } = useMessageQueue();
   const blockedUserIds = useBlockedUserIds();
+  const isPeerBlocked = blockedUserIds.has(entry.peerId);
   const listRef = useRef(null);
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
@@ -108,13 +111,7 @@ export function Conversation({ entry }) {
         </>
       }
       banner={<ConnectionBanner query={recentQuery} offlineMessage={t('chat.offline')} />}
-      footer={
-        <ChatFooter
-          entry={entry}
-          isPeerBlocked={blockedUserIds.has(entry.peerId)}
-          onSend={sendMessage}
-        />
-      }
+      footer={<ChatFooter entry={entry} isPeerBlocked={isPeerBlocked} onSend={sendMessage} />}
     >
       {rows.length > 0 || history.hasEarlierMessages ? (
         <MessageList
@@ -125,7 +122,7 @@ export function Conversation({ entry }) {
           onOpenActions={openActions}
         />
       ) : (
-        <EmptyChat entry={entry} query={recentQuery} />
+        <EmptyChat entry={entry} query={recentQuery} isPeerBlocked={isPeerBlocked} />
       )}
       {selectedMessage ? (
         <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />

@@ -26,14 +26,22 @@ function formatSentAt(format, sentAt) {
   return isSameDay(sentAt, now) ? format.formatTime(sentAt) : formatMessageDay(format, sentAt, now);
 }
 
-export const InboxRow = memo(function InboxRow({ entry, blockedUserIds, onLongPress }) {
+export const InboxRow = memo(function InboxRow({
+  entry,
+  blockedUserIds,
+  hasFailedMessage,
+  onLongPress,
+}) {
   const { t } = useTranslation('chat');
   const format = useFormat();
   const router = useRouter();
   const message = getVisibleLastMessage(entry, blockedUserIds);
   const isUnread = isEntryUnread(entry, blockedUserIds);
   const title = entry.title ?? t('formerMember');
-  const preview = describeLastMessage(t, entry, message);
+  const preview = hasFailedMessage
+    ? t('inbox.failedMessage')
+    : describeLastMessage(t, entry, message);
+  const previewColor = isUnread ? 'text' : 'textMuted';
   const timeText = message && formatSentAt(format, message.sentAt);
   const states = [isUnread && t('inbox.unread'), entry.isMuted && t('inbox.muted')];
 
@@ -63,10 +71,12 @@ export const InboxRow = memo(function InboxRow({ entry, blockedUserIds, onLongPr
           </Text>
         </View>
         <View style={styles.line}>
-          {message?.isBroadcast ? <Icon icon={Megaphone} size={16} color="primary" /> : null}
+          {message?.isBroadcast && !hasFailedMessage ? (
+            <Icon icon={Megaphone} size={16} color="primary" />
+          ) : null}
           <Text
             variant={isUnread ? 'supportingMedium' : 'supporting'}
-            color={isUnread ? 'text' : 'textMuted'}
+            color={hasFailedMessage ? 'error' : previewColor}
             numberOfLines={2}
             style={styles.fill}
           >

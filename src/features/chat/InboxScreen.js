@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { INBOX_PAGE_SIZE, useInbox } from '../../api/inbox.js';
 import { useSession } from '../../api/index.js';
+import { useMessageQueue } from '../../api/messages.js';
 import { useBlockedUserIds } from '../../api/userBlocks.js';
 import {
   ConnectionBanner,
@@ -46,6 +47,8 @@ export function InboxScreen() {
   // If a further page fails, the first one stays on screen.
   const query = extendedQuery.data ? extendedQuery : firstPageQuery;
   const blockedUserIds = useBlockedUserIds();
+  const failedItems = useMessageQueue().items.filter(({ status }) => status === 'failed');
+  const failedConversationIds = new Set(failedItems.map(({ payload }) => payload.conversationId));
   const selectedEntry = query.data?.find(({ id }) => id === selectedEntryId);
 
   function loadMoreEntries() {
@@ -75,12 +78,12 @@ export function InboxScreen() {
           ) : (
             <List
               data={entries}
-              extraData={blockedUserIds}
               onEndReached={loadMoreEntries}
               renderItem={({ item }) => (
                 <InboxRow
                   entry={item}
                   blockedUserIds={blockedUserIds}
+                  hasFailedMessage={failedConversationIds.has(item.conversationId)}
                   onLongPress={setSelectedEntryId}
                 />
               )}

@@ -79,6 +79,7 @@ export function MessageList({ ref, entry, rows, history, onOpenActions }) {
         onEndReachedThreshold={0.3}
         onScroll={(event) => setIsScrolledBack(event.nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -96,7 +97,12 @@ export function MessageList({ ref, entry, rows, history, onOpenActions }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginHorizontal: -spacing.screen },
+  container: {
+    flex: 1,
+    marginHorizontal: -spacing.screen,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.border,
+  },
   content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   historyControl: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   latestButton: {

@@ -135,6 +135,18 @@ test('a direct message fails during a block and is sent by a retry afterwards', 
   expect(await screen.findByLabelText(/Is there a sink\?, .*, Sent$/)).toBeOnTheScreen();
 });
 
+test('the Inbox reports a message that was not sent', async () => {
+  const { leader, provider, path } = await createDirectChat();
+  await renderApp({ path, user: leader });
+  await screen.findByText('Say hello');
+  await backend.blockUser({ user: provider, blockedUser: leader });
+
+  await sendText('Is there a sink?');
+  await pressButton('Back');
+
+  expect(await screen.findByText('A message was not sent')).toBeOnTheScreen();
+});
+
 test('earlier messages load only on request, without a gap after a new message', async () => {
   const { course, buyer, conversationId, path } = await createCourseChat();
   const spammer = await backend.createUser();
