@@ -6,16 +6,11 @@ import {
   enterAddress,
   enterText,
   pressControl,
+  saveCourse,
 } from '../support/screen/editorSteps.js';
 import { backend, renderApp, screen, waitUntil } from '../support/screen/index.js';
 
 const JOURNEY_TIMEOUT_MS = 240_000;
-
-async function publishCourse() {
-  await pressButton('Publish');
-  await waitUntil(() => screen.getPathname().startsWith('/my-courses/'));
-  return backend.readDocument(screen.getPathname().replace('/my-courses/', 'courses/'));
-}
 
 async function listRoom(provider) {
   await renderApp({ path: '/my-rooms', user: provider });
@@ -55,7 +50,7 @@ test(
     expect(screen.getByLabelText('You receive, €17.45')).toBeOnTheScreen();
 
     await pressButton('Review course');
-    const course = await publishCourse();
+    const course = await saveCourse('Publish');
     await renderApp({ path: '/', user: await backend.createUser() });
 
     expect(await backend.listSessions(course)).toHaveLength(4);
@@ -113,7 +108,7 @@ test(
     await pressButton('Continue to room booking');
     await payTotal('€84.00');
     await screen.findByText('Room booked');
-    const course = await publishCourse();
+    const course = await saveCourse('Publish');
 
     await renderApp({ path: `/course/${course.id}`, user: await backend.createUser() });
     await pressButton('Book');

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   tile: { width: '48.5%', overflow: 'hidden', borderRadius: radii.card },
   outlined: { borderWidth: sizes.hairline, borderColor: colors.border },
   centered: {
-    minHeight: 160,
+    minHeight: 144,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

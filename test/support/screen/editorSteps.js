@@ -1,7 +1,24 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 
+import { waitUntil } from '../waitUntil.js';
+import { backend } from './backend.js';
 import { pressButton } from './bookingSteps.js';
+import { renderApp } from './renderApp.js';
+
+export function openEditor(course, step = 'review') {
+  return renderApp({
+    path: `/course-editor?courseId=${course.id}&step=${step}`,
+    user: course.leader,
+  });
+}
+
+/** Presses `buttonName` on the review, and returns the course as saved. */
+export async function saveCourse(buttonName) {
+  await pressButton(buttonName);
+  await waitUntil(() => screen.getPathname().startsWith('/my-courses/'));
+  return backend.readDocument(screen.getPathname().replace('/my-courses/', 'courses/'));
+}
 
 export async function enterText(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
