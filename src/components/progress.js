@@ -12,6 +12,9 @@ export function StepProgress({ step, stepCount, style }) {
       accessible
       role="progressbar"
       aria-label={t('step', { step, stepCount })}
+      aria-valuemin={1}
+      aria-valuemax={stepCount}
+      aria-valuenow={step}
       style={[styles.steps, style]}
     >
       {Array.from({ length: stepCount }, (_, index) => (
