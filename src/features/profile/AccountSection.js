@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import Presentation from 'lucide-react-native/icons/presentation';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../api/index.js';
@@ -33,6 +34,11 @@ export function AccountSection() {
         />
       )}
       <LanguageRow />
+      <ListRow
+        icon={UserX}
+        title={t('links.blockedUsers')}
+        onPress={() => router.push('/blocked-users')}
+      />
     </Section>
   );
 }

@@ -15,7 +15,6 @@ import {
   Text,
   useAnnouncement,
 } from '../../components/index.js';
-import { formatAddress } from '../../domain/address.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { UpdateDetailsButton } from './UpdateDetailsButton.js';
@@ -24,12 +23,12 @@ import { VerificationBadge } from './VerificationBadge.js';
 function SubmittedDetails({ verification }) {
   const { t } = useTranslation('verification');
   const { formatFullDate, formatNumber } = useFormat();
-  const { vatMode, vatPercent } = verification;
+  const { address, vatMode, vatPercent } = verification;
   const details = {
     legalName: verification.legalName,
     businessType: t(`businessTypes.${verification.businessType}`),
     dateOfBirth: formatFullDate(verification.dateOfBirth),
-    address: formatAddress(verification.address),
+    address: `${address.street}\n${address.postcode} ${address.city}`,
     taxNumber: verification.taxNumber,
     vatMode: vatMode === 'rate' ? `${formatNumber(vatPercent)} %` : t(`vatModes.${vatMode}.label`),
     iban: t('ibanEnding', { digits: verification.ibanLast4 }),

@@ -43,6 +43,8 @@ export function VerificationSteps({ defaultValues, onSubmitted }) {
 
   return (
     <Screen
+      // Each step starts scrolled to the top.
+      key={step.name}
       barTitle={t('title')}
       actions={<TextButton label={t('later')} onPress={leaveScreen} />}
       progress={<StepProgress {...position} />}

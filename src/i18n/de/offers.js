@@ -42,6 +42,7 @@ export default {
     emptyTitle: 'Noch keine Codes',
     emptyMessage: 'Begrüße Neue oder fülle eine ruhige Woche mit einem Rabatt.',
     explanation: 'Gilt einmal pro Bestellung, für Tickets all deiner Kurse.',
+    uses_zero: 'Noch nicht eingelöst',
     uses_one: 'Einmal eingelöst',
     uses_other: '{{count}}-mal eingelöst',
     limitedUses: '{{uses}} von {{maxUses}} eingelöst',

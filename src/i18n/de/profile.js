@@ -3,6 +3,7 @@ export default {
   account: 'Konto',
   links: {
     saved: 'Gemerkte Kurse',
+    blockedUsers: 'Blockierte Personen',
     following: 'Du folgst',
     notifications: 'Mitteilungen',
     purchases: 'Käufe und Rechnungen',

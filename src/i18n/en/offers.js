@@ -42,6 +42,7 @@ export default {
     emptyTitle: 'No codes yet',
     emptyMessage: 'Welcome newcomers or fill a quiet week with a discount.',
     explanation: 'Works once per order, on tickets for any of your courses.',
+    uses_zero: 'Not used yet',
     uses_one: 'Used once',
     uses_other: 'Used {{count}} times',
     limitedUses: '{{uses}} of {{maxUses}} used',

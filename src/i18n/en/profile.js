@@ -3,6 +3,7 @@ export default {
   account: 'Account',
   links: {
     saved: 'Saved courses',
+    blockedUsers: 'Blocked people',
     following: 'Following',
     notifications: 'Notifications',
     purchases: 'Purchases and invoices',
