@@ -1,8 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 import { min } from 'date-fns/min';
 
+import { alertFollowers } from '../../functions/social/alertFollowers.js';
 import { getReviewId } from '../../src/domain/reviews.js';
-import { createReport, createReview, followLeader } from '../factories/index.js';
+import { callOperation, createReport, createReview, followLeader } from '../factories/index.js';
 import { withTime } from './withTime.js';
 
 const STAR_SEQUENCE = [5, 5, 4, 5, 4, 5, 5];
@@ -53,6 +54,13 @@ async function seedFollows(context, { leaders, participants, users }) {
   await Promise.all(follows.map((follow) => followLeader(context, follow)));
 }
 
+/** The courses were published before the follows existed, so one alert is sent again. */
+async function seedAlert(context, { courses, leaders, users }) {
+  const course = Object.values(courses).find(({ leaderId }) => leaderId === leaders.felix.id);
+  await callOperation(context, users.participant, 'markAllNotificationsRead');
+  await alertFollowers(context, { courseId: course.id });
+}
+
 /** One order for each attendee and course, except the test participant's latest, left to rate. */
 function selectReviewedOrders({ pastOrders, users }) {
   const ordersByReviewId = new Map(
@@ -71,11 +79,12 @@ function reviewOrder(context, { buyer, courseId, tickets: [ticket] }, fields) {
   });
 }
 
-/** Each text is used once, so the later reviews of a category are only stars. */
+/** Each text is used once, so the older reviews of a category are only stars. */
 function seedAttendeeReviews(context, orders) {
   const unusedTexts = structuredClone(TEXTS_BY_CATEGORY);
+  const newestOrders = orders.toSorted((a, b) => b.createdAt - a.createdAt);
   return Promise.all(
-    orders.map((order, index) =>
+    newestOrders.map((order, index) =>
       reviewOrder(context, order, {
         stars: STAR_SEQUENCE[index % STAR_SEQUENCE.length],
         text: unusedTexts[order.tickets[0].categoryId].shift(),
@@ -103,6 +112,7 @@ export async function seedReviews(context, seed) {
   const orders = selectReviewedOrders(seed);
   const spamOrder = orders.findLast(({ userId }) => userId !== seed.users.participant.id);
   await seedFollows(context, seed);
+  await seedAlert(context, seed);
   await seedAttendeeReviews(
     context,
     orders.filter((order) => order !== spamOrder),

@@ -9,6 +9,7 @@ import {
   useIsOnline,
 } from '../../api/index.js';
 import { useServices } from '../../services/ServicesProvider.js';
+import { useRequestPushPermission } from '../notifications/index.js';
 import { confirmSubmittedOrder, payOrder } from './orderPayment.js';
 
 const CONFIRMATION_INTERVAL_MS = 5000;
@@ -42,6 +43,7 @@ export function useOrderPayment({ attemptKey, onSuccess, onError }) {
   const { functions } = useFirebase();
   const { paymentSheet, haptics, crashReporter } = useServices();
   const queryClient = useQueryClient();
+  const requestPushPermission = useRequestPushPermission();
   const isOnline = useIsOnline();
   const { attempts, getAttempt, setAttempt } = useAttemptStore((state) => state);
   const isSubmitted = Boolean(attempts[attemptKey]?.submittedOrderId);
@@ -67,6 +69,7 @@ export function useOrderPayment({ attemptKey, onSuccess, onError }) {
     if (!isRunningRef.current) return;
     haptics.notifySuccess();
     queryClient.invalidateQueries({ queryKey: queryKeys.orders() });
+    requestPushPermission();
     onSuccess(order);
   }
 

@@ -29,13 +29,13 @@ function CourseSkeleton() {
   );
 }
 
-/** The screen of a `courseQuery` that has no course. */
+/** The screen of a `courseQuery` that has no course, or one that an admin removed. */
 export function CourseFallback({ courseQuery: { data, error, isFetching, refetch } }) {
   const { t } = useTranslation('course');
   const router = useRouter();
 
   // The rules refuse another leader's draft.
-  if (data === null || error?.code === 'forbidden') {
+  if (data === null || data?.isRemoved || error?.code === 'forbidden') {
     return (
       <Screen>
         <EmptyState

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCourse } from '../../api/courses.js';
+import { useSession } from '../../api/index.js';
 import { usePublicProfile } from '../../api/publicProfiles.js';
 import { Banner, Button, ConnectionBanner, Screen, SkeletonRows } from '../../components/index.js';
 import { spacing } from '../../theme/index.js';
+import { ReportButton } from '../moderation/index.js';
+import { CourseReviews } from '../reviews/index.js';
 import { SaveCourseButton, ShareCourseButton } from '../sharing/index.js';
+import { FollowButton } from '../social/index.js';
 import { JoinWaitlistSheet } from '../waitlist/index.js';
 import { BookingBar } from './BookingBar.js';
 import { CourseDates } from './CourseDates.js';
@@ -24,6 +28,7 @@ export function CourseScreen() {
   const { t } = useTranslation('course');
   const router = useRouter();
   const { courseId, sessionId: preferredSessionId } = useLocalSearchParams();
+  const { userId } = useSession();
   const courseQuery = useCourse(courseId);
   const course = courseQuery.data;
   const leaderQuery = usePublicProfile(course?.leaderId);
@@ -31,8 +36,9 @@ export function CourseScreen() {
   const booking = useCourseBooking({ courseId, course, leader, preferredSessionId });
   const { salesState, sessions, sessionsQuery } = booking;
 
-  if (!course) return <CourseFallback courseQuery={courseQuery} />;
+  if (!course || course.isRemoved) return <CourseFallback courseQuery={courseQuery} />;
   const isPublished = course.status === 'published';
+  const isOwn = course.leaderId === userId;
 
   function renderFooter() {
     if (salesState === 'own') {
@@ -81,7 +87,11 @@ export function CourseScreen() {
         )}
         {leaderQuery.isLoading ? <SkeletonRows count={1} leading="avatar" /> : null}
         {leader ? (
-          <LeaderCard leader={leader} onPress={() => router.push(`/leader/${leader.id}`)} />
+          <LeaderCard
+            leader={leader}
+            action={isOwn ? null : <FollowButton leader={leader} />}
+            onPress={() => router.push(`/leader/${leader.id}`)}
+          />
         ) : null}
         {isPublished ? <CourseDates course={course} booking={booking} /> : null}
         {isPublished && sessions.length > 0 ? (
@@ -89,6 +99,8 @@ export function CourseScreen() {
         ) : null}
         <CourseDescription description={course.description} />
         <CourseVenue course={course} />
+        {course.status === 'draft' ? null : <CourseReviews course={course} />}
+        {isOwn ? null : <ReportButton targetType="course" targetId={courseId} />}
       </View>
       {booking.waitlistSession ? (
         <JoinWaitlistSheet

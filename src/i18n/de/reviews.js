@@ -21,7 +21,7 @@ export default {
     text: 'Was sollten andere wissen?',
     placeholder: 'Die Anleitung, die Gruppe, der Raum …',
     length: '{{length}} von {{limit}} Zeichen',
-    publicNotice: 'Deine Bewertung ist öffentlich und zeigt deinen Namen, {{name}}.',
+    publicNotice: 'Deine Bewertung ist öffentlich und erscheint unter {{name}}.',
     submit: 'Bewertung abgeben',
     save: 'Änderungen speichern',
     saved: 'Danke. Deine Bewertung ist veröffentlicht.',

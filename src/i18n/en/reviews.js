@@ -21,7 +21,7 @@ export default {
     text: 'What should others know?',
     placeholder: 'The teaching, the group, the room…',
     length: '{{length}} of {{limit}} characters',
-    publicNotice: 'Your review is public and shows your name, {{name}}.',
+    publicNotice: 'Your review is public and appears as {{name}}.',
     submit: 'Submit review',
     save: 'Save changes',
     saved: 'Thank you. Your review is published.',
