@@ -26,7 +26,7 @@ export function ListingCover({ listing, ...coverProps }) {
  */
 export const CourseCard = memo(function CourseCard({ listing, origin, notice }) {
   const { t } = useTranslation();
-  const linkProps = useCourseLink(listing.courseId);
+  const linkProps = useCourseLink(listing);
   const { seatsLeft } = listing;
 
   return (

@@ -7,7 +7,7 @@ import { ListingSummary } from './ListingSummary.js';
 import { useCourseLink } from './useCourseLink.js';
 
 function MapCard({ listing, origin, width }) {
-  const linkProps = useCourseLink(listing.courseId);
+  const linkProps = useCourseLink(listing);
   return (
     <Touchable style={[styles.card, { width }]} {...linkProps}>
       <ListingCover listing={listing} size="small" style={styles.cover} />

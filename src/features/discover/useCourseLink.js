@@ -4,8 +4,8 @@ import { doc } from 'firebase/firestore';
 
 import { fetchDocument, queryKeys, useFirebase } from '../../api/index.js';
 
-/** Returns Touchable props that fetch the course on touch and open Course detail on release. */
-export function useCourseLink(courseId) {
+/** Returns Touchable props that fetch the course on touch and open it at the listing's date. */
+export function useCourseLink({ id: sessionId, courseId }) {
   const router = useRouter();
   const { db } = useFirebase();
   const queryClient = useQueryClient();
@@ -19,5 +19,8 @@ export function useCourseLink(courseId) {
     if (course) queryClient.setQueryData(queryKey, (cachedCourse) => cachedCourse ?? course);
   }
 
-  return { onPressIn: prefetchCourse, onPress: () => router.navigate(`/course/${courseId}`) };
+  return {
+    onPressIn: prefetchCourse,
+    onPress: () => router.navigate(`/course/${courseId}?sessionId=${sessionId}`),
+  };
 }
