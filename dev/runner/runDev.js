@@ -6,6 +6,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { TEST_LOGINS } from '../testLogins.js';
+import { BACK_OFFICE_URL, startBackOffice } from './backOffice.js';
 import { startEmulators, warmUpFunctions } from './emulators.js';
 import { startMetro } from './metro.js';
 import { assertPortsFree } from './prerequisites.js';
@@ -58,6 +59,7 @@ function printSummary(lanAddress) {
   console.log('\nStudiolo is running. Ctrl-C stops everything.\n');
   console.log(`  Browser preview  http://localhost:${PORTS.metro}`);
   if (lanAddress) console.log(`  Phone            http://${lanAddress}:${PORTS.metro}`);
+  console.log(`  Back office      ${BACK_OFFICE_URL}`);
   console.log('\nTest logins\n');
   for (const [role, { email, password }] of Object.entries(TEST_LOGINS)) {
     console.log(`  ${role.padEnd(16)} ${email}  ${password}`);
@@ -74,17 +76,19 @@ await runCommand(async () => {
   const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
   const lanAddress = values.lan ? getLanAddress() : undefined;
 
-  await assertPortsFree(['metro']);
+  await assertPortsFree(['metro', 'backOffice']);
   const emulatorProcess = await startEmulators({ lanAddress, shouldReload: true });
   await seedEmulators();
   await warmUpFunctions();
   reloadFunctionsOnChange();
+  const viteProcess = await startBackOffice({ shouldReload: true });
   const metroProcess = startMetro({ lanAddress, stdio: 'inherit' });
   printSummary(lanAddress);
 
   await Promise.race([
     rejectOnExit('firebase', emulatorProcess),
     rejectOnExit('Metro', metroProcess),
+    rejectOnExit('Vite', viteProcess),
     runScheduleTimer(),
   ]);
 });

@@ -8,7 +8,7 @@ const SESSION_ONLY_PATH = '/session-only';
 // Expo's overlay for console errors, which are printed instead.
 const HIDDEN_OVERLAY_STYLE = '#error-toast { display: none !important; }';
 
-function collectPageErrors(page, errors) {
+export function collectPageErrors(page, errors) {
   page.on('pageerror', (error) => errors.add(error.message));
   page.on('console', (message) => {
     const isError = message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text());
@@ -17,7 +17,7 @@ function collectPageErrors(page, errors) {
 }
 
 // A signed-in user sees the language of the profile, not of the device.
-async function setProfileLanguage({ auth, db }, { email }, language) {
+export async function setProfileLanguage({ auth, db }, { email }, language) {
   const { uid } = await auth.getUserByEmail(email);
   const profile = await db.doc(`users/${uid}`).get();
   if (profile.exists && profile.get('language') !== language)

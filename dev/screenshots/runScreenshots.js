@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 
 import { createEmulatorContext } from '../createEmulatorContext.js';
 import * as factories from '../factories/index.js';
+import { startBackOffice } from '../runner/backOffice.js';
 import { launchBrowser } from '../runner/browser.js';
 import { startEmulators, warmUpFunctions } from '../runner/emulators.js';
 import { ensurePreviewServer } from '../runner/metro.js';
@@ -13,6 +14,7 @@ import { CommandError, runCommand } from '../runner/processes.js';
 import { seedEmulators } from '../runner/seed.js';
 import { PROJECT_ID, ROOT_DIRECTORY } from '../runner/settings.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import { captureBackOfficeScenario } from './captureBackOfficeScenario.js';
 import { captureScenario } from './captureScenario.js';
 import { loadScenarios } from './loadScenarios.js';
 import { servePreviewBundle } from './servePreviewBundle.js';
@@ -59,6 +61,10 @@ async function preparePreview() {
   return { previewUrl, bundleUrl: await servePreviewBundle(previewUrl) };
 }
 
+function isBackOfficeScenario({ feature }) {
+  return feature === 'backOffice';
+}
+
 function printResult(id, { failure, pageErrors }) {
   console.log(`${failure ? 'FAIL' : 'ok  '} ${id}`);
   if (failure) console.log(`     ${failure.stack ?? failure}`);
@@ -73,14 +79,16 @@ await runCommand(async () => {
 
   const [server, preview, browser] = await Promise.all([
     prepareServer(),
-    preparePreview(),
+    scenarios.every(isBackOfficeScenario) ? null : preparePreview(),
     launchBrowser(),
+    scenarios.some(isBackOfficeScenario) ? startBackOffice() : null,
   ]);
   async function captureAndPrint(scenario) {
     const outputPath = getOutputPath(scenario.id);
     rmSync(outputPath, { force: true });
     const run = { ...pageOptions, ...preview, server, browser, outputPath };
-    const result = await captureScenario(scenario, run);
+    const capture = isBackOfficeScenario(scenario) ? captureBackOfficeScenario : captureScenario;
+    const result = await capture(scenario, run);
     printResult(scenario.id, result);
     return result;
   }

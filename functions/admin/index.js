@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { problemReportSchema, reasonSchema } from '../../src/domain/disputes.js';
 import { createIdListSchema, idSchema } from '../../src/domain/fields.js';
 import { MAX_TICKETS_PER_ORDER } from '../../src/domain/limits.js';
+import { createBackOfficeHandler } from './createBackOfficeHandler.js';
 import { decideVerification } from './decideVerification.js';
 import { recordChargeback, reportProblem, resolveDispute } from './disputes.js';
 import { refundOrder } from './refundOrder.js';
@@ -36,3 +37,8 @@ export const operations = {
 };
 
 export const webhookHandlers = { 'chargeback.created': recordChargeback };
+
+export const httpHandlers = {
+  // In the functions bundle this is the directory that scripts/buildBackOffice.js writes.
+  backOffice: createBackOfficeHandler(new URL('./backOffice/', import.meta.url)),
+};

@@ -1,0 +1,24 @@
+import { initializeApp } from 'firebase/app';
+import { browserSessionPersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+import { createContext, useContext } from 'react';
+
+import { FUNCTIONS_REGION } from '../../src/domain/deployment.js';
+
+export const BackendContext = createContext(null);
+
+/** The sign-in ends with the tab, and Firestore Lite has no cache, so no data stays on disk. */
+export function createBackend({ firebaseOptions, functionsUrl }) {
+  const app = initializeApp(firebaseOptions);
+  return {
+    auth: initializeAuth(app, { persistence: browserSessionPersistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+    functionsUrl,
+  };
+}
+
+export function useBackend() {
+  return useContext(BackendContext);
+}

@@ -1,0 +1,162 @@
+import operations from './operations.js';
+import terms from './terms.js';
+
+export default {
+  ...terms,
+  operations,
+  name: 'Back office',
+  deletedAccount: 'Deleted account',
+  details: 'Details',
+  filter: 'Filter',
+  nothingHere: 'Nothing here',
+  nothingOpen: 'All done',
+  openCount: '{{title}}, {{openCount}} open',
+  refresh: 'Refresh',
+  showMore: 'Show more',
+  signIn: {
+    title: 'Sign in',
+    description: 'For the Studiolo team. Use the email and password of your admin account.',
+    signOut: 'Sign out',
+    noAccessTitle: 'No access',
+    noAccessMessage:
+      "{{email}} isn't an admin account. If you work at Studiolo, ask your operator for the admin role.",
+  },
+  reasonReaders: {
+    audit: 'Only admins see this, in the audit log.',
+    seller: 'The seller reads this.',
+    parties: 'The buyer and the seller read this.',
+    author: 'The author reads this.',
+  },
+  verifications: {
+    title: 'Verifications',
+    description: "Sellers can sell and get paid once they're verified.",
+    empty: 'Sellers appear here when their verification reaches this state.',
+    gatewayStatuses: {
+      pending: 'Still running',
+      review: 'Needs your review',
+      verified: 'Passed',
+      rejected: 'Not passed',
+    },
+    notApprovable: {
+      pending: 'You can approve once the payment provider has finished its check.',
+      rejected: "The payment provider rejected these details, so they can't be approved.",
+    },
+  },
+  orders: {
+    title: 'Orders',
+    description: 'Tickets, passes and room bookings, newest first.',
+    empty: "Orders appear here as soon as they're placed.",
+    search: 'Search',
+    searchLabel: 'Order ID, invoice number, email or name',
+    noMatchTitle: 'No match',
+    noMatchMessage:
+      'Try a whole order ID or email, an invoice number such as 2027-0014, or the start of a name.',
+    people: 'People',
+    morePeople: 'There may be more people. Type more of the name, or use the email.',
+    showOrder: 'Show order',
+    showSales: 'Show sales',
+    selectAll: 'Select all',
+    items: 'Items',
+    timeline: 'Timeline',
+    types: {
+      ticket: 'Tickets',
+      pass: 'Pass',
+      room: 'Room booking',
+    },
+    itemNames: {
+      ticket: '{{date}} · Ticket {{seatNumber}}',
+      pass: 'Pass for {{visits}} visits',
+      room: '{{date}}',
+    },
+    events: {
+      placed: 'Order placed',
+      paid: '{{amountCents, money}} paid',
+      confirmed: 'Confirmed without payment',
+      ticketsIssued_one: '{{count}} ticket issued',
+      ticketsIssued_other: '{{count}} tickets issued',
+      checkedIn: 'Ticket {{seatNumber}} checked in',
+      refundStarted: 'Refund of {{amountCents, money}} started',
+      refundFailed: 'Refund failed',
+      refundSucceeded: '{{amountCents, money}} refunded',
+      refundChargedBack: '{{amountCents, money}} settled by the chargeback',
+      chargeback: 'Charged back by the bank',
+      problemReported: 'Problem reported',
+      disputeResolved: 'Dispute resolved',
+      invoice: 'Invoice {{number}}',
+      'credit-note': 'Credit note {{number}}',
+    },
+  },
+  disputes: {
+    title: 'Disputes',
+    description: "An open dispute holds back its order's amount from payouts.",
+    empty: 'Problems that buyers report and chargebacks from banks appear here.',
+    chargebackNotice:
+      "The buyer's bank has already taken this money back. You decide whether the seller bears it.",
+    sources: {
+      chargeback: 'Chargeback',
+    },
+    statements: {
+      buyer: 'What the buyer says',
+      chargeback: "The bank's reason",
+    },
+    categories: {
+      'did-not-happen': "Didn't take place",
+      'not-as-described': 'Not as described',
+      'wrong-charge': 'Wrong charge',
+      other: 'Other problem',
+    },
+  },
+  reports: {
+    title: 'Reported content',
+    description: 'Messages, reviews, courses and rooms that people reported.',
+    empty: 'Reports from the app appear here.',
+    snapshot: '{{targetName}} when it was reported',
+    comment: "The reporter's comment",
+    targetTypes: {
+      message: 'Message',
+      review: 'Review',
+      course: 'Course',
+      room: 'Room',
+    },
+  },
+  failures: {
+    title: 'Failures',
+    description: "Refunds, payouts and background jobs that didn't go through.",
+    empty: 'Anything that fails appears here until it has been retried.',
+  },
+  balances: {
+    title: 'Negative balances',
+    description: 'Sellers whose refunds exceeded their earnings at the last payout run.',
+    empty: 'No seller owed money at the last payout run.',
+    notice: "New earnings settle this balance first. Payouts resume once it's above zero.",
+  },
+  audit: {
+    title: 'Audit log',
+    description: "Every admin action, newest first. Entries can't be changed.",
+    empty: 'Decisions, refunds and retries appear here.',
+    actions: {
+      'verification-verified': 'Seller approved',
+      'verification-rejected': 'Seller rejected',
+      'verification-suspended': 'Seller suspended',
+      'order-refunded': 'Order refunded',
+      'dispute-refunded': 'Dispute resolved with a refund',
+      'dispute-dismissed': 'Dispute closed without a refund',
+      'report-removed': 'Content removed',
+      'report-dismissed': 'Report dismissed',
+      'job-retried': 'Job retried',
+      'refund-retried': 'Refund retried',
+      'payout-retried': 'Payout retried',
+    },
+  },
+  errors: {
+    'sign-in-refused':
+      "That email and password don't match. You can reset your password in the app.",
+    'approval-not-allowed':
+      "The payment provider hasn't cleared this seller, so they can't be approved.",
+    'dispute-resolved': 'This dispute has already been resolved.',
+    'not-failed': 'This has already been retried.',
+    'not-verified': "This seller isn't verified, so they can't be paid.",
+    'order-charged-back':
+      "The buyer's bank has charged this payment back, so it can't be refunded again.",
+  },
+};

@@ -1,0 +1,17 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { createBackend } from '../../admin/api/backend.js';
+import { mountBackOffice } from '../../admin/mountBackOffice.jsx';
+import { createDevConfig } from '../createDevConfig.js';
+
+const { host, ports } = import.meta.env.EMULATOR_ADDRESS;
+const backend = createBackend(
+  createDevConfig({ functionsOrigin: `http://${host}:${ports.functions}` }),
+);
+connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(backend.db, host, ports.firestore);
+connectFunctionsEmulator(backend.functions, host, ports.functions);
+
+mountBackOffice(document.getElementById('root'), backend);

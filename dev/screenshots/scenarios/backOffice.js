@@ -1,0 +1,38 @@
+async function openRefundDialog({ page }) {
+  await page.locator('.detail-pane input[type=checkbox]:enabled').first().check();
+  await page.locator('.detail-pane .button.primary').click();
+}
+
+async function openRefundedOrder({ page }) {
+  await page.locator('.detail-pane a[href^="#/orders/"]').click();
+  await page.locator('.timeline').waitFor();
+}
+
+const ADMIN_SCENARIOS = [
+  { name: 'verification', path: '/verifications', isRowOpen: true },
+  { name: 'orders', path: '/orders' },
+  { name: 'order', path: '/failures', isRowOpen: true, steps: openRefundedOrder },
+  {
+    name: 'refund-dialog',
+    path: '/failures',
+    isRowOpen: true,
+    async steps(controls) {
+      await openRefundedOrder(controls);
+      await openRefundDialog(controls);
+    },
+  },
+  { name: 'dispute', path: '/disputes', isRowOpen: true },
+  { name: 'report', path: '/reports', isRowOpen: true },
+  { name: 'failed-job', path: '/failures?filter=jobs', isRowOpen: true },
+  { name: 'balance', path: '/balances', isRowOpen: true },
+  { name: 'audit-log', path: '/audit', isRowOpen: true },
+  { name: 'empty', path: '/disputes?filter=dismissed' },
+  { name: 'loading', path: '/orders', state: 'loading' },
+  { name: 'error', path: '/orders', state: 'error' },
+];
+
+export default [
+  { name: 'sign-in' },
+  { name: 'no-access', login: 'participant' },
+  ...ADMIN_SCENARIOS.map((scenario) => ({ ...scenario, login: 'admin' })),
+];
