@@ -30,5 +30,7 @@ export async function seedDatabase(context) {
     await runDueJobs(context);
   }
   await runSchedule(context);
+  // Otherwise the pushes of the seeded history would all appear at the first sign-in.
+  for (const user of Object.values(seed.users)) await context.pushGateway.takeMessages(user.id);
   return seed;
 }
