@@ -27,12 +27,17 @@ export async function cancelTicket(context, { ticketId }) {
   const { leaderId } = assertOwner(context, await requireDocument(context, path), 'holderId');
   return runSellerTransaction(context, leaderId, async (transaction) => {
     const ticket = await transaction.require(path);
-    if (ticket.status === 'valid') assertTicketChangeable(context, ticket);
-    await applyRefund(context, transaction, {
-      orderId: ticket.orderId,
-      itemIds: [ticketId],
-      reason: 'buyer-cancelled',
-    });
+    if (ticket.status !== 'valid') return { refundCents: ticket.paidCents };
+    const session = await transaction.require(`sessions/${ticket.sessionId}`);
+    // The job of a cancelled session refunds the ticket, with the reason that decides who bears fees.
+    if (session.status !== 'cancelled') {
+      assertTicketChangeable(context, ticket);
+      await applyRefund(context, transaction, {
+        orderId: ticket.orderId,
+        itemIds: [ticketId],
+        reason: 'buyer-cancelled',
+      });
+    }
     return { refundCents: ticket.paidCents };
   });
 }

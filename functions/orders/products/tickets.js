@@ -1,3 +1,5 @@
+import { isEqual } from 'date-fns/isEqual';
+
 import { getCancellationDeadline } from '../../../src/domain/deadlines.js';
 import { OperationError } from '../../../src/domain/errors.js';
 import { summarizeCourse } from '../../courses/listings.js';
@@ -26,9 +28,12 @@ export async function issueTickets(context, transaction, order) {
     if (session.status === 'cancelled') {
       throw new OperationError('session-cancelled', `sessionId ${session.id} is cancelled`);
     }
+    // A time that changed during the payment gives the same right as one that changes afterwards.
+    const hasTimeChanged = !isEqual(item.start, session.start) || !isEqual(item.end, session.end);
     transaction.set(`tickets/${item.id}`, {
       ...summarizeCourse(course),
       ...createSessionFields(context, item.id, session),
+      ...(hasTimeChanged && { cancellableUntil: session.start }),
       orderId: order.id,
       holderId: order.userId,
       holderName: order.buyerName,
