@@ -76,6 +76,7 @@ export function createLiveQueryOptions({ createSource, ...options }) {
   return {
     queryFn: (context) => fetchAndListen(context, createSource()),
     staleTime: 0,
+    refetchInterval: false,
     refetchOnMount: hasNoListener,
     refetchOnWindowFocus: hasNoListener,
     ...options,
