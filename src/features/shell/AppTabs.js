@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '../../api/index.js';
@@ -14,6 +14,8 @@ import { hasSellerRole } from '../../domain/profile.js';
 import { colors, fonts, sizes, typography } from '../../theme/index.js';
 
 const TAB_BAR_HEIGHT = 56;
+// "Entdecken" is 60 pt wide at the caption size, and a tab has 5 pt of padding on each side.
+const MIN_TAB_WIDTH_FOR_CAPTION = 72;
 
 const TABS = [
   { name: 'index', labelKey: 'tabs.discover', icon: Compass },
@@ -40,6 +42,8 @@ export function AppTabs({ badgeCounts = {} }) {
   const { profile } = useSession();
   const insets = useSafeAreaInsets();
   const isSeller = profile !== null && hasSellerRole(profile);
+  const tabCount = TABS.filter(({ isForSellers }) => isSeller || !isForSellers).length;
+  const isNarrow = useWindowDimensions().width / tabCount < MIN_TAB_WIDTH_FOR_CAPTION;
 
   return (
     <Tabs
@@ -50,7 +54,7 @@ export function AppTabs({ badgeCounts = {} }) {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.caption,
+        tabBarLabelStyle: [typography.caption, isNarrow && styles.narrowLabel],
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.background,
   },
+  narrowLabel: { fontSize: 10.5 },
   badge: { backgroundColor: colors.primary, color: colors.onPrimary, fontFamily: fonts.sansMedium },
 });
