@@ -1,1 +1,6 @@
-export { CheckoutScreen as default } from '../features/checkout/index.js';
+import { CheckoutScreen } from '../features/checkout/index.js';
+import { JoinWaitlistSheet } from '../features/waitlist/index.js';
+
+export default function CheckoutRoute() {
+  return <CheckoutScreen WaitlistSheet={JoinWaitlistSheet} />;
+}

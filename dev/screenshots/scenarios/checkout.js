@@ -86,6 +86,15 @@ export default [
     },
   },
   {
+    name: 'last-spot',
+    async arrange({ context, factories }) {
+      const course = await factories.createPublishedCourse(context, { capacity: 2 });
+      const { buyer } = await factories.createPaidOrder(context, { course });
+      return { login: buyer, path: `/course/${course.id}` };
+    },
+    steps: ({ page }) => openCheckout(page),
+  },
+  {
     name: 'offline',
     login: 'participant',
     path: WHEEL_PATH,

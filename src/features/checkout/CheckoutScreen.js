@@ -9,7 +9,7 @@ import { PassCheckout } from './PassCheckout.js';
 import { TicketCheckout } from './TicketCheckout.js';
 import { useCartStore } from './useCartStore.js';
 
-function CartCheckout() {
+function CartCheckout({ WaitlistSheet }) {
   const router = useRouter();
   const storedCart = useCartStore((state) => state.cart);
   const clearCart = useCartStore((state) => state.clearCart);
@@ -36,15 +36,17 @@ function CartCheckout() {
       cart={cart}
       course={courseQuery.data}
       onComplete={completeCheckout}
+      WaitlistSheet={WaitlistSheet}
     />
   );
 }
 
-export function CheckoutScreen() {
+/** The route passes `WaitlistSheet`, because the waitlist feature imports this one. */
+export function CheckoutScreen({ WaitlistSheet }) {
   const { t } = useTranslation('checkout');
   return (
     <RequireAccount title={t('title')}>
-      <CartCheckout />
+      <CartCheckout WaitlistSheet={WaitlistSheet} />
     </RequireAccount>
   );
 }

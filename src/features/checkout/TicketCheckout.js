@@ -8,6 +8,7 @@ import { useOperation } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
 import { showToast } from '../../components/index.js';
 import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { MAX_QUANTITY } from '../../domain/limits.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { CancellationNotice } from './CancellationNotice.js';
 import { CheckoutLoading } from './CheckoutFallback.js';
@@ -44,7 +45,7 @@ function getRefundType({ passPurchase, totalCents }) {
   return totalCents > 0 ? 'money' : 'none';
 }
 
-export function TicketCheckout({ cart, course, onComplete }) {
+export function TicketCheckout({ cart, course, onComplete, WaitlistSheet }) {
   const { t } = useTranslation('checkout');
   const { formatDateTimeRange } = useFormat();
   const router = useRouter();
@@ -55,6 +56,7 @@ export function TicketCheckout({ cart, course, onComplete }) {
   const holds = useOwnHolds(course.id);
   // The order itself takes seats and visits, which must not change the screen while it is paid.
   const [submittedQuote, setSubmittedQuote] = useState(null);
+  const [isWaitlistSheetOpen, setIsWaitlistSheetOpen] = useState(false);
 
   const refreshDiscount = useOperation('checkDiscountCode', {
     onSuccess: (discount) => updateCart({ discount }),
@@ -131,7 +133,13 @@ export function TicketCheckout({ cart, course, onComplete }) {
     >
       <OrderHeader course={course} lines={[describeSessions(), describeVenue(course)]} />
       {sessions.length > 1 ? <SessionSummary sessions={sessions} timeZone={timeZone} /> : null}
-      <TicketOptions cart={cart} quote={quote} disabled={payment.isLocked} onChange={changeCart} />
+      <TicketOptions
+        cart={cart}
+        quote={quote}
+        disabled={payment.isLocked}
+        onChange={changeCart}
+        onJoinWaitlist={() => setIsWaitlistSheetOpen(true)}
+      />
       <OrderTotals
         lines={listTotalLines(t, quote)}
         totalCents={totalCents}
@@ -143,6 +151,14 @@ export function TicketCheckout({ cart, course, onComplete }) {
         timeZone={timeZone}
         now={now}
       />
+      {isWaitlistSheetOpen && sessions.length === 1 ? (
+        <WaitlistSheet
+          course={course}
+          session={sessions[0]}
+          minQuantity={Math.min(quote.seatCount + 1, course.capacity, MAX_QUANTITY)}
+          onClose={() => setIsWaitlistSheetOpen(false)}
+        />
+      ) : null}
     </OrderLayout>
   );
 }

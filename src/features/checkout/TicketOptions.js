@@ -2,7 +2,7 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, ListRow, Stepper, SwitchRow } from '../../components/index.js';
+import { Divider, ListRow, Stepper, SwitchRow, TextButton } from '../../components/index.js';
 import { MAX_QUANTITY } from '../../domain/limits.js';
 import { describeError } from '../../i18n/describeError.js';
 import { spacing } from '../../theme/index.js';
@@ -32,7 +32,7 @@ function PassRow({ passOption: { passPurchase, rejectionCode }, ...switchProps }
 }
 
 /** The quantity, the pass to redeem and the discount code. `onChange` gets changed cart fields. */
-export function TicketOptions({ cart, quote, onChange, disabled }) {
+export function TicketOptions({ cart, quote, onChange, onJoinWaitlist, disabled }) {
   const { t } = useTranslation('checkout');
   const { seatCount, passOption, passPurchase } = quote;
   const isSeatLimitReached = cart.quantity >= seatCount && seatCount < MAX_QUANTITY;
@@ -49,6 +49,14 @@ export function TicketOptions({ cart, quote, onChange, disabled }) {
         onChange={(quantity) => onChange({ quantity })}
         style={styles.stepper}
       />
+      {quote.waitlistSession ? (
+        <TextButton
+          label={t('waitForMoreSpots')}
+          disabled={disabled}
+          onPress={onJoinWaitlist}
+          style={styles.waitlistButton}
+        />
+      ) : null}
       <Divider />
       {passOption ? (
         <PassRow
@@ -75,4 +83,5 @@ export function TicketOptions({ cart, quote, onChange, disabled }) {
 
 const styles = StyleSheet.create({
   stepper: { paddingBottom: spacing.md },
+  waitlistButton: { marginTop: -spacing.sm, marginBottom: spacing.xs },
 });

@@ -1,15 +1,23 @@
 import { createRequestId } from '../../api/createRequestId.js';
 import { OperationError } from '../../domain/errors.js';
 
-// An attempt is `{ requestId, serializedInput, submittedOrderId }`. `submittedOrderId` is set from
-// the moment that money may have moved until the server reports the order's result.
+// An attempt is `{ requestId, serializedInput, submittedOrderId, createdAt }`. `submittedOrderId` is
+// set from the moment that money may have moved until the server reports the order's result.
+
+// By then a notification has reported the result, and the same input is meant as a new purchase.
+const MAX_ATTEMPT_AGE_MS = 24 * 60 * 60_000;
 
 const DECLINE_CODES = ['card-declined', 'insufficient-funds', 'payment-expired'];
 const CLOSED_ORDER_STATUSES = ['failed', 'refunded'];
 const ERROR_CODES_BY_FAILURE_REASON = {
-  expired: 'payment-expired',
+  // The bank can still complete this payment, which then books the order or is refunded.
+  expired: 'payment-unconfirmed',
   'payment-failed': 'payment-failed',
 };
+
+function isAttemptOutdated({ getAttempt, clock }) {
+  return clock.now() - getAttempt().createdAt > MAX_ATTEMPT_AGE_MS;
+}
 
 function applyOrderStatus({ getAttempt, setAttempt }, order) {
   if (order.status === 'pending') {
@@ -26,7 +34,10 @@ function applyOrderStatus({ getAttempt, setAttempt }, order) {
   );
 }
 
-/** Asks for the result of the submitted order. It stays 'pending' while the server is unreachable. */
+/**
+ * Asks for the result of the submitted order. It stays 'pending' while the server is unreachable.
+ * Returns null for a result that no longer concerns the current purchase.
+ */
 export async function confirmSubmittedOrder(dependencies) {
   const orderId = dependencies.getAttempt().submittedOrderId;
   let order;
@@ -37,19 +48,24 @@ export async function confirmSubmittedOrder(dependencies) {
     dependencies.setAttempt(null);
     throw error;
   }
+  if (order.status === 'refunded' || isAttemptOutdated(dependencies)) {
+    dependencies.setAttempt(null);
+    return null;
+  }
   return applyOrderStatus(dependencies, order);
 }
 
-async function createOrder({ callOperation, getAttempt, setAttempt }, orderInput) {
+async function createOrder(dependencies, orderInput) {
+  const { callOperation, getAttempt, setAttempt, clock } = dependencies;
   const serializedInput = JSON.stringify(orderInput);
   const attempt = getAttempt();
-  if (attempt?.serializedInput === serializedInput) {
+  if (attempt?.serializedInput === serializedInput && !isAttemptOutdated(dependencies)) {
     const { requestId } = attempt;
     const order = await callOperation('createOrder', { ...orderInput, requestId });
     if (!CLOSED_ORDER_STATUSES.includes(order.status)) return order;
   }
   const requestId = createRequestId();
-  setAttempt({ requestId, serializedInput, submittedOrderId: null });
+  setAttempt({ requestId, serializedInput, submittedOrderId: null, createdAt: clock.now() });
   return callOperation('createOrder', { ...orderInput, requestId });
 }
 

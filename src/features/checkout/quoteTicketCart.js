@@ -4,7 +4,7 @@ import {
   getQuantityLimit,
 } from '../../domain/booking.js';
 import { isSessionOnSale } from '../../domain/course.js';
-import { MAX_TICKETS_PER_ORDER, MIN_CHARGE_CENTS } from '../../domain/limits.js';
+import { MAX_QUANTITY, MAX_TICKETS_PER_ORDER, MIN_CHARGE_CENTS } from '../../domain/limits.js';
 import { findPassRejection } from '../../domain/passes.js';
 import { isBelowMinimumCharge } from '../../domain/pricing.js';
 
@@ -31,6 +31,15 @@ function findBlocker({ cart, course, bookableSessions, seatCount, totalCents }) 
     return { code: 'total-below-minimum', details: { totalCents, minimumCents: MIN_CHARGE_CENTS } };
   }
   return null;
+}
+
+/** The cart's only session, if the buyer takes all its free seats and could wait for more. */
+function findWaitlistSession({ cart, course, bookableSessions, seatCount, holds }) {
+  if (cart.sessionIds.length !== 1 || bookableSessions.length !== 1) return null;
+  const [session] = bookableSessions;
+  const isWaiting = holds.waitlistEntries.some(({ sessionId }) => sessionId === session.id);
+  const canWaitForMore = seatCount < Math.min(MAX_QUANTITY, course.capacity);
+  return cart.quantity >= seatCount && canWaitForMore && !isWaiting ? session : null;
 }
 
 /** Derives what Checkout shows and sends from the cart and the current server data. */
@@ -60,6 +69,7 @@ export function quoteTicketCart({ cart, course, sessions, passPurchases, holds, 
     maxQuantity: Math.min(seatCount, getQuantityLimit(cart.sessionIds.length)),
     sessions: cartSessions,
     bookableSessionIds: bookableSessions.map(({ id }) => id),
+    waitlistSession: findWaitlistSession({ cart, course, bookableSessions, seatCount, holds }),
     passOption,
     passPurchase,
     blocker: findBlocker({ cart, course, bookableSessions, seatCount, ...totals }),

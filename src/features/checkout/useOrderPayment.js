@@ -49,12 +49,26 @@ export function useOrderPayment({ attemptKey, onSuccess, onError }) {
   const isSubmitted = Boolean(attempts[attemptKey]?.submittedOrderId);
   // A ref, because a second tap can arrive before the mutation's state has rendered.
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  // The buyer can go back while the order is created; the sheet must not open over another screen.
+  async function presentPaymentSheet(request) {
+    return isMountedRef.current ? paymentSheet.present(request) : { status: 'cancelled' };
+  }
 
   const dependencies = {
     callOperation: (name, input) => callOperation(functions, name, input),
     getAttempt: () => getAttempt(attemptKey),
     setAttempt: (attempt) => setAttempt(attemptKey, attempt),
-    paymentSheet,
+    paymentSheet: { present: presentPaymentSheet },
+    clock: { now: () => new Date() },
   };
   const mutation = useMutation({
     mutationFn: (orderInput) =>

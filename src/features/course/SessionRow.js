@@ -54,6 +54,11 @@ export const SessionRow = memo(function SessionRow({
             {t('waitlist:heldUntil', { expiresAt: waitlistEntry.offerExpiresAt, timeZone })}
           </Text>
         ) : null}
+        {waitlistEntry?.status === 'waiting' ? (
+          <Text variant="supportingMedium" color="primary">
+            {t('waitlist:shortPosition', { position: waitlistEntry.position })}
+          </Text>
+        ) : null}
       </CheckboxRow>
     );
   }

@@ -14,6 +14,7 @@ export default {
   bookWithPass: 'Mit Mehrfachkarte buchen',
   keepBookableDates: 'Mit den anderen Terminen fortfahren',
   chooseAnotherDate: 'Anderen Termin wählen',
+  waitForMoreSpots: 'Du brauchst mehr? Auf die Warteliste',
   offline: 'Du bist offline. Deine Auswahl ist gespeichert; geh online, um zu buchen.',
   earlierOrderConfirmed: 'Deine frühere Buchung für diesen Kurs ist bestätigt',
   pending: {
@@ -72,6 +73,8 @@ export default {
     action: 'Kurs finden',
   },
   errors: {
+    'payment-unconfirmed':
+      'Deine Bank hat die Zahlung nicht rechtzeitig bestätigt. Holt sie das nach, buchen wir für dich oder erstatten den Betrag und sagen dir Bescheid.',
     'dates-unavailable': 'Ein gewählter Termin ist ausgebucht oder nicht mehr buchbar.',
     'too-few-seats_one': 'Es ist nur noch 1 Platz frei. Wähle weniger Tickets.',
     'too-few-seats_other': 'Es sind nur noch {{count}} Plätze frei. Wähle weniger Tickets.',

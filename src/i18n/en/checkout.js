@@ -14,6 +14,7 @@ export default {
   bookWithPass: 'Book with your pass',
   keepBookableDates: 'Continue with the other dates',
   chooseAnotherDate: 'Choose another date',
+  waitForMoreSpots: 'Need more? Join the waitlist',
   offline: "You're offline. Your selection is saved; connect to book.",
   earlierOrderConfirmed: 'Your earlier booking for this course is confirmed',
   pending: {
@@ -71,6 +72,8 @@ export default {
     action: 'Find a course',
   },
   errors: {
+    'payment-unconfirmed':
+      "Your bank didn't confirm the payment in time. If it still does, we'll complete your booking or refund you, and let you know.",
     'dates-unavailable': 'A date you chose is sold out or no longer on sale.',
     'too-few-seats_one': 'Only 1 spot is left. Choose fewer tickets.',
     'too-few-seats_other': 'Only {{count}} spots are left. Choose fewer tickets.',

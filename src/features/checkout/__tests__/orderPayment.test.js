@@ -5,10 +5,12 @@ import {
   runSchedule,
 } from '../../../../dev/factories/index.js';
 import { createTestContext, listDocuments } from '../../../../test/support/createTestContext.js';
+import { HOUR_MS } from '../../../../test/support/durations.js';
 import { OperationError } from '../../../domain/errors.js';
 import { confirmSubmittedOrder, payOrder } from '../orderPayment.js';
 
 let context;
+let buyer;
 let orderInput;
 let dependencies;
 // The outcome of the next payment sheet, and the operation whose next response is lost.
@@ -19,7 +21,7 @@ let sheetCount;
 beforeEach(async () => {
   context = createTestContext();
   const course = await createPublishedCourse(context, { priceCents: 2000 });
-  const buyer = await createUser(context);
+  buyer = await createUser(context);
   let attempt = null;
   sheetOutcome = 'success';
   timeoutOperationName = null;
@@ -32,6 +34,7 @@ beforeEach(async () => {
     expectedTotalCents: 2000,
   };
   dependencies = {
+    clock: context.clock,
     getAttempt: () => attempt,
     setAttempt(nextAttempt) {
       attempt = nextAttempt;
@@ -122,14 +125,14 @@ test('confirms a pending order once the bank has processed its payment', async (
   expect([status, order.status]).toEqual(['pending', 'paid']);
 });
 
-test('rejects with payment-expired when a pending order expires', async () => {
+test('rejects with payment-unconfirmed when a pending order expires', async () => {
   sheetOutcome = 'processing';
   await payOrder(dependencies, orderInput);
   context.clock.advance(16 * 60_000);
   await runSchedule(context);
 
   await expect(confirmSubmittedOrder(dependencies)).rejects.toMatchObject({
-    code: 'payment-expired',
+    code: 'payment-unconfirmed',
   });
 });
 
@@ -139,4 +142,33 @@ test('rejects with the decline code of the card', async () => {
   await expect(payOrder(dependencies, orderInput)).rejects.toMatchObject({
     code: 'insufficient-funds',
   });
+});
+
+test('discards an unconfirmed attempt whose order was refunded since', async () => {
+  timeoutOperationName = 'confirmOrder';
+  await payOrder(dependencies, orderInput);
+  const [ticket] = await listDocuments(context, 'tickets');
+  await callOperation(context, buyer, 'cancelTicket', { ticketId: ticket.id });
+
+  expect(await confirmSubmittedOrder(dependencies)).toBeNull();
+});
+
+test('discards an unconfirmed attempt that is older than 24 hours', async () => {
+  timeoutOperationName = 'confirmOrder';
+  await payOrder(dependencies, orderInput);
+  context.clock.advance(25 * HOUR_MS);
+
+  expect(await confirmSubmittedOrder(dependencies)).toBeNull();
+});
+
+test('creates a new order for the same input 25 hours after an interrupted payment', async () => {
+  await cancelPaymentSheet();
+  const [{ paymentRef }] = await listDocuments(context, 'orders');
+  await context.paymentGateway.confirmPayment({ clientSecret: `${paymentRef}_secret` });
+  context.clock.advance(25 * HOUR_MS);
+  await runSchedule(context);
+
+  await payOrder(dependencies, orderInput);
+
+  expect(await listOrderStatuses()).toEqual(['paid', 'paid']);
 });

@@ -115,3 +115,25 @@ describe('total', () => {
     expect(quote.passOption.rejectionCode).toBe('pass-used-up');
   });
 });
+
+describe('waitlist', () => {
+  const lastSeats = { cart: { quantity: 2 }, session: { seatsTaken: 2 } };
+
+  test('is offered when the cart takes all free seats', () => {
+    expect(createQuote(lastSeats).waitlistSession.id).toBe('june-1');
+  });
+
+  test('is not offered while the quantity can still grow', () => {
+    expect(createQuote({ session: { seatsTaken: 2 } }).waitlistSession).toBeNull();
+  });
+
+  test('is not offered when the cart takes the whole capacity', () => {
+    expect(createQuote({ cart: { quantity: 4 } }).waitlistSession).toBeNull();
+  });
+
+  test('is not offered to a buyer who is already waiting', () => {
+    const holds = { waitlistEntries: [{ sessionId: 'june-1', status: 'waiting' }] };
+
+    expect(createQuote({ ...lastSeats, holds }).waitlistSession).toBeNull();
+  });
+});
