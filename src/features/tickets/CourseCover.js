@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { Cover } from '../../components/index.js';
 
+export const THUMBNAIL_SIZE = 72;
+
 /** `item` is a ticket or a pass purchase. Without `style` the cover is a row's thumbnail. */
 export function CourseCover({ item, size = 'small', style = styles.thumbnail }) {
   return (
@@ -16,4 +18,4 @@ export function CourseCover({ item, size = 'small', style = styles.thumbnail }) 
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 72, height: 72 } });
+const styles = StyleSheet.create({ thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE } });

@@ -1,12 +1,13 @@
 import { useRouter } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, ListRow } from '../../components/index.js';
+import { Badge, ListRow, TextButton } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
-import { CourseCover } from './CourseCover.js';
+import { CourseCover, THUMBNAIL_SIZE } from './CourseCover.js';
 
 /** One session's tickets. Pressing the row opens `ticket`. */
 export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = false }) {
@@ -17,16 +18,14 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
   const isCancelled = ticket.status === 'cancelled';
 
   return (
-    <View style={styles.container}>
+    <View>
       <ListRow
         leading={<CourseCover item={ticket} />}
         eyebrow={`${formatShortDate(start, timeZone)} · ${formatTime(start, timeZone)}`}
         title={title}
         subtitle={`${t('seatCount', { count: seatCount })} · ${ticket.venueName || ticket.address}`}
         numberOfLines={2}
-        chevron={!canRate}
         onPress={() => router.push(`/ticket/${ticket.id}`)}
-        style={styles.row}
       >
         {isCancelled ? <Badge label={t('status.cancelled')} tone="error" /> : null}
         {!isCancelled && ticket.checkIn !== 'none' ? (
@@ -34,10 +33,10 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
         ) : null}
       </ListRow>
       {canRate ? (
-        <Button
-          compact
-          variant="outline"
-          label={t('rate.short')}
+        <TextButton
+          icon={Star}
+          style={styles.rateButton}
+          label={t('rate.action')}
           accessibilityLabel={t('rate.label', { title })}
           onPress={() => router.push(`/rate/${ticket.courseId}`)}
         />
@@ -47,6 +46,5 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
 });
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  row: { flex: 1 },
+  rateButton: { marginLeft: THUMBNAIL_SIZE + spacing.md, marginTop: -spacing.md },
 });

@@ -49,7 +49,7 @@ function LoadedTicket({ ticket, onSelectTicket }) {
         canRateAfterTicket(ticket, now) ? (
           <Button
             variant="onDark"
-            label={t('rate.long')}
+            label={t('rate.action')}
             onPress={() => router.push(`/rate/${ticket.courseId}`)}
           />
         ) : null

@@ -46,7 +46,7 @@ export default {
   refundIssued: '{{cents, money}} werden auf dein Zahlungsmittel erstattet.',
   refundPending: '{{cents, money}} sind auf dem Weg zurück zu dir.',
   visitReturned: 'Der Besuch wurde deiner Karte wieder gutgeschrieben.',
-  rate: { short: 'Bewerten', long: 'Kurs bewerten', label: '{{title}} bewerten' },
+  rate: { action: 'Kurs bewerten', label: '{{title}} bewerten' },
   actions: {
     directions: 'Route',
     calendar: 'Kalender',

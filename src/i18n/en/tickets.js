@@ -42,7 +42,7 @@ export default {
   refundIssued: '{{cents, money}} is refunded to the way you paid.',
   refundPending: '{{cents, money}} is on its way back to you.',
   visitReturned: 'The visit went back to your pass.',
-  rate: { short: 'Rate', long: 'Rate this course', label: 'Rate {{title}}' },
+  rate: { action: 'Rate this course', label: 'Rate {{title}}' },
   actions: {
     directions: 'Directions',
     calendar: 'Calendar',
