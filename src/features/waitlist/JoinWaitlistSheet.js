@@ -6,9 +6,10 @@ import { ConfirmSheet, showToast, Stepper } from '../../components/index.js';
 import { WAITLIST_OFFER_HOURS } from '../../domain/deadlines.js';
 import { MAX_QUANTITY } from '../../domain/limits.js';
 
-export function JoinWaitlistSheet({ course, session, onClose }) {
+/** `minQuantity` is above 1 for a session that still has free seats. */
+export function JoinWaitlistSheet({ course, session, minQuantity = 1, onClose }) {
   const { t } = useTranslation('waitlist');
-  const [quantity, setQuantity] = useState(1);
+  const [quantity, setQuantity] = useState(minQuantity);
   const joinWaitlist = useOperation('joinWaitlist', {
     onSuccess({ position }) {
       showToast(t('position', { position }));
@@ -20,7 +21,7 @@ export function JoinWaitlistSheet({ course, session, onClose }) {
     <ConfirmSheet
       visible
       title={t('join.title')}
-      message={t('join.message', {
+      message={t(minQuantity > 1 ? 'join.tooFewMessage' : 'join.message', {
         start: session.start,
         timeZone: course.timeZone,
         hours: WAITLIST_OFFER_HOURS,
@@ -35,7 +36,7 @@ export function JoinWaitlistSheet({ course, session, onClose }) {
         label={t('join.quantity')}
         hint={t('join.waitingCount', { count: session.waitlistCount })}
         value={quantity}
-        min={1}
+        min={minQuantity}
         max={Math.min(MAX_QUANTITY, course.capacity)}
         disabled={joinWaitlist.isPending}
         onChange={setQuantity}

@@ -8,6 +8,8 @@ export default {
     title: 'Auf die Warteliste',
     message:
       '{{start, dateTime}} ist ausgebucht. Wird ein Platz frei, melden wir uns und reservieren ihn bis zu {{hours}} Stunden. Du zahlst nur, wenn du buchst.',
+    tooFewMessage:
+      'Für {{start, dateTime}} sind zu wenige Plätze frei. Werden genug frei, sagen wir dir Bescheid und halten sie bis zu {{hours}} Stunden für dich. Du zahlst nur, wenn du buchst.',
     quantity: 'Plätze',
     waitingCount_zero: 'Niemand ist vor dir',
     waitingCount_one: '1 Person ist vor dir',

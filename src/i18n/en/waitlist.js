@@ -8,6 +8,8 @@ export default {
     title: 'Join the waitlist',
     message:
       "{{start, dateTime}} is sold out. If a spot opens up, we'll notify you and hold it for up to {{hours}} hours. You only pay if you book.",
+    tooFewMessage:
+      "{{start, dateTime}} has too few spots left. If enough open up, we'll notify you and hold them for up to {{hours}} hours. You only pay if you book.",
     quantity: 'Spots',
     waitingCount_zero: "You'd be first in line",
     waitingCount_one: '1 person is ahead of you',
