@@ -4,6 +4,7 @@ import { Navigate, Route, Routes } from 'react-router';
 
 import { useDocument } from './api/documents.js';
 import { useAccount } from './api/session.js';
+import { ErrorBoundary } from './components/ErrorBoundary.jsx';
 import { Sidebar } from './components/Sidebar.jsx';
 import { ErrorState, Skeleton } from './components/states.jsx';
 import { ToastHost } from './components/toast.jsx';
@@ -16,7 +17,15 @@ function Workspace({ admin }) {
       <Sidebar sections={SECTIONS} admin={admin} />
       <Routes>
         {SECTIONS.map(({ name, Component }) => (
-          <Route key={name} path={`/${name}/:id?`} element={<Component />} />
+          <Route
+            key={name}
+            path={`/${name}/:id?`}
+            element={
+              <ErrorBoundary key={name}>
+                <Component />
+              </ErrorBoundary>
+            }
+          />
         ))}
         <Route path="*" element={<Navigate to={`/${SECTIONS[0].name}`} replace />} />
       </Routes>

@@ -100,6 +100,11 @@
   outline-color: var(--color-error);
 }
 
+.banner a {
+  flex: none;
+  color: inherit;
+}
+
 .field-error {
   color: var(--color-error);
 }

@@ -13,14 +13,18 @@ import {
 } from '../factories/index.js';
 import { withTime } from './withTime.js';
 
+function createProfile(displayName) {
+  return { displayName, email: `${displayName.toLowerCase().replace(' ', '.')}@studiolo.test` };
+}
+
 /** Sells a course that has ended, so that Discover does not list it. Returns its seller and orders. */
 async function seedPastSales(context, { sellerName, buyerNames, ...courseOptions }) {
   const pastContext = withTime(context, subDays(context.clock.now(), 28));
-  const seller = await createVerifiedLeader(pastContext, { displayName: sellerName });
+  const seller = await createVerifiedLeader(pastContext, createProfile(sellerName));
   const course = await createPublishedCourse(pastContext, { leader: seller, ...courseOptions });
   const orders = [];
   for (const displayName of buyerNames) {
-    const buyer = await createUser(pastContext, { displayName });
+    const buyer = await createUser(pastContext, createProfile(displayName));
     orders.push(await createPaidOrder(pastContext, { course, buyer, quantity: 2 }));
   }
   return { seller, orders };
@@ -29,7 +33,7 @@ async function seedPastSales(context, { sellerName, buyerNames, ...courseOptions
 /** The fake gateway leaves a `legalName` that contains "review" to an admin. */
 function seedVerificationInReview(context) {
   return createVerifiedLeader(context, {
-    displayName: 'Selin Aydın',
+    ...createProfile('Selin Kaya'),
     verification: { legalName: 'Dance Review Berlin GmbH', businessType: 'company' },
   });
 }

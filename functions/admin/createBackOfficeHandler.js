@@ -24,7 +24,8 @@ function createSecurityHeaders(functionsUrl) {
     'object-src blob:',
     "base-uri 'none'",
     "form-action 'none'",
-    "frame-ancestors 'none'",
+    // A blob URL inherits this policy, so 'none' could block the PDF frame.
+    "frame-ancestors 'self'",
   ];
   return {
     'Content-Security-Policy': directives.join('; '),

@@ -66,10 +66,9 @@ function openAsAdmin(path) {
   return openBackOffice(browser, { path, user: admin });
 }
 
-/** Reloads, so that nothing of the previous route is still on the page. */
-async function loadRoute(page, path) {
+async function openRoute(page, path) {
   await page.goto(new URL(`#${path}`, page.url()).href);
-  await page.reload();
+  await page.locator(`nav a[href="#${path}"][aria-current]:not([aria-current=false])`).waitFor();
 }
 
 async function readRowTitles(page) {
@@ -110,7 +109,7 @@ describe('reading', () => {
     const rowCounts = {};
 
     for (const path of Object.keys(ROW_COUNTS_BY_ROUTE)) {
-      await loadRoute(page, path);
+      await openRoute(page, path);
       rowCounts[path] = (await readRowTitles(page)).length;
       if (rowCounts[path] === 0) continue;
       await page.getByRole('rowheader').getByRole('link').first().click();
@@ -140,10 +139,7 @@ describe('reading', () => {
   });
 
   test('finds the sales of a user by email', async () => {
-    const [seller] = await readQuery(
-      context.db.collection('users').where('displayName', '==', 'Viktor Brandt'),
-    );
-    const page = await searchOrders(seller.email);
+    const page = await searchOrders('Viktor.Brandt@studiolo.test');
 
     await page.getByRole('link', { name: 'Viktor Brandt' }).click();
     await page.getByRole('link', { name: 'Sales' }).click();
@@ -258,6 +254,35 @@ describe('operations', () => {
     });
 
     expect(await waitForSucceededRefund(order)).toMatchObject({ isChargeback: true });
+  });
+
+  test('removing a reported course cancels it', async () => {
+    const target = await createPublishedCourse(context);
+    const report = await createReport(context, { reporter: admin, targetType: 'course', target });
+    const page = await openAsAdmin(`/reports/${report.id}`);
+
+    await confirmOperation(page, {
+      label: 'Remove',
+      reason: 'It is advertising.',
+      confirmLabel: 'Remove content',
+    });
+
+    expect(await readDocument(context, `courses/${target.id}`)).toMatchObject({
+      isRemoved: true,
+      status: 'cancelled',
+    });
+  });
+
+  test('a retried refund reaches the buyer', async () => {
+    const [order] = await readQuery(
+      context.db.collection('orders').where('buyerName', '==', 'Elif Demir'),
+    );
+    const page = await openAsAdmin('/failures?filter=refunds');
+
+    await page.getByRole('link', { name: 'Elif Demir' }).click();
+    await confirmOperation(page, { label: 'Retry', confirmLabel: 'Retry refund' });
+
+    expect(await waitForSucceededRefund(order)).toMatchObject({ attemptNumber: 2 });
   });
 
   test('a retried payout leaves the list of failures', async () => {

@@ -6,6 +6,11 @@ export default {
   operations,
   name: 'Backoffice',
   deletedAccount: 'Gelöschtes Konto',
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Diese Seite konnte nicht angezeigt werden.',
+    reload: 'Neu laden',
+  },
   details: 'Details',
   filter: 'Filter',
   nothingHere: 'Keine Einträge',
@@ -56,6 +61,8 @@ export default {
     morePeople: 'Es kann weitere Personen geben. Gib mehr vom Namen oder die E-Mail ein.',
     showOrder: 'Bestellung anzeigen',
     showSales: 'Verkäufe anzeigen',
+    failedRefund:
+      'Eine Erstattung von {{amountCents, money}} ist fehlgeschlagen und nicht angekommen.',
     selectAll: 'Alle auswählen',
     items: 'Positionen',
     timeline: 'Verlauf',

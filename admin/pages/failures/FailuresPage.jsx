@@ -33,7 +33,10 @@ const VIEWS = {
       {
         name: 'seller',
         renderCell: (row) => (
-          <TwoLineCell title={row.legalName} subtitle={`•••• ${row.ibanLast4}`} />
+          <TwoLineCell
+            title={row.legalName ?? <UserName userId={row.userId} />}
+            subtitle={row.ibanLast4 && `•••• ${row.ibanLast4}`}
+          />
         ),
       },
       ...TRANSFER_COLUMNS,

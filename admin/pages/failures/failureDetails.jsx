@@ -76,7 +76,7 @@ export function PayoutDetail({ id }) {
         <>
           <DetailHeading
             eyebrow={t('fields.payout')}
-            title={payout.legalName}
+            title={payout.legalName ?? t('deletedAccount')}
             figure={formatMoney(payout.amountCents)}
             status={payout.status}
           />
@@ -85,7 +85,7 @@ export function PayoutDetail({ id }) {
               reason: payout.status === 'failed' && <ReasonText code={payout.failureReason} />,
               seller: <SellerLink userId={payout.userId} />,
               email: <UserEmail userId={payout.userId} />,
-              iban: `•••• ${payout.ibanLast4}`,
+              iban: payout.ibanLast4 && `•••• ${payout.ibanLast4}`,
               created: <Instant date={payout.createdAt} />,
               reference: payout.payoutRef && <code>{payout.payoutRef}</code>,
             }}

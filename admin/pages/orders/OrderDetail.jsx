@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 
 import { useFormat } from '../../../src/i18n/useFormat.js';
 import { useOrderRecords } from '../../api/orders.js';
 import { DetailHeading, DetailPane, DetailSection, Facts } from '../../components/detail.jsx';
+import { Banner } from '../../components/states.jsx';
 import { BuyerLink, ReasonText, SellerLink } from '../../components/values.jsx';
 import { getOrderStatus } from './getOrderStatus.js';
 import { OrderItems } from './OrderItems.jsx';
@@ -11,7 +13,8 @@ import { Timeline } from './Timeline.jsx';
 function OrderContent({ records }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { order, tickets } = records;
+  const { order, tickets, refunds } = records;
+  const failedRefunds = refunds.filter(({ status }) => status === 'failed');
   return (
     <>
       <DetailHeading
@@ -20,6 +23,12 @@ function OrderContent({ records }) {
         figure={formatMoney(order.totalCents)}
         status={getOrderStatus(order)}
       />
+      {failedRefunds.map(({ id, amountCents }) => (
+        <Banner key={id} tone="error">
+          {t('orders.failedRefund', { amountCents })}
+          <Link to={`/failures/${id}?filter=refunds`}>{t('details')}</Link>
+        </Banner>
+      ))}
       <Facts
         values={{
           reason: order.failureReason && <ReasonText code={order.failureReason} />,

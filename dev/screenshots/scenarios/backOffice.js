@@ -21,6 +21,23 @@ const ADMIN_SCENARIOS = [
       await openRefundDialog(controls);
     },
   },
+  {
+    name: 'invoice',
+    path: '/failures',
+    isRowOpen: true,
+    async steps({ page }) {
+      await openRefundedOrder({ page });
+      await page.locator('.timeline button').first().click();
+    },
+  },
+  {
+    name: 'chargeback',
+    path: '/disputes',
+    async steps({ page }) {
+      await page.locator('tbody a[href*=chargeback]').click();
+      await page.locator('.detail-actions').waitFor();
+    },
+  },
   { name: 'dispute', path: '/disputes', isRowOpen: true },
   { name: 'report', path: '/reports', isRowOpen: true },
   { name: 'failed-job', path: '/failures?filter=jobs', isRowOpen: true },
