@@ -34,6 +34,7 @@ export async function applySessionCancellation(
 
 /** Cancels the course and its future sessions, and queues the refund of unused pass visits. */
 export async function applyCourseCancellation(context, transaction, { courseId, reason }) {
+  const course = await transaction.require(`courses/${courseId}`);
   transaction.update(`courses/${courseId}`, { status: 'cancelled' });
   const sessions = await readScheduledSessions(context, transaction, courseId);
   const sessionIds = sessions
@@ -41,6 +42,9 @@ export async function applyCourseCancellation(context, transaction, { courseId, 
     .map(({ id }) => id);
   await applySessionCancellation(context, transaction, { courseId, sessionIds, reason });
   enqueueJob(context, transaction, 'refundCoursePasses', { courseId, reason });
+  if (course.venueType === 'room') {
+    enqueueJob(context, transaction, 'withdrawCourseRoomOrders', { courseId });
+  }
 }
 
 export async function cancelSession(context, { sessionId }) {

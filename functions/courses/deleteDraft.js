@@ -1,6 +1,7 @@
 import { OperationError } from '../../src/domain/errors.js';
 import { assertOwner } from '../access.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
+import { releaseUnpaidRoomOrder } from '../rooms/openOrders.js';
 import { readUpcomingBookings } from './roomRules.js';
 
 export async function deleteDraft(context, { courseId }) {
@@ -10,6 +11,7 @@ export async function deleteDraft(context, { courseId }) {
     if (course.status !== 'draft') {
       throw new OperationError('invalid-input', `courseId ${courseId} has status ${course.status}`);
     }
+    await releaseUnpaidRoomOrder(context, transaction, courseId);
     if ((await readUpcomingBookings(context, transaction, courseId)).length > 0) {
       throw new OperationError('draft-has-bookings', `courseId ${courseId} has room bookings`);
     }

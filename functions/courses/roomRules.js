@@ -1,16 +1,23 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { isSameSlot } from '../../src/domain/availability.js';
 import { OperationError } from '../../src/domain/errors.js';
 import { ACTIVE_BOOKING_STATUSES } from '../../src/domain/roomBookings.js';
 import { listUpcomingSlots } from '../../src/domain/schedule.js';
+import { releaseUnpaidRoomOrder } from '../rooms/openOrders.js';
 
-export function readUpcomingBookings({ db, clock }, transaction, courseId) {
-  return transaction.query(
+const BOOKED_FIELD_NAMES = ['venueType', 'schedule', 'capacity'];
+
+export async function readUpcomingBookings({ db, clock }, transaction, courseId) {
+  const bookings = await transaction.query(
     db
       .collection('roomBookings')
       .where('courseId', '==', courseId)
       .where('status', 'in', ACTIVE_BOOKING_STATUSES)
       .where('start', '>', clock.now()),
   );
+  // The query also matches the bookings that this transaction has released.
+  return bookings.filter(({ status }) => ACTIVE_BOOKING_STATUSES.includes(status));
 }
 
 /** Once a room is booked, time and venue are fixed and the capacity is at most the room's. */
@@ -24,6 +31,9 @@ export async function applyRoomRules(context, transaction, { course, previousCou
   if (hasChangedVenueType && course.status === 'published') throw fixedError;
   if (previousCourse.venueType !== 'room') return;
 
+  if (BOOKED_FIELD_NAMES.some((name) => !isDeepStrictEqual(course[name], previousCourse[name]))) {
+    await releaseUnpaidRoomOrder(context, transaction, course.id);
+  }
   const bookings = await readUpcomingBookings(context, transaction, course.id);
   if (bookings.length === 0) return;
   const slots = listUpcomingSlots(course.schedule, bookings[0].timeZone, context.clock.now());

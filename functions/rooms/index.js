@@ -16,6 +16,7 @@ import {
   cancelSessionBooking,
   cancelSessionsWithoutRoom,
 } from './cancelBookings.js';
+import { withdrawCourseRoomOrders } from './openOrders.js';
 import {
   acceptRoomRequest,
   captureRoomPayment,
@@ -75,4 +76,5 @@ export const jobs = {
   cancelSessionsWithoutRoom,
   captureRoomPayment,
   declineOverlappedRequest,
+  withdrawCourseRoomOrders,
 };

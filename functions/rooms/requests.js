@@ -1,3 +1,7 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+
+import { HOLD_MINUTES } from '../../src/domain/deadlines.js';
 import { OperationError } from '../../src/domain/errors.js';
 import { getOrderBookingStatus, isAwaitingAnswer } from '../../src/domain/roomBookings.js';
 import { assertOwner, assertVerified } from '../access.js';
@@ -36,8 +40,10 @@ async function holdRequest(context, transaction, orderId) {
   }
   await assertSlotsFree(transaction, order);
 
-  const acceptedOrder = { ...order, acceptedAt };
-  transaction.update(`orders/${orderId}`, { acceptedAt });
+  // A request that is accepted just before its deadline must not expire during the capture.
+  const expiresAt = max([order.expiresAt, addMinutes(acceptedAt, HOLD_MINUTES)]);
+  const acceptedOrder = { ...order, acceptedAt, expiresAt };
+  transaction.update(`orders/${orderId}`, { acceptedAt, expiresAt });
   await writeActiveBookings(context, transaction, acceptedOrder, 'held');
   enqueueJob(context, transaction, 'captureRoomPayment', { orderId });
   return acceptedOrder;

@@ -13,7 +13,11 @@ import { revokeBooking } from './revokeBooking.js';
 const NOTIFICATIONS_BY_FAILURE_REASON = {
   declined: [{ recipient: 'renter', type: 'room-request-declined' }],
   'slot-unavailable': [{ recipient: 'renter', type: 'room-request-declined' }],
-  'payment-failed': [{ recipient: 'renter', type: 'room-payment-failed' }],
+  'payment-failed': [
+    { recipient: 'renter', type: 'room-payment-failed' },
+    { recipient: 'provider', type: 'room-payment-failed' },
+  ],
+  'course-cancelled': [{ recipient: 'provider', type: 'room-request-withdrawn' }],
   withdrawn: [{ recipient: 'provider', type: 'room-request-withdrawn' }],
   expired: [
     { recipient: 'renter', type: 'room-request-expired' },

@@ -194,6 +194,30 @@ describe('capture', () => {
     expect(await getOutcome(order)).toEqual({ booking: 'confirmed', payment: 'succeeded' });
   });
 
+  test('confirms a last-minute acceptance whose capture ends after the deadline', async () => {
+    context.clock.advance(48 * HOUR_MS - 1);
+    context.paymentGateway.scheduleTimeout('capturePayment', 'before');
+    await acceptRoomRequest(context, order);
+
+    context.clock.advance(1);
+    await runSchedule(context);
+
+    expect(await getOutcome(order)).toEqual({ booking: 'confirmed', payment: 'succeeded' });
+  });
+
+  test('tells the provider when a delayed capture fails', async () => {
+    context.paymentGateway.scheduleTimeout('capturePayment', 'before');
+    await acceptRoomRequest(context, order);
+    await context.paymentGateway.setOutcome('capture', 'failed');
+
+    await runDueJobs(context);
+
+    expect(await listRoomNotificationTypes(context, room.provider)).toEqual([
+      'room-payment-failed',
+      'room-requested',
+    ]);
+  });
+
   test('releases the slots when the capture fails', async () => {
     await context.paymentGateway.setOutcome('capture', 'failed');
 

@@ -115,6 +115,8 @@ export default {
         'Die Buchung wurde nicht rechtzeitig bestätigt. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
       cancelled:
         'Die Buchung kam nicht zustande. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
+      returned:
+        'Die Buchung war nicht mehr möglich, als deine Zahlung einging. Du bekommst {{totalCents, money}} zurück, und dein Kurs bleibt gespeichert.',
     },
     provider: {
       held: '{{name}} kann die Zahlung bis {{deadline}} abschließen.',
@@ -198,7 +200,7 @@ export default {
     },
     'room-payment-failed': {
       title: '{{title}} ist nicht gebucht',
-      body: 'Deine Zahlung ist fehlgeschlagen. Frage den Raum für {{courseTitle}} erneut an.',
+      body: 'Die Zahlung für {{courseTitle}} ist fehlgeschlagen. Der Raum kann erneut angefragt werden.',
     },
     'room-cancelled-by-renter': {
       title: 'Stornierung in {{title}}',

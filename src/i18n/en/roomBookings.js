@@ -112,6 +112,8 @@ export default {
       declined: '{{name}} can’t offer these dates. You weren’t charged, and your course is saved.',
       expired: 'This wasn’t confirmed in time. You weren’t charged, and your course is saved.',
       cancelled: 'This booking didn’t go ahead. You weren’t charged, and your course is saved.',
+      returned:
+        'This booking couldn’t go ahead when your payment arrived. You get {{totalCents, money}} back, and your course is saved.',
     },
     provider: {
       held: '{{name}} has until {{deadline}} to complete the payment.',
@@ -191,7 +193,7 @@ export default {
     },
     'room-payment-failed': {
       title: '{{title}} isn’t booked',
-      body: 'Your payment didn’t go through. Request the room for {{courseTitle}} again.',
+      body: 'The payment for {{courseTitle}} didn’t go through. The room can be requested again.',
     },
     'room-cancelled-by-renter': {
       title: 'Cancellation in {{title}}',
