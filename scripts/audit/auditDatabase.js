@@ -17,6 +17,7 @@ const COLLECTION_NAMES = [
   'payouts',
   'refunds',
   'roomBookings',
+  'roomOccupancy',
   'sessions',
   'tickets',
   'waitlistEntries',

@@ -28,8 +28,19 @@ function auditOrderDocuments(order, documents, refunds) {
   });
 }
 
+function auditFeeInvoices(invoices, monthlyTotals) {
+  const getTotals = createLookup(monthlyTotals, (totals) => totals.id);
+  return invoices
+    .filter(({ type }) => type === 'fee-invoice')
+    .flatMap(({ id, buyerId, month, totalCents }) => {
+      const totals = getTotals(`${buyerId}_${month}`);
+      const withheldCents = sumField(totals, 'feeCents') + sumField(totals, 'processingCents');
+      return findMismatches(`invoices/${id}`, { totalCents: [totalCents, withheldCents] });
+    });
+}
+
 /** Numbers have no gap or repeat, and an order's documents sum to what the buyer has paid. */
-export function auditInvoices({ invoices, invoiceCounters, orders, refunds }) {
+export function auditInvoices({ invoices, invoiceCounters, orders, refunds, monthlyTotals }) {
   const getCounterId = ({ issuerId, year }) => `${issuerId}_${year}`;
   const getCounterInvoices = createLookup(invoices, getCounterId);
   const lastNumbers = new Map(invoiceCounters.map(({ id, lastNumber }) => [id, lastNumber]));
@@ -43,5 +54,6 @@ export function auditInvoices({ invoices, invoiceCounters, orders, refunds }) {
     ...orders.flatMap((order) =>
       auditOrderDocuments(order, getDocuments(order.id), getRefunds(order.id)),
     ),
+    ...auditFeeInvoices(invoices, monthlyTotals),
   ];
 }

@@ -27,7 +27,7 @@ function auditEntry({ id, grossCents, feeCents, processingCents, netCents }) {
   });
 }
 
-function auditMonth(id, totals, entries) {
+function auditMonth(id, { totals, entries, rentEntries }) {
   const subjects = Object.values(totals.subjects ?? {});
   const compareTotal = (name, expectedCents) => ({
     [name]: [totals[name] ?? 0, expectedCents],
@@ -39,15 +39,31 @@ function auditMonth(id, totals, entries) {
     ...compareTotal('feeCents', sumField(entries, 'feeCents')),
     ...compareTotal('processingCents', sumField(entries, 'processingCents')),
     ...compareTotal('netCents', sumField(entries, 'netCents')),
+    ...compareTotal('rentCents', sumField(rentEntries, 'grossCents')),
   });
 }
 
-function auditMonthlyTotals(monthlyTotals, orderEntries) {
-  const getTotalsId = ({ sellerId, month }) => `${sellerId}_${month}`;
-  const getMonthEntries = createLookup(orderEntries, getTotalsId);
+function auditMonthlyTotals({ monthlyTotals, orderEntries, orders }) {
+  const buyerIds = new Map(orders.map(({ id, userId }) => [id, userId]));
+  const getSellerTotalsId = ({ sellerId, month }) => `${sellerId}_${month}`;
+  // A provider's entry is also the renter's rent.
+  const getRenterTotalsId = ({ orderId, month }) => `${buyerIds.get(orderId)}_${month}`;
+  const roomEntries = orderEntries.filter(({ orderType }) => orderType === 'room');
+  const getEntries = createLookup(orderEntries, getSellerTotalsId);
+  const getRentEntries = createLookup(roomEntries, getRenterTotalsId);
   const totalsById = new Map(monthlyTotals.map((totals) => [totals.id, totals]));
-  const ids = new Set([...totalsById.keys(), ...orderEntries.map(getTotalsId)]);
-  return [...ids].flatMap((id) => auditMonth(id, totalsById.get(id) ?? {}, getMonthEntries(id)));
+  const ids = new Set([
+    ...totalsById.keys(),
+    ...orderEntries.map(getSellerTotalsId),
+    ...roomEntries.map(getRenterTotalsId),
+  ]);
+  return [...ids].flatMap((id) =>
+    auditMonth(id, {
+      totals: totalsById.get(id) ?? {},
+      entries: getEntries(id),
+      rentEntries: getRentEntries(id),
+    }),
+  );
 }
 
 function auditPayout({ id, amountCents, status }, entries, reversals) {
@@ -78,7 +94,7 @@ export function auditLedger({ ledgerEntries, orders, refunds, monthlyTotals, pay
       auditOrder(order, getOrderEntries(order.id), getRefunds(order.id)),
     ),
     ...orderEntries.flatMap(auditEntry),
-    ...auditMonthlyTotals(monthlyTotals, orderEntries),
+    ...auditMonthlyTotals({ monthlyTotals, orderEntries, orders }),
     ...payouts.flatMap((payout) =>
       auditPayout(payout, getPayoutEntries(payout.id), getReversals(payout.id)),
     ),

@@ -1,4 +1,5 @@
 import { seedDatabase } from '../../../dev/seed/index.js';
+import { toLocalMonth } from '../../../src/domain/dates.js';
 import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
 import { auditDatabase } from '../auditDatabase.js';
 
@@ -39,6 +40,8 @@ test.each([
   ['ledgerEntries', { type: 'sale' }, 'grossCents', 'ledger grossCents is'],
   ['ledgerEntries', { type: 'sale' }, 'netCents', 'netCents is'],
   ['monthlyTotals', {}, 'feeCents', 'feeCents is'],
+  ['monthlyTotals', {}, 'rentCents', 'rentCents is'],
+  ['invoices', { type: 'fee-invoice' }, 'totalCents', 'invoices/fee_'],
   ['payouts', {}, 'amountCents', 'amountCents is'],
   [
     'invoices',
@@ -83,4 +86,23 @@ test('names overlapping confirmed bookings', async () => {
   }));
 
   expect(problems).toContain('overlaps confirmed booking');
+});
+
+test('names a booking whose status differs from its order', async () => {
+  const problems = await auditWithFault('roomBookings', { status: 'confirmed' }, () => ({
+    status: 'cancelled',
+  }));
+
+  expect(problems).toContain('status is cancelled, expected confirmed');
+});
+
+test('names a booking that is missing from the occupancy of its room', async () => {
+  const [{ roomId, start, timeZone }] = await listDocuments(context, 'roomBookings', {
+    status: 'confirmed',
+  });
+  const filters = { __name__: `${roomId}_${toLocalMonth(start, timeZone)}` };
+
+  expect(await auditWithFault('roomOccupancy', filters, () => null)).toContain(
+    'its presence in roomOccupancy is false, expected true',
+  );
 });
