@@ -15,16 +15,17 @@ export function getPurchaseStatus({ status, totalCents, refundedCents, creditedC
 }
 
 /** Groups an order's items by session or slot. A pass is one group without `start`. */
-export function groupOrderItems(items) {
+export function groupOrderItems({ items, cancellations = {} }) {
   const groups = new Map();
   for (const { id, start, end, visits, priceCents, isRevoked } of items) {
     const key = start?.getTime();
     if (!groups.has(key)) {
-      groups.set(key, { id, start, end, visits, quantity: 0, revokedCount: 0, totalCents: 0 });
+      groups.set(key, { id, start, end, visits, quantity: 0, cancelledCount: 0, totalCents: 0 });
     }
     const group = groups.get(key);
     group.quantity += 1;
-    group.revokedCount += isRevoked ? 1 : 0;
+    // A room booking that is cancelled too late for a refund is not revoked.
+    group.cancelledCount += isRevoked || cancellations[id] ? 1 : 0;
     group.totalCents += priceCents;
   }
   return [...groups.values()];

@@ -1,4 +1,4 @@
-import { getPurchaseStatus, isPurchase } from '../purchases.js';
+import { getPurchaseStatus, groupOrderItems, isPurchase } from '../purchases.js';
 
 const PAID_ORDER = { status: 'paid', totalCents: 4000, refundedCents: 0, creditedCents: 0 };
 
@@ -22,4 +22,12 @@ test('an abandoned checkout is no purchase', () => {
 
 test('a returned late payment is a purchase', () => {
   expect(isPurchase({ status: 'failed', refundedCents: 4000 })).toBe(true);
+});
+
+test('counts a room booking that was cancelled without a refund as cancelled', () => {
+  const items = [{ id: 'b1', start: new Date(0), priceCents: 4200, isRevoked: false }];
+
+  expect(groupOrderItems({ items, cancellations: { b1: 'renter' } })).toMatchObject([
+    { cancelledCount: 1, totalCents: 4200 },
+  ]);
 });

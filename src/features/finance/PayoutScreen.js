@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import {
   Text,
 } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { useServices } from '../../services/ServicesProvider.js';
 import { spacing } from '../../theme/index.js';
 import { RequireAccount } from '../auth/index.js';
 import { AmountBreakdown } from './AmountBreakdown.js';
@@ -28,15 +27,15 @@ function renderEntry({ item }) {
 
 function FailureBanner({ payout }) {
   const { t } = useTranslation('finance');
-  const { config, externalApps } = useServices();
+  const router = useRouter();
   return (
     <Banner
       tone="error"
       title={describePayoutFailure(t, payout)}
       message={t('payouts.failedMessage', { cents: payout.amountCents })}
       action={{
-        label: t('payouts.contactSupport'),
-        onPress: () => externalApps.openUrl(`mailto:${config.supportEmail}`),
+        label: t('payouts.checkDetails'),
+        onPress: () => router.push('/verification'),
       }}
     />
   );

@@ -8,51 +8,60 @@ import { useFormat } from '../../i18n/useFormat.js';
 function ItemRow({ order, group, divider }) {
   const { t } = useTranslation('finance');
   const { formatMoney, formatDate, formatTimeRange } = useFormat();
-  const { start, end, visits, quantity, revokedCount, totalCents } = group;
+  const { start, end, visits, quantity, cancelledCount, totalCents } = group;
   const details = [
     start && formatTimeRange(start, end, order.timeZone),
     order.type === 'ticket' && t('purchases.contents.ticket', { count: quantity }),
-    revokedCount > 0 && t('purchases.cancelledCount', { count: revokedCount }),
+    cancelledCount > 0 && t('purchases.cancelledCount', { count: cancelledCount }),
   ];
   return (
     <ListRow
       accessible
       title={start ? formatDate(start, order.timeZone) : t('purchases.passVisits', { visits })}
       subtitle={details.filter(Boolean).join(' · ')}
-      amount={formatMoney(totalCents)}
+      amount={order.passPurchaseId ? null : formatMoney(totalCents)}
       divider={divider}
     />
   );
 }
 
-export function PurchaseItems({ order }) {
+function TotalPanel({ order }) {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormat();
-  const groups = groupOrderItems(order.items);
 
+  if (order.passPurchaseId) {
+    return <Panel message={t('purchases.paidWithPass', { count: order.items.length })} />;
+  }
+  return (
+    <Panel>
+      {order.discountCents > 0 ? (
+        <>
+          <SummaryRow label={t('purchases.subtotal')} amount={formatMoney(order.subtotalCents)} />
+          <SummaryRow
+            label={t('purchases.discount', { code: order.code })}
+            amount={formatMoney(-order.discountCents)}
+            variant="muted"
+          />
+          <Divider />
+        </>
+      ) : null}
+      <SummaryRow
+        label={t('purchases.total')}
+        amount={formatMoney(order.totalCents)}
+        variant="total"
+      />
+    </Panel>
+  );
+}
+
+export function PurchaseItems({ order }) {
+  const groups = groupOrderItems(order);
   return (
     <View>
       {groups.map((group) => (
         <ItemRow key={group.id} order={order} group={group} divider={group !== groups.at(-1)} />
       ))}
-      <Panel message={order.passPurchaseId ? t('purchases.paidWithPass') : null}>
-        {order.discountCents > 0 ? (
-          <>
-            <SummaryRow label={t('purchases.subtotal')} amount={formatMoney(order.subtotalCents)} />
-            <SummaryRow
-              label={t('purchases.discount', { code: order.code })}
-              amount={formatMoney(-order.discountCents)}
-              variant="muted"
-            />
-            <Divider />
-          </>
-        ) : null}
-        <SummaryRow
-          label={t('purchases.total')}
-          amount={formatMoney(order.totalCents)}
-          variant="total"
-        />
-      </Panel>
+      <TotalPanel order={order} />
     </View>
   );
 }

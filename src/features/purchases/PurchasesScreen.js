@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePurchases } from '../../api/purchases.js';
+import { useFilteredPages } from '../../api/useFilteredPages.js';
 import {
   ConnectionBanner,
   EmptyState,
@@ -50,16 +51,9 @@ function PurchaseList() {
   const { t } = useTranslation('finance');
   const router = useRouter();
   const query = usePurchases();
-  const purchases = query.data?.filter(isPurchase);
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  // A page can consist of abandoned checkouts only, which leaves nothing to scroll.
-  const needsNextPage = purchases?.length === 0 && hasNextPage && !isFetching && !isError;
+  const purchases = useFilteredPages(query, isPurchase);
 
-  useEffect(() => {
-    if (needsNextPage) fetchNextPage();
-  }, [needsNextPage, fetchNextPage]);
-
-  const empty = hasNextPage ? null : (
+  const empty = query.hasNextPage ? null : (
     <EmptyState
       title={t('purchases.emptyTitle')}
       message={t('purchases.emptyMessage')}

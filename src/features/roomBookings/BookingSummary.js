@@ -10,16 +10,21 @@ import { Divider, ListRow, Panel, SummaryRow } from '../../components/index.js';
 import { getOrderBookingStatus } from '../../domain/roomBookings.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
+function selectNoticeKey(order, role) {
+  // A payment that arrived too late was charged, and is refunded.
+  if (role === 'renter' && order.refundedCents > 0) return 'returned';
+  const status = getOrderBookingStatus(order);
+  return status === 'held' && order.acceptedAt !== null ? 'accepted' : status;
+}
+
 /** Says what an unconfirmed status means for the money, and what happens next. */
 export function StatusNotice({ order, role }) {
   const { t } = useTranslation('roomBookings');
   const { formatDeadline } = useFormat();
   if (order.paidAt !== null) return null;
-  const status = getOrderBookingStatus(order);
-  const key = status === 'held' && order.acceptedAt !== null ? 'accepted' : status;
   return (
     <Panel
-      message={t(`notices.${role}.${key}`, {
+      message={t(`notices.${role}.${selectNoticeKey(order, role)}`, {
         name: role === 'renter' ? order.sellerName : order.buyerName,
         totalCents: order.totalCents,
         deadline: order.expiresAt && formatDeadline(order.expiresAt, order.timeZone),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRentedOrders } from '../../api/roomBookings.js';
+import { useFilteredPages } from '../../api/useFilteredPages.js';
 import {
   ConnectionBanner,
   EmptyState,
@@ -17,8 +18,9 @@ import { spacing } from '../../theme/index.js';
 import { describeSeries } from './describeSeries.js';
 import { StatusBadge } from './StatusBadge.js';
 
-function isAbandonedCheckout(order) {
-  return order.status === 'failed' && order.requestedAt === null;
+/** An abandoned checkout failed without ever reaching the provider. */
+function isBookingOrRequest(order) {
+  return order.status !== 'failed' || order.requestedAt !== null;
 }
 
 const OrderRow = memo(function OrderRow({ order }) {
@@ -45,6 +47,16 @@ export function MyBookingsScreen() {
   const { t } = useTranslation('roomBookings');
   const router = useRouter();
   const query = useRentedOrders();
+  const orders = useFilteredPages(query, isBookingOrRequest);
+
+  const empty = query.hasNextPage ? null : (
+    <EmptyState
+      artwork="room"
+      title={t('mine.emptyTitle')}
+      message={t('mine.emptyMessage')}
+      action={{ label: t('mine.createCourse'), onPress: () => router.push('/course-editor') }}
+    />
+  );
 
   return (
     <Screen
@@ -54,24 +66,7 @@ export function MyBookingsScreen() {
       banner={<ConnectionBanner query={query} />}
     >
       <QueryContent query={query}>
-        {(orders) => (
-          <List
-            query={query}
-            data={orders.filter((order) => !isAbandonedCheckout(order))}
-            renderItem={renderOrder}
-            empty={
-              <EmptyState
-                artwork="room"
-                title={t('mine.emptyTitle')}
-                message={t('mine.emptyMessage')}
-                action={{
-                  label: t('mine.createCourse'),
-                  onPress: () => router.push('/course-editor'),
-                }}
-              />
-            }
-          />
-        )}
+        {() => <List query={query} data={orders} renderItem={renderOrder} empty={empty} />}
       </QueryContent>
     </Screen>
   );

@@ -13,6 +13,7 @@ import {
   Section,
   Text,
 } from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { isOrderOpen } from '../../domain/orders.js';
 import {
   getBookingRole,
@@ -26,7 +27,6 @@ import { CancelBookingsSheet, WithdrawSheet } from './cancellationSheets.js';
 import { describeSeries } from './describeSeries.js';
 import { RequestActions } from './RequestActions.js';
 import { StatusBadge } from './StatusBadge.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 
 function BookingDetail({ order, query }) {
   const { t } = useTranslation('roomBookings');

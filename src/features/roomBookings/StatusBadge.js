@@ -2,9 +2,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { getOrderBookingStatus } from '../../domain/roomBookings.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 
 const TONES = { held: 'warning', confirmed: 'success', declined: 'error' };
 

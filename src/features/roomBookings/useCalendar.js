@@ -4,9 +4,9 @@ import { useMemo, useState } from 'react';
 import { combineQueries } from '../../api/combineQueries.js';
 import { usePendingRequests, useWeekBlocks, useWeekBookings } from '../../api/roomBookings.js';
 import { useOwnRooms } from '../../api/rooms.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { addDaysToDate, getWeekStart } from '../../domain/dates.js';
 import { createEntries } from './calendarEntries.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 
 const NO_DOCUMENTS = [];
 

@@ -1,6 +1,7 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import { createRequestId, useOperation, useSession } from '../../api/index.js';
 import { useOwnRooms } from '../../api/rooms.js';
@@ -43,10 +44,21 @@ function RoomForm({ room, studioId }) {
   const isLastStep = stepIndex === LAST_STEP_INDEX;
   const hasEarlierStep = !room && stepIndex > 0;
 
-  function showStep(index) {
+  const showStep = useCallback((index) => {
     setStepIndex(index);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasEarlierStep) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        showStep(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [hasEarlierStep, showStep, stepIndex]),
+  );
 
   const form = useZodForm({
     schema: STEP_SCHEMAS[stepIndex],

@@ -45,8 +45,8 @@ export default {
       other: 'Die Bank hat die Überweisung abgelehnt',
     },
     failedMessage:
-      '{{cents, money}} gingen für die folgende Auszahlung zurück in dein Guthaben. Schreib uns, wenn sich dein Konto geändert hat.',
-    contactSupport: 'Support kontaktieren',
+      '{{cents, money}} gingen für die folgende Auszahlung zurück in dein Guthaben. Wenn sich dein Bankkonto geändert hat, aktualisiere deine Angaben.',
+    checkDetails: 'Bankverbindung prüfen',
     entries: 'Das ist enthalten',
     entryTypes: {
       ticket: 'Ticket',
@@ -122,7 +122,9 @@ export default {
     discount: 'Code {{code}}',
     total: 'Gesamt',
     withPass: 'Mehrfachkarte',
-    paidWithPass: 'Mit deiner Mehrfachkarte gebucht',
+    paidWithPass_one: 'Mit 1 Besuch deiner Mehrfachkarte gebucht, daher war nichts zu zahlen.',
+    paidWithPass_other:
+      'Mit {{count}} Besuchen deiner Mehrfachkarte gebucht, daher war nichts zu zahlen.',
     refunds: 'Erstattungen',
     refundStatuses: { pending: 'Unterwegs', succeeded: 'Erstattet', failed: 'Verzögert' },
     refundMessages: {

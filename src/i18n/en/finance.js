@@ -45,8 +45,8 @@ export default {
       other: 'The bank refused the transfer',
     },
     failedMessage:
-      '{{cents, money}} went back to your balance for the following payout. Contact us if your account has changed.',
-    contactSupport: 'Contact support',
+      '{{cents, money}} went back to your balance for the following payout. If your bank account has changed, update your details.',
+    checkDetails: 'Check bank details',
     entries: 'What it includes',
     entryTypes: {
       ticket: 'Ticket',
@@ -122,7 +122,8 @@ export default {
     discount: 'Code {{code}}',
     total: 'Total',
     withPass: 'With pass',
-    paidWithPass: 'Booked with your pass',
+    paidWithPass_one: 'Booked with 1 visit from your pass, so there was nothing to pay.',
+    paidWithPass_other: 'Booked with {{count}} visits from your pass, so there was nothing to pay.',
     refunds: 'Refunds',
     refundStatuses: { pending: 'On its way', succeeded: 'Refunded', failed: 'Delayed' },
     refundMessages: {

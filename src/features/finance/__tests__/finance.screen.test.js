@@ -85,6 +85,17 @@ describe('Finance', () => {
     expect(await screen.findByText('€20.00 · fee −€2.00 · processing −€0.55')).toBeOnTheScreen();
   });
 
+  test('leads from a failed payout to the update of the bank details', async () => {
+    const { leader } = await createSales();
+    await backend.callPaymentGateway('setOutcome', 'payout', 'failed');
+    const payout = await backend.runWeeklyPayout(leader);
+    await renderApp({ path: `/finance/payouts/${payout.id}`, user: leader });
+
+    await pressButton('Check bank details');
+
+    expect(await screen.findByRole('button', { name: 'Update details' })).toBeOnTheScreen();
+  });
+
   test("lists the platform's fee invoice", async () => {
     const { leader, laterOrder } = await createSales();
     const [{ month }] = await backend.listDocuments('ledgerEntries', { orderId: laterOrder.id });
@@ -127,6 +138,20 @@ describe('Purchases', () => {
 
     const file = await waitUntil(() => app.services.fileSharing.sharedItems[0]);
     expect(await backend.downloadPdfText(file)).toMatch(/−€20.00 .* corrects invoice \d{4}-0001/);
+  });
+
+  test('explains an order that a pass covered instead of showing €0.00', async () => {
+    const course = await backend.createPublishedCourse();
+    const passPurchase = await backend.createPassPurchase({
+      pass: await backend.createPass({ course }),
+    });
+    const { buyer } = passPurchase;
+    const order = await backend.createPaidOrder({ course, buyer, passPurchase });
+
+    await renderApp({ path: `/purchases/${order.id}`, user: buyer });
+
+    expect(await screen.findByText(/^Booked with 1 visit from your pass/)).toBeOnTheScreen();
+    expect(screen.queryByText('€0.00')).toBeNull();
   });
 
   test('loads a PDF again after a failure', async () => {

@@ -1,4 +1,6 @@
 import { act } from '@testing-library/react-native';
+import { subHours } from 'date-fns/subHours';
+import { BackHandler } from 'react-native';
 
 import {
   backend,
@@ -81,6 +83,38 @@ test('names reversed and overlapping opening hours at their fields', async () =>
   expect(screen.getByHintText('The end must be after the start.')).toHaveAccessibleName(
     'Tuesday, period 1, until',
   );
+});
+
+test('goes one step back in a new room on the hardware back button', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const studio = await backend.createStudio();
+  await renderApp({ path: `/room-editor?studioId=${studio.id}`, user: studio.provider });
+  await enterBasics();
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(() => handleBackPress());
+
+  expect(await screen.findByLabelText('Room name')).toHaveDisplayValue('Large hall');
+});
+
+test('lists a request on Hosting with the time left to answer', async () => {
+  const { room } = await createRequest();
+
+  await renderApp({ path: '/hosting', user: room.provider });
+
+  expect(await screen.findByText(/^Request · answer within 47/)).toBeOnTheScreen();
+});
+
+test('offers the renter another room after a request has expired', async () => {
+  backend.clock.setTime(subHours(new Date(), 49));
+  const { order } = await createRequest();
+  backend.clock.setTime(null);
+  await backend.runSchedule();
+
+  await renderApp({ path: `/room-booking/${order.id}`, user: order.buyer });
+
+  expect(await screen.findByText('Expired')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose another room' })).toBeOnTheScreen();
 });
 
 test('shows an accepted request as a booking in the calendar', async () => {
