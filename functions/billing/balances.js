@@ -1,11 +1,14 @@
-/** Returns the entries that a payout may include now. An open dispute freezes its order's entries. */
-export async function readDueEntries({ db, clock }, transaction, sellerId) {
+import { sumCents } from '../../src/domain/money.js';
+import { runSellerTransaction } from '../firestore/transactions.js';
+
+/** Returns the unpaid entries that are due at `dueAt`. An open dispute freezes its order's entries. */
+export async function readDueEntries({ db }, transaction, { sellerId, dueAt }) {
   const entries = await transaction.query(
     db
       .collection('ledgerEntries')
       .where('sellerId', '==', sellerId)
       .where('payoutId', '==', null)
-      .where('availableAt', '<=', clock.now()),
+      .where('availableAt', '<=', dueAt),
   );
   if (entries.length === 0) return [];
   const disputes = await transaction.query(
@@ -15,9 +18,18 @@ export async function readDueEntries({ db, clock }, transaction, sellerId) {
   return entries.filter(({ orderId }) => !frozenOrderIds.has(orderId));
 }
 
-/** Stores what stays due after a payout attempt, for the back office. A missing document means 0. */
+/** Stores a seller's due sum for the back office. A missing document means 0. */
 export async function saveDueBalance({ clock }, transaction, sellerId, dueCents) {
   const path = `balances/${sellerId}`;
   if (((await transaction.get(path))?.dueCents ?? 0) === dueCents) return;
   transaction.set(path, { sellerId, dueCents, updatedAt: clock.now() });
+}
+
+/** Job: follows the refund of a sale that was paid out, which can make the due sum negative. */
+export async function refreshDueBalance(context, { sellerId }) {
+  await runSellerTransaction(context, sellerId, async (transaction) => {
+    const dueAt = context.clock.now();
+    const entries = await readDueEntries(context, transaction, { sellerId, dueAt });
+    await saveDueBalance(context, transaction, sellerId, sumCents(entries, 'netCents'));
+  });
 }

@@ -24,6 +24,8 @@ const COLUMNS = [
 const BYTE_ORDER_MARK = '\uFEFF';
 // A cell that a spreadsheet would evaluate, except a plain negative amount.
 const FORMULA_PATTERN = /^(?!-\d+[.,]\d\d$)\s*[=+\-@\t\r]/;
+// A spreadsheet that expects the other delimiter splits quoted text too, and so starts a cell in it.
+const INNER_FORMULA_PATTERN = /([,;\t\r\n])(?="*[=+\-@])/g;
 
 export function createLedgerCsv(rows, language) {
   const t = getI18n(language).getFixedT(null, 'documents', 'csv');
@@ -35,7 +37,7 @@ export function createLedgerCsv(rows, language) {
     if (column === 'type') return t(`types.${value}`);
     // A spreadsheet can take a bare "2027-0001" for a date.
     if (column === 'number') return t('number', { number: value });
-    return value;
+    return value.replace(INNER_FORMULA_PATTERN, "$1'");
   }
 
   const table = [

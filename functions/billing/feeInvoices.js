@@ -4,10 +4,11 @@ import { PLATFORM_ISSUER_ID } from '../../src/domain/invoices.js';
 import { sumCents } from '../../src/domain/money.js';
 import { calculateVat } from '../../src/domain/pricing.js';
 import { readPage } from '../firestore/documents.js';
-import { runSellerTransaction } from '../firestore/transactions.js';
+import { runSellerTransaction, runTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { issueDocument } from './invoices.js';
-import { startRunOnce } from './startRunOnce.js';
+import { startDueRun } from './startDueRun.js';
 
 const PAGE_SIZE = 50;
 // On the 2nd in UTC, the previous month has ended in every seller's time zone.
@@ -40,8 +41,8 @@ async function readRecipient({ db }, transaction, sellerId) {
 }
 
 /** The amounts that were withheld from the seller's sales include the operator's VAT. */
-async function issueFeeInvoice(context, transaction, totals) {
-  const { sellerId, month } = totals;
+async function writeFeeInvoice(context, transaction, { sellerId, month }) {
+  const totals = await transaction.require(`monthlyTotals/${sellerId}_${month}`);
   const { operator } = context.config;
   const id = `fee_${sellerId}_${month}`;
   const lines = createFeeLines(withDefaultAmounts(totals));
@@ -75,23 +76,42 @@ async function issueFeeInvoice(context, transaction, totals) {
   });
 }
 
+/** Also a job, which repeats one seller's fee invoice after an error. */
+export async function issueFeeInvoice(context, sellerMonth) {
+  await runSellerTransaction(context, PLATFORM_ISSUER_ID, (transaction) =>
+    writeFeeInvoice(context, transaction, sellerMonth),
+  );
+}
+
+/** One seller's error must not hold up the sellers after them. */
+async function issueFeeInvoiceOrQueueRetry(context, { sellerId, month }) {
+  try {
+    await issueFeeInvoice(context, { sellerId, month });
+  } catch (error) {
+    context.logger.error(`fee invoice of sellerId ${sellerId} for month ${month} failed`, error);
+    await runTransaction(context, (transaction) =>
+      enqueueJob(context, transaction, 'issueFeeInvoice', { sellerId, month }),
+    );
+  }
+}
+
 /** Job: handles one page of sellers for the month `period`. */
 export async function issueFeeInvoices(context, { period, cursor }) {
   const { documents, nextCursor } = await readPage(
     context.db.collection('monthlyTotals').where('month', '==', period),
     { cursor, pageSize: PAGE_SIZE },
   );
-  for (const totals of documents) {
-    await runSellerTransaction(context, PLATFORM_ISSUER_ID, (transaction) =>
-      issueFeeInvoice(context, transaction, totals),
-    );
-  }
+  for (const totals of documents) await issueFeeInvoiceOrQueueRetry(context, totals);
   return nextCursor && { payload: { period, cursor: nextCursor } };
 }
 
-/** Scheduled task. It reads nothing except on one day a month. */
+/** Scheduled task. After an outage, each call starts the oldest month that has had no run. */
 export async function startFeeInvoices(context) {
   const now = context.clock.now();
-  if (now.getUTCDate() !== ISSUE_DAY_UTC) return;
-  await startRunOnce(context, 'issueFeeInvoices', addMonthsToMonth(toLocalMonth(now, 'UTC'), -1));
+  const monthOffset = now.getUTCDate() >= ISSUE_DAY_UTC ? -1 : -2;
+  await startDueRun(context, {
+    jobName: 'issueFeeInvoices',
+    duePeriod: addMonthsToMonth(toLocalMonth(now, 'UTC'), monthOffset),
+    getNextPeriod: (lastMonth) => addMonthsToMonth(lastMonth, 1),
+  });
 }

@@ -1,9 +1,15 @@
 import { ledgerExportSchema } from '../../src/domain/finance.js';
+import { refreshDueBalance } from './balances.js';
 import { exportLedger } from './exportLedger.js';
-import { issueFeeInvoices, startFeeInvoices } from './feeInvoices.js';
+import { issueFeeInvoice, issueFeeInvoices, startFeeInvoices } from './feeInvoices.js';
 import { getInvoicePdf } from './getInvoicePdf.js';
 import { storeInvoicePdf } from './invoiceFiles.js';
-import { createWeeklyPayouts, retryWeeklyPayout, startWeeklyPayouts } from './payouts.js';
+import {
+  createScheduledPayout,
+  createWeeklyPayouts,
+  payRemainingEntries,
+  startWeeklyPayouts,
+} from './payouts.js';
 import { sendPayout } from './sendPayout.js';
 
 export const operations = {
@@ -13,9 +19,12 @@ export const operations = {
 
 export const jobs = {
   createWeeklyPayouts,
-  retryWeeklyPayout,
+  createScheduledPayout,
+  payRemainingEntries,
   sendPayout,
+  refreshDueBalance,
   issueFeeInvoices,
+  issueFeeInvoice,
   storeInvoicePdf,
 };
 

@@ -16,3 +16,18 @@ export function getNextPayoutRunStart(now) {
   const week = getPayoutWeek(now);
   return getPayoutRunStart(now < getPayoutRunStart(week) ? week : addDaysToDate(week, 7));
 }
+
+/**
+ * Returns about `maxCount` of `entries`, whose sum must be positive. The result has a positive sum
+ * and includes every debit, so that no part of a split payout exceeds what is owed.
+ */
+export function selectPayoutEntries(entries, maxCount) {
+  const selectedEntries = [];
+  let selectedCents = 0;
+  for (const entry of [...entries].sort((a, b) => a.netCents - b.netCents)) {
+    if (selectedEntries.length >= maxCount && selectedCents > 0) break;
+    selectedEntries.push(entry);
+    selectedCents += entry.netCents;
+  }
+  return selectedEntries;
+}

@@ -82,10 +82,18 @@ test('starts with a byte order mark', () => {
   expect(createLedgerCsv([], 'de')).toMatch(/^\uFEFFDatum;Art;/);
 });
 
-test.each(['=1+1', '+49 30', '-2+3', '@SUM(A1)', ' =1+1', '=1\n+1'])(
+test.each(['=1+1', '+49 30', '-2+3', '@SUM(A1)', ' =1+1', '=1\n2'])(
   'keeps the title %j from becoming a formula',
   (title) => {
     const { data } = Papa.parse(createLedgerCsv([{ title }], 'en'), { header: true });
     expect(data[0]['Course or room']).toBe(`'${title}`);
   },
 );
+
+test.each([
+  ['en', 'Yoga;=1+1', "Yoga;'=1+1"],
+  ['de', 'Yoga,=1+1', "Yoga,'=1+1"],
+  ['de', 'Yoga\n+1', "Yoga\n'+1"],
+])('escapes a formula that another delimiter would split off (%s, %j)', (language, title, text) => {
+  expect(createLedgerCsv([{ title }], language)).toContain(text);
+});

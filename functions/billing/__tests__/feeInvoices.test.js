@@ -2,6 +2,7 @@ import {
   callOperation,
   createPaidOrder,
   createPublishedCourse,
+  runDueJobs,
   runFeeInvoices,
   runSchedule,
 } from '../../../dev/factories/index.js';
@@ -37,6 +38,30 @@ test("invoices a month's fees, VAT included, on the 2nd of the next month", asyn
       vatCents: 41,
     },
   ]);
+});
+
+test('issues none on the 1st, when the month has not ended in every time zone', async () => {
+  const { context } = await createSale();
+  context.clock.setTime('2027-04-01T23:59:00Z');
+  await runSchedule(context);
+  expect(await listFeeInvoices(context)).toEqual([]);
+});
+
+test('catches up on a month after the schedule missed the 2nd twice', async () => {
+  const { context } = await createSale();
+  await runSchedule(context);
+  context.clock.setTime('2027-05-10T00:00:00Z');
+  await runSchedule(context);
+  await runSchedule(context);
+  expect(await listFeeInvoices(context)).toMatchObject([{ month: '2027-03', totalCents: 255 }]);
+});
+
+test('retries a seller whose fee invoice threw an error in a job of its own', async () => {
+  const { context } = await createSale();
+  const operator = { ...context.config.operator, timeZone: 'Invalid/Zone' };
+  await runFeeInvoices({ ...context, config: { ...context.config, operator } }, '2027-03');
+  await runDueJobs(context);
+  expect(await listFeeInvoices(context)).toMatchObject([{ number: '2027-0001' }]);
 });
 
 test('issues one fee invoice when the job runs twice', async () => {

@@ -14,7 +14,13 @@ import {
   readDocument,
 } from '../../../test/support/createTestContext.js';
 import { refundOrderItems } from '../../orders/refundOrderItems.js';
-import { createWeeklyPayouts, payDueBalance, SELLER_PAGE_SIZE } from '../payouts.js';
+import {
+  createWeeklyPayouts,
+  MAX_PAYOUT_ENTRIES,
+  payDueBalance,
+  SELLER_PAGE_SIZE,
+} from '../payouts.js';
+import { sendPayout } from '../sendPayout.js';
 
 const FIRST_MONDAY = '2027-03-08T06:00:00Z';
 const SECOND_MONDAY = '2027-03-15T06:00:00Z';
@@ -81,7 +87,7 @@ describe('the weekly run', () => {
     );
   });
 
-  test.each(['2027-03-07T12:00:00Z', '2027-03-08T05:59:00Z', '2027-03-09T06:00:00Z'])(
+  test.each(['2027-03-07T12:00:00Z', '2027-03-08T05:59:00Z'])(
     'does not start at %s',
     async (instant) => {
       const { context } = await createSale();
@@ -89,6 +95,22 @@ describe('the weekly run', () => {
       expect(await listPayoutAmounts(context)).toEqual([]);
     },
   );
+
+  test('catches up after the schedule missed the whole Monday', async () => {
+    const { context, sellerId } = await createSale();
+    await runScheduleAt(context, '2027-03-07T12:00:00Z');
+    await runScheduleAt(context, '2027-03-10T09:00:00Z');
+    expect(await listDocuments(context, 'payouts')).toMatchObject([
+      { id: `${sellerId}_2027-03-08`, amountCents: 1745, date: '2027-03-10' },
+    ]);
+  });
+
+  test('leaves what became due after Monday out of a late run', async () => {
+    const { context, course } = await createSale();
+    await createPaidOrder(context, { course, sessions: [course.sessions[1]], quantity: 2 });
+    await runScheduleAt(context, '2027-03-14T12:00:00Z');
+    expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
 
   test('leaves out earnings that are not yet available', async () => {
     const { context, course } = await createSale();
@@ -119,6 +141,18 @@ describe('the weekly run', () => {
     await batch.commit();
     await runScheduleAt(context, FIRST_MONDAY);
     expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+
+  test('splits more entries than one transaction holds into two payouts', async () => {
+    const { context } = await createSale();
+    const [{ id, ...sale }] = await listDocuments(context, 'ledgerEntries');
+    const batch = context.db.batch();
+    for (let index = 0; index < MAX_PAYOUT_ENTRIES; index += 1) {
+      batch.set(context.db.doc(`ledgerEntries/${id}_${index}`), sale);
+    }
+    await batch.commit();
+    await runScheduleAt(context, FIRST_MONDAY);
+    expect(await listPayoutAmounts(context)).toEqual([1_745_000, 1745]);
   });
 
   test('retries a seller whose payout threw an error in a job of its own', async () => {
@@ -155,6 +189,14 @@ describe('a refund after the payout', () => {
     await runScheduleAt(context, SECOND_MONDAY);
     expect(await readDocument(context, `balances/${sellerId}`)).toMatchObject({ dueCents: -1745 });
     expect(await listPayoutAmounts(context)).toEqual([1745]);
+  });
+
+  test('shows as a negative due balance before the next run', async () => {
+    const { context, order, sellerId } = await createSale();
+    await runScheduleAt(context, FIRST_MONDAY);
+    await refundOrder(context, order);
+    await runDueJobs(context);
+    expect(await readDocument(context, `balances/${sellerId}`)).toMatchObject({ dueCents: -1745 });
   });
 
   test('is offset against the next payout', async () => {
@@ -205,6 +247,19 @@ describe('a gateway fault', () => {
     expect(await readBalanceCents(context)).toBe(0);
   });
 
+  test('credits a paid payout back when the bank returns it', async () => {
+    const { context, sellerId } = await createSale();
+    await runScheduleAt(context, FIRST_MONDAY);
+    const paymentGateway = {
+      getPayout: ({ payoutId }) => ({ id: payoutId, status: 'failed', failureReason: 'returned' }),
+    };
+    await sendPayout({ ...context, paymentGateway }, { payoutId: `${sellerId}_2027-03-08` });
+    expect(await listDocuments(context, 'payouts')).toMatchObject([
+      { status: 'failed', failureReason: 'returned' },
+    ]);
+    expect(await readBalanceCents(context)).toBe(1745);
+  });
+
   test('keeps a payout pending after a timeout', async () => {
     const { context } = await createSale();
     context.paymentGateway.scheduleTimeout('createPayout', 'after');
@@ -253,9 +308,16 @@ describe('payDueBalance', () => {
     expect(await payDueBalance(context, sellerId)).toBeNull();
   });
 
+  test('pays a seller whose user document is deleted', async () => {
+    const { context, sellerId } = await createSale();
+    await context.db.doc(`users/${sellerId}`).delete();
+    context.clock.setTime(FIRST_MONDAY);
+    expect(await payDueBalance(context, sellerId)).toMatchObject({ amountCents: 1745 });
+  });
+
   test('rejects a seller who is not verified', async () => {
     const { context, sellerId } = await createSale();
-    await context.db.doc(`users/${sellerId}`).update({ verificationStatus: 'suspended' });
+    await context.db.doc(`verifications/${sellerId}`).update({ status: 'suspended' });
     await expect(payDueBalance(context, sellerId)).rejects.toMatchObject({ code: 'not-verified' });
   });
 });

@@ -1,4 +1,4 @@
-import { getNextPayoutRunStart } from '../payouts.js';
+import { getNextPayoutRunStart, selectPayoutEntries } from '../payouts.js';
 
 test.each([
   ['2027-03-07T23:30:00Z', '2027-03-08T06:00:00Z'],
@@ -7,4 +7,23 @@ test.each([
   ['2027-12-31T12:00:00Z', '2028-01-03T06:00:00Z'],
 ])('the next payout run after %s starts at %s', (now, expectedStart) => {
   expect(getNextPayoutRunStart(new Date(now))).toEqual(new Date(expectedStart));
+});
+
+test.each([
+  [
+    [500, 300],
+    [300, 500],
+  ],
+  [
+    [500, 300, -100],
+    [-100, 300],
+  ],
+  [
+    [500, 300, -300, 900],
+    [-300, 300, 500],
+  ],
+])('of the amounts %j, a payout of 2 entries takes %j', (amounts, expectedAmounts) => {
+  const entries = amounts.map((netCents) => ({ netCents }));
+
+  expect(selectPayoutEntries(entries, 2).map(({ netCents }) => netCents)).toEqual(expectedAmounts);
 });
