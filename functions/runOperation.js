@@ -1,3 +1,4 @@
+import { assertNotDeleted, getAccountDeletionPath } from '../src/domain/accountDeletion.js';
 import { OperationError } from '../src/domain/errors.js';
 import { describeIssue } from '../src/domain/fields.js';
 import { assertAccess } from './access.js';
@@ -23,6 +24,10 @@ export async function runOperation(context, operation, { input, caller }) {
   const userId = caller?.uid ?? null;
   const needsProfile = userId !== null && operation.access !== 'guest';
   const user = needsProfile ? await readDocument(context, `users/${userId}`) : null;
+  // An ID token stays valid for up to an hour after its account is deleted.
+  if (needsProfile && !user) {
+    assertNotDeleted(await readDocument(context, getAccountDeletionPath(userId)));
+  }
   assertAccess(operation.access, { userId, user });
   return operation.handler(
     { ...context, userId, user, token: caller?.token ?? null },

@@ -1,3 +1,4 @@
+import { assertNotDeleted, getAccountDeletionPath } from '../../src/domain/accountDeletion.js';
 import { SELLER_ROLES } from '../../src/domain/profile.js';
 import { runTransaction } from '../firestore/transactions.js';
 import { readOwnedPhotos } from '../media/readOwnedPhotos.js';
@@ -30,6 +31,7 @@ export async function saveProfile(context, { displayName, city, photoId, roles, 
       `users/${userId}`,
       `publicProfiles/${userId}`,
     ]);
+    if (!storedUser) assertNotDeleted(await transaction.get(getAccountDeletionPath(userId)));
     const user = storedUser ?? createUserDefaults(context);
     const operatorGrantedRoles = user.roles.filter((role) => !SELLER_ROLES.includes(role));
     transaction.set(`users/${userId}`, {

@@ -16,8 +16,15 @@ function getSubject(order) {
     : { type: 'course', id: order.courseId, title: order.title };
 }
 
+/** A deleted seller has no verification; the order's invoice holds the same time zone. */
+async function readSellerTimeZone(transaction, order) {
+  const verification = await transaction.get(`verifications/${order.sellerId}`);
+  if (verification) return verification.timeZone;
+  return (await transaction.require(`invoices/${order.id}`)).issuer.timeZone;
+}
+
 async function createEntryFields({ clock }, transaction, order) {
-  const { timeZone } = await transaction.require(`verifications/${order.sellerId}`);
+  const timeZone = await readSellerTimeZone(transaction, order);
   return {
     sellerId: order.sellerId,
     orderId: order.id,

@@ -3,14 +3,17 @@ import { createQrToken } from '../../functions/orders/qrTokens.js';
 import { listDocuments } from '../support/createTestContext.js';
 
 async function createActors(context) {
-  const createSeller = () =>
-    factories.createVerifiedLeader(context, { roles: ['leader', 'provider'] });
+  const token = { auth_time: context.clock.now().getTime() / 1000 };
+  const createSeller = async () => ({
+    ...(await factories.createVerifiedLeader(context, { roles: ['leader', 'provider'] })),
+    token,
+  });
   return {
     guest: null,
     stranger: await createSeller(),
     owner: await createSeller(),
     counterparty: await createSeller(),
-    admin: await factories.createAdmin(context),
+    admin: { ...(await factories.createAdmin(context)), token },
   };
 }
 

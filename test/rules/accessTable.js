@@ -55,6 +55,7 @@ export const SUPPORTING_DOCUMENTS = {
 
 /** "collection" or "collection (variant)" -> `{ id, data, timeField, allowed: { action: actors } }`. */
 export const ACCESS_TABLE = {
+  accountDeletions: SERVER_ONLY,
   auditLog: ADMIN_ONLY,
   balances: { ...OWN_ACCOUNT, data: { dueCents: -55 } },
   billingRuns: SERVER_ONLY,

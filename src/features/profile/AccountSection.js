@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Presentation from 'lucide-react-native/icons/presentation';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -34,6 +35,11 @@ export function AccountSection() {
         />
       )}
       <LanguageRow />
+      <ListRow
+        icon={BellRing}
+        title={t('account:preferences.title')}
+        onPress={() => router.push('/notification-settings')}
+      />
       <ListRow
         icon={UserX}
         title={t('links.blockedUsers')}

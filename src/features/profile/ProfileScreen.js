@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../api/index.js';
 import { EmptyState, Screen } from '../../components/index.js';
+import { DataSection } from '../account/index.js';
 import { EmailVerificationNotice, RequireAccount } from '../auth/index.js';
 import { AboutSection } from './AboutSection.js';
 import { AccountSection } from './AccountSection.js';
@@ -38,6 +39,7 @@ export function ProfileScreen() {
         <EmailVerificationNotice />
         <ActivitySection />
         <AccountSection />
+        <DataSection />
         <AboutSection />
         <SignOutButton />
       </Screen>

@@ -1,0 +1,42 @@
+import { getAccountDeletionPath, isSignInRecent } from '../../../src/domain/accountDeletion.js';
+import { OperationError } from '../../../src/domain/errors.js';
+import { runSellerTransaction } from '../../firestore/transactions.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { getFinalPassTime } from './eraseAccount.js';
+import { previewAccountDeletion } from './previewAccountDeletion.js';
+import { postponeEarnings } from './unpaidEntries.js';
+
+/**
+ * Deletes the profile at once, because every operation, sale and client write depends on it. The job
+ * `eraseAccount` does the rest.
+ */
+export async function deleteAccount(context) {
+  const { userId, user, token, clock } = context;
+  if (!isSignInRecent(token.auth_time, clock.now())) {
+    throw new OperationError(
+      'reauthentication-required',
+      `auth_time ${token.auth_time} of userId ${userId} is not recent`,
+    );
+  }
+  const { blocker, finalBalanceCents } = await previewAccountDeletion(context);
+  if (blocker) {
+    throw new OperationError(
+      blocker,
+      `userId ${userId} has finalBalanceCents ${finalBalanceCents}`,
+      { amountCents: Math.abs(finalBalanceCents) },
+    );
+  }
+
+  await runSellerTransaction(context, userId, async (transaction) => {
+    const path = getAccountDeletionPath(userId);
+    if (await transaction.get(path)) return;
+    transaction.set(path, { language: user.language, requestedAt: clock.now(), completedAt: null });
+    transaction.delete(`users/${userId}`);
+    transaction.delete(`publicProfiles/${userId}`);
+    await postponeEarnings(context, transaction, {
+      sellerId: userId,
+      availableAt: getFinalPassTime(context),
+    });
+    enqueueJob(context, transaction, 'eraseAccount', { userId });
+  });
+}

@@ -1,0 +1,109 @@
+import { canCancelTicket } from '../../../src/domain/deadlines.js';
+import { isOrderOpen } from '../../../src/domain/orders.js';
+import { canReturnPass } from '../../../src/domain/passes.js';
+import {
+  calculateRentRefund,
+  getBookingRole,
+  listCancellableItems,
+} from '../../../src/domain/roomBookings.js';
+import { cancelCourse } from '../../courses/cancelSessions.js';
+import { runSellerTransaction } from '../../firestore/transactions.js';
+import { cancelTicket, returnPass } from '../../orders/buyerActions.js';
+import { failOrder } from '../../orders/failOrder.js';
+import { cancelRoomBookings } from '../../rooms/cancelBookings.js';
+import { leaveWaitlist } from '../../waitlist/leaveWaitlist.js';
+
+function closeOrder(context, { id: orderId, sellerId }, failureReason) {
+  return runSellerTransaction(context, sellerId, (transaction) =>
+    failOrder(context, transaction, { orderId, failureReason }),
+  );
+}
+
+async function withdrawPurchase(context, order) {
+  if (isOrderOpen(order)) await closeOrder(context, order, 'withdrawn');
+  // A late payment reopens an expired order, and is refunded for any other failureReason.
+  if (order.failureReason === 'expired') {
+    await context.db.doc(`orders/${order.id}`).update({ failureReason: 'withdrawn' });
+  }
+}
+
+async function declineSale(context, order) {
+  if (!isOrderOpen(order)) return;
+  await closeOrder(context, order, order.type === 'room' ? 'declined' : 'seller-unavailable');
+}
+
+async function refundTicket(context, ticket) {
+  if (!canCancelTicket(ticket, context.clock.now())) return;
+  await cancelTicket(context, { ticketId: ticket.id });
+}
+
+async function refundPass(context, passPurchase) {
+  if (!canReturnPass(passPurchase, context.clock.now())) return;
+  await returnPass(context, { passPurchaseId: passPurchase.id });
+}
+
+async function cancelUpcomingBookings(context, order) {
+  const cancelledAt = context.clock.now();
+  const items = listCancellableItems(order, cancelledAt);
+  if (items.length === 0) return;
+  const cancelledBy = getBookingRole(order, context.userId);
+  await cancelRoomBookings(context, {
+    orderId: order.id,
+    bookingIds: items.map(({ id }) => id),
+    expectedRefundCents: calculateRentRefund(items, { cancelledBy, cancelledAt }),
+  });
+}
+
+/**
+ * These steps call the handlers that the user could have called, so the usual deadlines and fees
+ * apply. Tickets precede passes, because a pass can be returned only with all its visits.
+ */
+export const SETTLEMENT_STEPS = {
+  withdrawPurchases: {
+    collectionName: 'orders',
+    userField: 'userId',
+    filters: { paidAt: null },
+    processDocument: withdrawPurchase,
+  },
+  declineSales: {
+    collectionName: 'orders',
+    userField: 'sellerId',
+    filters: { paidAt: null },
+    processDocument: declineSale,
+  },
+  cancelCourses: {
+    collectionName: 'courses',
+    userField: 'leaderId',
+    filters: { status: 'published' },
+    processDocument: (context, course) => cancelCourse(context, { courseId: course.id }),
+  },
+  leaveWaitlists: {
+    collectionName: 'waitlistEntries',
+    userField: 'userId',
+    processDocument: leaveWaitlist,
+  },
+  refundTickets: {
+    collectionName: 'tickets',
+    userField: 'holderId',
+    filters: { status: 'valid', checkIn: 'none' },
+    processDocument: refundTicket,
+  },
+  refundPasses: {
+    collectionName: 'passPurchases',
+    userField: 'userId',
+    filters: { status: 'active' },
+    processDocument: refundPass,
+  },
+  cancelRentedRooms: {
+    collectionName: 'orders',
+    userField: 'userId',
+    filters: { type: 'room', status: 'paid' },
+    processDocument: cancelUpcomingBookings,
+  },
+  cancelRentedOutRooms: {
+    collectionName: 'orders',
+    userField: 'sellerId',
+    filters: { type: 'room', status: 'paid' },
+    processDocument: cancelUpcomingBookings,
+  },
+};

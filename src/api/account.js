@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { EmailAuthProvider, OAuthProvider, reauthenticateWithCredential } from 'firebase/auth';
+
+import { OperationError } from '../domain/errors.js';
+import { callOperation } from './callOperation.js';
+import { queryKeys } from './queryKeys.js';
+import { runRequest } from './runRequest.js';
+import { useSession } from './session/SessionProvider.js';
+import { useFirebase } from './useFirebase.js';
+
+const AUTH_TIMEOUT_MS = 20_000;
+const WRONG_PASSWORD = { code: 'wrong-password', field: 'password' };
+
+const ERRORS_BY_AUTH_CODE = {
+  'auth/invalid-credential': WRONG_PASSWORD,
+  'auth/wrong-password': WRONG_PASSWORD,
+  'auth/user-mismatch': { code: 'wrong-apple-account' },
+  'auth/too-many-requests': { code: 'rate-limited' },
+};
+
+/** Returns all pages of the export as `{ account, ...sections }`. */
+export async function fetchAccountData(functions) {
+  const data = {};
+  let cursor = null;
+  do {
+    const page = await callOperation(functions, 'exportAccountData', { cursor });
+    data.account ??= page.account;
+    for (const [name, documents] of Object.entries(page.sections)) {
+      (data[name] ??= []).push(...documents);
+    }
+    cursor = page.nextCursor;
+  } while (cursor);
+  return data;
+}
+
+/** Never cached, because the user confirms these exact consequences. */
+export function useDeletionPreview() {
+  const { functions } = useFirebase();
+  const { userId } = useSession();
+  return useQuery({
+    queryKey: queryKeys.orders('deletionPreview', userId),
+    queryFn: () => callOperation(functions, 'previewAccountDeletion'),
+    gcTime: 0,
+    staleTime: 0,
+  });
+}
+
+function throwAuthError(error) {
+  if (!ERRORS_BY_AUTH_CODE[error.code]) throw error;
+  const { code, ...details } = ERRORS_BY_AUTH_CODE[error.code];
+  throw new OperationError(code, error.message, details);
+}
+
+function reauthenticate(auth, credential) {
+  return runRequest(
+    () => reauthenticateWithCredential(auth.currentUser, credential).catch(throwAuthError),
+    { timeoutMs: AUTH_TIMEOUT_MS },
+  );
+}
+
+export function reauthenticateWithPassword(auth, password) {
+  return reauthenticate(auth, EmailAuthProvider.credential(auth.currentUser.email, password));
+}
+
+export function reauthenticateWithAppleToken(auth, { idToken, rawNonce }) {
+  return reauthenticate(auth, new OAuthProvider('apple.com').credential({ idToken, rawNonce }));
+}

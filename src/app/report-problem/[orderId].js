@@ -1,0 +1,1 @@
+export { ReportProblemScreen as default } from '../../features/account/index.js';
