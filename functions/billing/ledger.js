@@ -1,6 +1,7 @@
 import { toLocalMonth } from '../../src/domain/dates.js';
 import { getEarningsAvailableAt, getPassReturnDeadline } from '../../src/domain/deadlines.js';
 import { sumCents } from '../../src/domain/money.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { addToMonthlyTotals } from './monthlyTotals.js';
 
 // In a sale and a refund, netCents = grossCents - feeCents - processingCents. A refund has negative
@@ -108,6 +109,9 @@ export async function recordRefund(context, transaction, { order, refundId, line
   );
   entries.forEach((entry) => transaction.set(`ledgerEntries/${refundId}_${entry.itemId}`, entry));
   addEntriesToTotals(transaction, order, entries);
+  if (sales.some(({ payoutId }) => payoutId !== null)) {
+    enqueueJob(context, transaction, 'refreshDueBalance', { sellerId: order.sellerId });
+  }
 }
 
 /** Makes the earnings of `ticketIds` follow the end of `session`. A free ticket has no entry. */
