@@ -22,15 +22,6 @@ const ADMIN_SCENARIOS = [
     },
   },
   {
-    name: 'invoice',
-    path: '/failures',
-    isRowOpen: true,
-    async steps({ page }) {
-      await openRefundedOrder({ page });
-      await page.locator('.timeline button').first().click();
-    },
-  },
-  {
     name: 'chargeback',
     path: '/disputes',
     async steps({ page }) {
