@@ -11,6 +11,7 @@ export class BufferedTransaction {
   #storedDocuments = new Map();
   #writes = new Map();
   #merges = [];
+  #isInSavepoint = false;
 
   constructor(db, transaction) {
     this.#db = db;
@@ -42,6 +43,7 @@ export class BufferedTransaction {
 
   /** The query matches the stored state. Its results include this transaction's buffered writes. */
   async query(query) {
+    if (this.#isInSavepoint) throw new Error('a query would miss the writes before the savepoint');
     const { docs } = await this.#transaction.get(query);
     docs.forEach((snapshot) => this.#store(snapshot));
     return docs.map((snapshot) => this.#getCurrentDocument(snapshot.ref.path)).filter(Boolean);
@@ -67,6 +69,22 @@ export class BufferedTransaction {
   /** Merges `data`, which may hold FieldValue transforms. Reads do not reflect a merge. */
   merge(path, data) {
     this.#merges.push({ path, data });
+  }
+
+  /** Runs `callback(this)`, and discards its writes if it throws. `callback` must not query. */
+  async runWithSavepoint(callback) {
+    const writes = new Map(this.#writes);
+    const merges = [...this.#merges];
+    this.#isInSavepoint = true;
+    try {
+      return await callback(this);
+    } catch (error) {
+      this.#writes = writes;
+      this.#merges = merges;
+      throw error;
+    } finally {
+      this.#isInSavepoint = false;
+    }
   }
 
   flush() {

@@ -1,13 +1,13 @@
 import { OperationError } from '../../src/domain/errors.js';
 import { readDocument } from '../firestore/documents.js';
 import { deriveId } from '../firestore/ids.js';
-import { runSellerTransaction } from '../firestore/transactions.js';
 import { getRateLimitPath, incrementHourlyCounter } from '../rateLimit.js';
 import { buildOrder } from './buildOrder.js';
 import { expireOverdueOrders } from './expireOrders.js';
 import { releaseOrder } from './failOrder.js';
 import { markOrderPaid } from './markOrderPaid.js';
 import { products } from './products/index.js';
+import { runOrderTransaction } from './runOrderTransaction.js';
 import { settleOrder } from './settleOrder.js';
 
 // The refusals that an expired hold of another buyer can cause.
@@ -22,14 +22,10 @@ async function releaseReplacedOrder(context, transaction, request) {
 
 async function holdOrder(context, transaction, request) {
   const product = products[request.type];
-  const [existingOrder, seller] = await transaction.getAll([
-    `orders/${request.orderId}`,
-    `users/${request.sellerId}`,
-    getRateLimitPath(context, 'orders'),
-    ...(request.preloadPaths ?? []),
-  ]);
+  const existingOrder = await transaction.get(`orders/${request.orderId}`);
   if (existingOrder) return existingOrder;
   await incrementHourlyCounter(context, transaction, 'orders');
+  const seller = await transaction.get(`users/${request.sellerId}`);
   if (seller?.verificationStatus !== 'verified') {
     throw new OperationError('seller-unavailable', `sellerId ${request.sellerId} is not verified`);
   }
@@ -50,9 +46,15 @@ async function holdOrder(context, transaction, request) {
 
 async function placeOrder(context, input) {
   const request = await products[input.type].prepareRequest(context, input);
-  return runSellerTransaction(context, request.sellerId, (transaction) =>
-    holdOrder(context, transaction, request),
-  );
+  return runOrderTransaction(context, request, {
+    paths: [
+      `orders/${request.orderId}`,
+      `users/${request.sellerId}`,
+      getRateLimitPath(context, 'orders'),
+      ...(request.preloadPaths ?? []),
+    ],
+    callback: (transaction) => holdOrder(context, transaction, request),
+  });
 }
 
 async function findSellerId(context, { courseId, roomId }) {

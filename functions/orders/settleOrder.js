@@ -9,6 +9,7 @@ import { failOrder } from './failOrder.js';
 import { markOrderPaid } from './markOrderPaid.js';
 import { products } from './products/index.js';
 import { queueRefund } from './queueRefund.js';
+import { runOrderTransaction } from './runOrderTransaction.js';
 
 /** The money of a settled order is accounted for: as a sale, or as the refund of a late payment. */
 function isSettled(order) {
@@ -27,9 +28,10 @@ function listSettlementPaths({ clock }, order) {
   ];
 }
 
-async function acceptPayment(context, transaction, storedOrder, payment) {
-  const [order, seller] = await transaction.getAll(listSettlementPaths(context, storedOrder));
+async function acceptPayment(context, transaction, orderId, payment) {
+  const order = await transaction.require(`orders/${orderId}`);
   if (isSettled(order)) return order;
+  const seller = await transaction.get(`users/${order.sellerId}`);
   if (!seller)
     throw new OperationError('seller-unavailable', `sellerId ${order.sellerId} is deleted`);
   if (order.status === 'failed') {
@@ -74,12 +76,12 @@ async function authorizeOrder(context, transaction, orderId) {
 }
 
 /** Runs `accept`; if the product refuses the order, runs `refuse(transaction, errorCode)` instead. */
-async function acceptOrRefuse(context, sellerId, { accept, refuse }) {
+async function acceptOrRefuse(context, order, { paths = [], accept, refuse }) {
   try {
-    return await runSellerTransaction(context, sellerId, accept);
+    return await runOrderTransaction(context, order, { paths, callback: accept });
   } catch (error) {
     if (!(error instanceof OperationError) || error.code === 'contention') throw error;
-    return runSellerTransaction(context, sellerId, (transaction) =>
+    return runSellerTransaction(context, order.sellerId, (transaction) =>
       refuse(transaction, error.code),
     );
   }
@@ -97,14 +99,15 @@ export async function settleOrder(context, orderId) {
     failOrder(context, transaction, { orderId, failureReason });
 
   if (payment.status === 'succeeded') {
-    return acceptOrRefuse(context, order.sellerId, {
-      accept: (transaction) => acceptPayment(context, transaction, order, payment),
+    return acceptOrRefuse(context, order, {
+      paths: listSettlementPaths(context, order),
+      accept: (transaction) => acceptPayment(context, transaction, orderId, payment),
       refuse: (transaction, failureReason) =>
         returnPayment(context, transaction, { orderId, failureReason, payment }),
     });
   }
   if (payment.status === 'authorized') {
-    return acceptOrRefuse(context, order.sellerId, {
+    return acceptOrRefuse(context, order, {
       accept: (transaction) => authorizeOrder(context, transaction, orderId),
       refuse: refuseOrder,
     });

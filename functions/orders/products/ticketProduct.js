@@ -138,6 +138,8 @@ async function fulfillOrder(context, transaction, order) {
 }
 
 export const ticketProduct = {
+  // Holding and fulfilling run no query, so concurrent orders can share a transaction.
+  isBatchable: true,
   prepareRequest,
   findReplacedOrderId,
   priceOrder,
