@@ -20,7 +20,7 @@ export function PassCheckout({ cart: { passId }, course, onComplete }) {
     attemptKey: `pass/${passId}`,
     onSuccess() {
       showToast(t('pass.purchased'));
-      onComplete('/tickets');
+      onComplete('/tickets?tab=passes');
     },
   });
 

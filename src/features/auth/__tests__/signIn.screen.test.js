@@ -88,6 +88,14 @@ describe('sign-in', () => {
 });
 
 describe('new account', () => {
+  test('names an email without a top-level domain at its field', async () => {
+    await renderApp({ path: '/create-account' });
+
+    await submitCredentials({ email: 'lena@example', password: 'eight-chars' }, 'Create account');
+
+    expect(await screen.findByText(/Enter an email address like/)).toBeOnTheScreen();
+  });
+
   test('rejects an email that already has an account', async () => {
     const user = await backend.createUser();
     await renderApp({ path: '/create-account' });

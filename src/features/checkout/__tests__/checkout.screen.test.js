@@ -14,6 +14,7 @@ import {
   screen,
   userEvent,
   waitFor,
+  waitUntil,
 } from '../../../../test/support/screen/index.js';
 
 async function payWithDeclinedCard(total) {
@@ -81,6 +82,20 @@ describe('payment', () => {
     expect(await waitForTicket()).toMatchObject({ sessionId: course.sessions[1].id });
   });
 
+  test('presents no payment sheet after the buyer went back', async () => {
+    const app = await openCheckout(await backend.createPublishedCourse());
+    const payButton = await findEnabledButton('Book and pay €20.00');
+
+    fireEvent.press(payButton);
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await waitUntil(async () => (await backend.listDocuments('orders'))[0]?.paymentRef);
+    await pressButton('Book');
+    await payTotal('€20.00');
+
+    await waitForTicket();
+    expect(app.services.paymentSheet.requests).toHaveLength(1);
+  });
+
   test('is blocked while offline', async () => {
     const app = await openCheckout(await backend.createPublishedCourse());
 
@@ -107,6 +122,18 @@ describe('payment', () => {
       city: 'Berlin',
     });
   });
+});
+
+test('joins the waitlist for more seats than are left', async () => {
+  const course = await backend.createPublishedCourse({ capacity: 2 });
+  await backend.createPaidOrder({ course });
+  await openCheckout(course);
+
+  await pressButton('Need more? Join the waitlist');
+  await userEvent.press(await screen.findByLabelText('Join waitlist'));
+
+  await screen.findByText(/number 1/i);
+  expect(await backend.listDocuments('waitlistEntries')).toMatchObject([{ quantity: 2 }]);
 });
 
 describe('discount codes', () => {
@@ -154,6 +181,7 @@ describe('passes', () => {
     await payTotal('€150.00');
 
     await waitFor(() => expect(screen).toHavePathname('/tickets'));
+    expect(screen).toHaveSearchParams({ tab: 'passes' });
     expect(await backend.listDocuments('passPurchases')).toMatchObject([{ visitsLeft: 10 }]);
   });
 
