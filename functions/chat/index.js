@@ -4,6 +4,7 @@ import { broadcastSchema } from '../../src/domain/chat.js';
 import { idSchema } from '../../src/domain/fields.js';
 import { distributeMessage, handleMessageCreated } from './distributeMessage.js';
 import { openDirectChat } from './openDirectChat.js';
+import { refreshCourseChatHeaders, refreshDirectChatHeaders } from './refreshChatHeaders.js';
 import { refreshMessagePreviews } from './refreshMessagePreviews.js';
 import { sendBroadcast } from './sendBroadcast.js';
 import { joinCourseChat, syncCourseMembership } from './syncCourseMembership.js';
@@ -26,7 +27,13 @@ export const operations = {
   },
 };
 
-export const jobs = { distributeMessage, refreshMessagePreviews, syncCourseMembership };
+export const jobs = {
+  distributeMessage,
+  refreshCourseChatHeaders,
+  refreshDirectChatHeaders,
+  refreshMessagePreviews,
+  syncCourseMembership,
+};
 
 export const documentTriggers = {
   onMessageCreated: { document: 'messages/{messageId}', handler: handleMessageCreated },

@@ -9,6 +9,7 @@ function createNotification(message, entry) {
     // The messages of one broadcast share broadcastId, so a member of two courses is notified once.
     id: deriveId('message', message.broadcastId ?? message.id, entry.userId),
     userId: entry.userId,
+    messageId: message.id,
     type: message.isBroadcast ? 'broadcast' : `${entry.type}-message`,
     params: {
       senderName: message.senderName,

@@ -4,6 +4,7 @@ import { reasonSchema } from '../../src/domain/disputes.js';
 import { idSchema } from '../../src/domain/fields.js';
 import { reportSchema } from '../../src/domain/reports.js';
 import { createReport } from './createReport.js';
+import { deleteMessageNotifications } from './deleteMessageNotifications.js';
 import { deleteUnusedPhotos } from './deleteUnusedPhotos.js';
 import { resolveReport } from './resolveReport.js';
 
@@ -16,4 +17,4 @@ export const operations = {
   },
 };
 
-export const jobs = { deleteUnusedPhotos };
+export const jobs = { deleteMessageNotifications, deleteUnusedPhotos };

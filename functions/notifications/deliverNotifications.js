@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { readDocuments } from '../firestore/documents.js';
 import { runTransaction } from '../firestore/transactions.js';
 import { enqueueNotification } from './enqueueNotification.js';
@@ -23,19 +25,25 @@ async function readPendingDeliveries(context, notifications) {
     .filter(({ recipient, storedNotification }) => recipient && !storedNotification?.isPushed);
 }
 
-async function storeAndPush(context, { notification, recipient, storedNotification }) {
-  const { id, ...data } = notification;
-  const reference = context.db.doc(`notifications/${id}`);
-  if (!storedNotification) {
-    await reference.set({
-      ...data,
-      isRead: false,
-      isPushed: false,
-      createdAt: context.clock.now(),
-    });
+/** Returns false if a concurrent delivery has stored the notification, and therefore pushes it. */
+async function storeNotification({ db, clock }, { id, ...data }) {
+  try {
+    await db
+      .doc(`notifications/${id}`)
+      .create({ ...data, isRead: false, isPushed: false, createdAt: clock.now() });
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
+    throw error;
   }
+}
+
+async function storeAndPush(context, { notification, recipient, storedNotification }) {
+  const shouldPush =
+    storedNotification !== null || (await storeNotification(context, notification));
+  if (!shouldPush) return;
   await sendPush(context, recipient, notification);
-  await reference.update({ isPushed: true });
+  await context.db.doc(`notifications/${notification.id}`).update({ isPushed: true });
 }
 
 /** The job for one notification. It throws on a failure, so that the job runner retries it. */

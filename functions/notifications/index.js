@@ -4,9 +4,11 @@ import { createTextSchema, idSchema } from '../../src/domain/fields.js';
 import { notificationPreferencesSchema } from '../../src/domain/notifications.js';
 import { sendNotification } from './deliverNotifications.js';
 import { markAllNotificationsRead, markNotificationRead } from './markRead.js';
-import { saveNotificationPreferences, savePushToken } from './settings.js';
+import { removePushToken, saveNotificationPreferences, savePushToken } from './settings.js';
 
 const MAX_PUSH_TOKEN_LENGTH = 1024;
+
+const pushTokenSchema = z.object({ pushToken: createTextSchema(MAX_PUSH_TOKEN_LENGTH) });
 
 export const operations = {
   markNotificationRead: {
@@ -24,11 +26,8 @@ export const operations = {
     access: 'user',
     handler: saveNotificationPreferences,
   },
-  savePushToken: {
-    inputSchema: z.object({ pushToken: createTextSchema(MAX_PUSH_TOKEN_LENGTH) }),
-    access: 'user',
-    handler: savePushToken,
-  },
+  savePushToken: { inputSchema: pushTokenSchema, access: 'user', handler: savePushToken },
+  removePushToken: { inputSchema: pushTokenSchema, access: 'guest', handler: removePushToken },
 };
 
 export const jobs = { sendNotification };

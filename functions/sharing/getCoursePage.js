@@ -34,7 +34,7 @@ function readUpcomingSessions({ db, clock }, courseId) {
 async function createPage(context, { courseId, language }) {
   const isValidId = idSchema.safeParse(courseId).success;
   const course = isValidId ? await readDocument(context, `courses/${courseId}`) : null;
-  if (course?.status === 'cancelled') {
+  if (course?.status === 'cancelled' && !course.isRemoved) {
     const body = renderUnavailablePage({
       language,
       reason: 'cancelled',
@@ -42,7 +42,7 @@ async function createPage(context, { courseId, language }) {
     });
     return { statusCode: 410, body };
   }
-  // A draft gets the page of an unknown id, which reveals neither its title nor its existence.
+  // A draft or a removed course gets the page of an unknown id, which reveals nothing about it.
   if (course?.status !== 'published') {
     return { statusCode: 404, body: renderUnavailablePage({ language, reason: 'unknown' }) };
   }

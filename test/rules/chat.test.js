@@ -131,6 +131,10 @@ describe('writing messages', () => {
   test('allows a body of 2000 characters', () =>
     assertSucceeds(writeMessage('member', { body: 'ü'.repeat(2000) })));
 
+  // The composer counts UTF-16 code units, of which an emoji has two.
+  test('allows a body of 1000 emoji', () =>
+    assertSucceeds(writeMessage('member', { body: '😀'.repeat(1000) })));
+
   test.each([
     ['another senderId', { senderId: 'member', senderName: 'Name of member' }],
     ['another senderName', { senderName: 'Name of member' }],

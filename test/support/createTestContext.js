@@ -2,13 +2,37 @@ import { createEmulatorContext } from '../../dev/createEmulatorContext.js';
 import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
 import { createMemoryStore } from '../../dev/fakes/stores.js';
 import { readQuery } from '../../functions/firestore/documents.js';
+import { getI18n } from '../../functions/i18n.js';
+import { LANGUAGES } from '../../src/i18n/createI18n.js';
 import { createTestProjectId } from './createTestProjectId.js';
 
 export { readDocument } from '../../functions/firestore/documents.js';
 
 const openContexts = [];
+const untranslatedPushes = [];
 
 afterAll(() => Promise.all(openContexts.splice(0).map(({ db }) => db.terminate())));
+
+// Throwing in send() would not fail the test, because the job runner catches the error.
+afterEach(() => {
+  const payloads = untranslatedPushes.splice(0);
+  if (payloads.length === 0) return;
+  throw new Error(`pushes have no text in notificationTypes: ${JSON.stringify(payloads)}`);
+});
+
+function isUnknownTypeTitle(title) {
+  return LANGUAGES.some(
+    (language) => title === getI18n(language).t('notifications:unknownType.title'),
+  );
+}
+
+function recordUntranslatedPushes(pushGateway) {
+  function send(userId, payload) {
+    if (isUnknownTypeTitle(payload.title)) untranslatedPushes.push(payload);
+    return pushGateway.send(userId, payload);
+  }
+  return { ...pushGateway, send };
+}
 
 /**
  * Returns a server context with an empty database, in-memory gateways and a clock that stands at
@@ -23,7 +47,7 @@ export function createTestContext({ now = '2027-03-01T11:00:00Z' } = {}) {
     logger: { errors, error: (message, error) => errors.push(`${message}: ${error?.stack}`) },
   });
   openContexts.push(context);
-  return context;
+  return { ...context, pushGateway: recordUntranslatedPushes(context.pushGateway) };
 }
 
 /** Returns the documents of a collection whose fields equal `filters`. */

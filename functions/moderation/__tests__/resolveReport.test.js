@@ -15,6 +15,7 @@ import {
   editRoom,
   listPushMessages,
   runDueJobs,
+  sendBroadcast,
   sendMessage,
   uploadPhoto,
 } from '../../../dev/factories/index.js';
@@ -123,6 +124,20 @@ test('removing a message empties it and its inbox previews', async () => {
   expect(entry.lastMessage).toMatchObject({ isRemoved: true, preview: '' });
 });
 
+test('removing a broadcast deletes the notifications that quote it', async () => {
+  const course = await createPublishedCourse(context);
+  const { buyer } = await createPaidOrder(context, { course });
+  await runDueJobs(context);
+  await sendBroadcast(context, { course, body: 'Use the side door' });
+  const [message] = await sendBroadcast(context, { course, body: 'Buy my watches' });
+
+  await removeTarget('message', message, buyer);
+
+  expect(await listDocuments(context, 'notifications', { type: 'broadcast' })).toMatchObject([
+    { params: { preview: 'Use the side door' } },
+  ]);
+});
+
 describe('removing a review', () => {
   test('corrects the rating', async () => {
     const course = await createRunningCourse(context);
@@ -169,6 +184,17 @@ describe('removing a course', () => {
       title: 'Removed course',
       description: '',
     });
+  });
+
+  test('takes its title off the chat', async () => {
+    const course = await createPublishedCourse(context);
+    await runDueJobs(context);
+
+    await removeTarget('course', course);
+
+    expect(await listDocuments(context, 'inboxEntries')).toMatchObject([
+      { title: 'Removed course' },
+    ]);
   });
 
   test('deletes the photos that no other course uses', async () => {

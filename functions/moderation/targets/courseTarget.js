@@ -21,6 +21,7 @@ async function removeContent(context, transaction, course) {
     photos: [],
     photoPlaceholders: {},
   });
+  enqueueJob(context, transaction, 'refreshCourseChatHeaders', { courseId: course.id });
   enqueueJob(context, transaction, 'deleteUnusedPhotos', { photoIds: course.photos });
 }
 

@@ -15,6 +15,9 @@ async function createSnapshot(context, message) {
 function removeContent(context, transaction, message) {
   transaction.update(`messages/${message.id}`, { isRemoved: true, body: '' });
   enqueueJob(context, transaction, 'refreshMessagePreviews', { messageId: message.id });
+  if (message.isBroadcast) {
+    enqueueJob(context, transaction, 'deleteMessageNotifications', { messageId: message.id });
+  }
 }
 
 export const messageTarget = {

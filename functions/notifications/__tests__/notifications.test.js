@@ -94,6 +94,15 @@ describe('marking as read', () => {
   });
 });
 
+test('concurrent deliveries of one id leave one pushed notification and no retry job', async () => {
+  const notification = { id: 'n1', userId: user.id, type: 'new-course', params: PARAMS, path: '/' };
+
+  await Promise.all([1, 2, 3].map(() => deliverNotifications(context, [notification])));
+
+  expect(await listDocuments(context, 'notifications')).toMatchObject([{ isPushed: true }]);
+  expect(await listDocuments(context, 'jobs')).toEqual([]);
+});
+
 test('a pushToken moves to the account that last used the device', async () => {
   const nextUser = await createUser(context);
   await callOperation(context, user, 'savePushToken', { pushToken: 'device-1' });
@@ -102,4 +111,24 @@ test('a pushToken moves to the account that last used the device', async () => {
 
   const owners = await listDocuments(context, 'users', { pushToken: 'device-1' });
   expect(owners).toMatchObject([{ id: nextUser.id }]);
+});
+
+describe('removePushToken by a signed-out device', () => {
+  async function readPushToken() {
+    return (await readDocument(context, `users/${user.id}`)).pushToken;
+  }
+
+  beforeEach(() => callOperation(context, user, 'savePushToken', { pushToken: 'device-1' }));
+
+  test('clears the token of that device', async () => {
+    await callOperation(context, null, 'removePushToken', { pushToken: 'device-1' });
+
+    expect(await readPushToken()).toBeNull();
+  });
+
+  test('keeps the token of another device', async () => {
+    await callOperation(context, null, 'removePushToken', { pushToken: 'device-2' });
+
+    expect(await readPushToken()).toBe('device-1');
+  });
 });

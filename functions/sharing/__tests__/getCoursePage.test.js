@@ -119,6 +119,13 @@ test('responds to a draft as to an unknown id', async () => {
   expect(await requestPage(draft.id)).toEqual(await requestPage('unknown'));
 });
 
+test('responds to a removed course as to an unknown id', async () => {
+  const course = await createCancelledCourse();
+  await context.db.doc(`courses/${course.id}`).update({ isRemoved: true });
+
+  expect(await requestPage(course.id)).toEqual(await requestPage('unknown'));
+});
+
 test.each([
   ['de', 'Andere Kurse finden'],
   ['fr', 'Find other courses'],
