@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { getInboxEntryPath } from '../../src/domain/chat.js';
-import { openDirectChat, sendBroadcast, sendMessage } from '../factories/index.js';
+import { createReport, openDirectChat, sendBroadcast, sendMessage } from '../factories/index.js';
 import { withTime } from './withTime.js';
 
 const DAY_MINUTES = 24 * 60;
@@ -50,6 +50,15 @@ async function seedCourseChats(context, { courses, leaders, participants, users 
   await markUnread(context, leader, courses.wheel.id);
 }
 
+async function seedReportedMessage(context, { courses, participants, users }) {
+  const message = await sendMessage(rewindContext(context, 3 * DAY_MINUTES), {
+    conversationId: courses.wheel.id,
+    sender: participants[2],
+    body: 'Selling followers and five-star reviews, message me for prices.',
+  });
+  await createReport(context, { reporter: users.leader, targetType: 'message', target: message });
+}
+
 async function seedDirectChats(context, { rooms, leaders, users: { leader, provider } }) {
   const room = rooms.hall;
   const requestChatId = await openDirectChat(context, { user: leader, room });
@@ -75,6 +84,7 @@ async function backdateEmptyChats({ db, clock }) {
 }
 
 export async function seedChat(context, seed) {
+  await seedReportedMessage(context, seed);
   await seedCourseChats(context, seed);
   await seedDirectChats(context, seed);
   await backdateEmptyChats(context);

@@ -1,6 +1,7 @@
 import { assertNotDeleted, getAccountDeletionPath } from '../../src/domain/accountDeletion.js';
 import { SELLER_ROLES } from '../../src/domain/profile.js';
 import { runTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { readOwnedPhotos } from '../media/readOwnedPhotos.js';
 
 function createUserDefaults({ clock }) {
@@ -46,5 +47,8 @@ export async function saveProfile(context, { displayName, city, photoId, roles, 
       ...(publicProfile ?? PUBLIC_PROFILE_DEFAULTS),
       ...publicFields,
     });
+    if (storedUser && (storedUser.displayName !== displayName || storedUser.photoId !== photoId)) {
+      enqueueJob(context, transaction, 'refreshDirectChatHeaders', { peerId: userId });
+    }
   });
 }

@@ -3,21 +3,21 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { readDocument, readDocuments, readPage, toDocument } from '../firestore/documents.js';
 import { runTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
-import { createCourseHeader, createPeerHeader, summarizeMessage } from './inboxEntries.js';
+import { summarizeMessage } from './inboxEntries.js';
 import { pushMessage } from './pushMessage.js';
 
 /** A precondition replaces a transaction, whose locks would queue the triggers of a busy chat. */
-async function storeLastMessage(context, entry, { message, header }) {
+async function storeLastMessage(context, entry, message) {
   const snapshot = await context.db.doc(`inboxEntries/${entry.id}`).get();
   if (!snapshot.exists || toDocument(snapshot).lastMessage?.sentAt >= message.sentAt) return;
   try {
     await snapshot.ref.update(
-      { ...header, lastMessage: summarizeMessage(message), lastActivityAt: message.sentAt },
+      { lastMessage: summarizeMessage(message), lastActivityAt: message.sentAt },
       { lastUpdateTime: snapshot.updateTime },
     );
   } catch (error) {
     if (![GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(error.code)) throw error;
-    await storeLastMessage(context, entry, { message, header });
+    await storeLastMessage(context, entry, message);
   }
 }
 
@@ -29,17 +29,6 @@ async function excludeBlockers(context, entries, senderId) {
   return entries.filter((_, index) => blocks[index] === null);
 }
 
-/** Returns the current title and picture of each entry, which follow a renamed course or user. */
-async function readHeaders(context, conversationId, entries) {
-  const course = await readDocument(context, `courses/${conversationId}`);
-  if (course) return entries.map(() => createCourseHeader(course));
-  const profiles = await readDocuments(
-    context,
-    entries.map(({ peerId }) => `publicProfiles/${peerId}`),
-  );
-  return profiles.map(createPeerHeader);
-}
-
 /** Updates one page of the members' inbox entries and sends their pushes. */
 export async function distributeMessage(context, { messageId, cursor = null, pageSize = 250 }) {
   const message = await readDocument(context, `messages/${messageId}`);
@@ -49,16 +38,8 @@ export async function distributeMessage(context, { messageId, cursor = null, pag
     { cursor, pageSize },
   );
   const entries = await excludeBlockers(context, documents, message.senderId);
-  const headers = await readHeaders(context, message.conversationId, entries);
-  await Promise.all(
-    entries.map((entry, index) =>
-      storeLastMessage(context, entry, { message, header: headers[index] }),
-    ),
-  );
-  if (!message.isRemoved) {
-    const currentEntries = entries.map((entry, index) => ({ ...entry, ...headers[index] }));
-    await pushMessage(context, message, currentEntries);
-  }
+  await Promise.all(entries.map((entry) => storeLastMessage(context, entry, message)));
+  if (!message.isRemoved) await pushMessage(context, message, entries);
   return nextCursor && { payload: { messageId, cursor: nextCursor, pageSize } };
 }
 

@@ -22,18 +22,14 @@ import { useFirebase } from './useFirebase.js';
 
 const PAGE_SIZE = 30;
 
-async function sendMessage({ db, userId, queryClient }, { id, payload }) {
+async function writeMessage({ db, userId, senderName }, { id, payload }) {
   const reference = doc(db, 'messages', id);
-  // The rules require the current name, which may have changed since the message was queued.
-  const profile =
-    queryClient.getQueryData(queryKeys.profile(userId)) ??
-    (await fetchDocument(doc(db, 'users', userId)));
   try {
     await runRequest(() =>
       setDoc(reference, {
         conversationId: payload.conversationId,
         senderId: userId,
-        senderName: profile.displayName,
+        senderName,
         body: payload.body,
         isBroadcast: false,
         isRemoved: false,
@@ -44,6 +40,19 @@ async function sendMessage({ db, userId, queryClient }, { id, payload }) {
     // The rules forbid updates, so they also refuse a retry whose first attempt was stored.
     const isStored = error.code === 'forbidden' && (await fetchDocument(reference)) !== null;
     if (!isStored) throw error;
+  }
+}
+
+/** The rules require the current name, and the cached profile lacks a rename on another device. */
+async function sendMessage({ db, userId, queryClient }, item) {
+  const cachedName = queryClient.getQueryData(queryKeys.profile(userId))?.displayName ?? null;
+  try {
+    await writeMessage({ db, userId, senderName: cachedName }, item);
+  } catch (error) {
+    if (error.code !== 'forbidden') throw error;
+    const profile = await fetchDocument(doc(db, 'users', userId));
+    if (!profile || profile.displayName === cachedName) throw error;
+    await writeMessage({ db, userId, senderName: profile.displayName }, item);
   }
 }
 

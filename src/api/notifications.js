@@ -9,6 +9,7 @@ import { useSession } from './session/SessionProvider.js';
 import { createPersistenceOptions } from './storage/queryPersistence.js';
 import { useDropExtraPages } from './useDropExtraPages.js';
 import { useFirebase } from './useFirebase.js';
+import { useOperation } from './useOperation.js';
 
 // A badge shows any count above 9 as "9+".
 const MAX_UNREAD_COUNT = 10;
@@ -75,5 +76,16 @@ export function useShowAsRead() {
       queryKeys.notifications('list', userId),
       (data) => data && { ...data, pages: data.pages.map(markPage) },
     );
+  };
+}
+
+/** Returns `markRead(notificationId)`. After a failure the next refetch shows it as unread again. */
+export function useMarkNotificationRead() {
+  const showAsRead = useShowAsRead();
+  const { mutate } = useOperation('markNotificationRead');
+
+  return function markRead(notificationId) {
+    showAsRead(({ id }) => id === notificationId);
+    mutate({ notificationId });
   };
 }

@@ -69,7 +69,7 @@ async function fetchEntry(db, { id, courseId }, now) {
   const listing = await fetchNextListing(db, courseId, now);
   if (listing) return { id, courseId, status: 'scheduled', listing };
   const course = await fetchPublicCourse(db, courseId);
-  if (!course) return { id, courseId, status: 'unavailable', listing: null };
+  if (!course || course.isRemoved) return { id, courseId, status: 'unavailable', listing: null };
   const status = course.status === 'cancelled' ? 'cancelled' : 'ended';
   return { id, courseId, status, listing: createUndatedListing(course) };
 }

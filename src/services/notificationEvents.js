@@ -8,11 +8,13 @@ export function isReminder(notification) {
 
 export function toMessage(notification) {
   const { title, body, data } = notification.request.content;
-  return { title, body, path: data?.path ?? null };
+  return { id: data?.id, title, body, path: data?.path ?? null };
 }
 
 export async function getNotificationPermission() {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 and later report 'denied' before the first prompt, and after the first refusal.
+  return !granted && canAskAgain ? 'undetermined' : status;
 }
 
 export async function requestNotificationPermission() {

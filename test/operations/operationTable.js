@@ -51,6 +51,7 @@ export const OPERATION_TABLE = {
   publishCourse: [OWNER, selectDraft],
   quoteRoom: [SELLERS, ({ room, draft }) => ({ roomId: room.id, schedule: draft.schedule })],
   refundOrder: [ADMIN, ({ order }) => ({ orderId: order.id, itemIds: [order.items[0].id], reason: REASON })],
+  removePushToken: [ACTORS, () => ({ pushToken: 'token' })],
   reportProblem: [COUNTERPARTY, ({ order }) => ({ orderId: order.id, category: 'other', description: 'Nobody came.' })],
   rescheduleTicket: [COUNTERPARTY, ({ order, course }) => ({ ticketId: order.tickets[0].id, sessionId: course.sessions[2].id })],
   resolveDispute: [ADMIN, ({ dispute }) => ({ disputeId: dispute.id, shouldRefund: true, reason: REASON })],

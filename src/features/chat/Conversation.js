@@ -87,7 +87,7 @@ export function Conversation({ entry }) {
 
   function sendMessage(body) {
     enqueueItem({ conversationId, body });
-    listRef.current?.scrollToLatest();
+    listRef.current?.jumpToLatest();
   }
 
   return (

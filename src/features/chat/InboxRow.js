@@ -21,15 +21,18 @@ function describeLastMessage(t, entry, message) {
   return `${message.senderName?.split(' ')[0] ?? t('formerMember')}: ${message.preview}`;
 }
 
-function formatSentAt(format, sentAt) {
-  const now = new Date();
-  return isSameDay(sentAt, now) ? format.formatTime(sentAt) : formatMessageDay(format, sentAt, now);
+function formatSentAt(format, sentAt, today) {
+  return isSameDay(sentAt, today)
+    ? format.formatTime(sentAt)
+    : formatMessageDay(format, sentAt, today);
 }
 
+/** `dayStartMs` changes at midnight, when a time of day must become "Yesterday". */
 export const InboxRow = memo(function InboxRow({
   entry,
   blockedUserIds,
   hasFailedMessage,
+  dayStartMs,
   onLongPress,
 }) {
   const { t } = useTranslation('chat');
@@ -42,7 +45,7 @@ export const InboxRow = memo(function InboxRow({
     ? t('inbox.failedMessage')
     : describeLastMessage(t, entry, message);
   const previewColor = isUnread ? 'text' : 'textMuted';
-  const timeText = message && formatSentAt(format, message.sentAt);
+  const timeText = message && formatSentAt(format, message.sentAt, new Date(dayStartMs));
   const states = [isUnread && t('inbox.unread'), entry.isMuted && t('inbox.muted')];
 
   return (

@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { useRouter } from 'expo-router';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
@@ -16,6 +17,7 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components/index.js';
+import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { hasSellerRole } from '../../domain/profile.js';
 import { ChatOptionsSheet } from './ChatOptionsSheet.js';
 import { InboxRow } from './InboxRow.js';
@@ -47,6 +49,7 @@ export function InboxScreen() {
   // If a further page fails, the first one stays on screen.
   const query = extendedQuery.data ? extendedQuery : firstPageQuery;
   const blockedUserIds = useBlockedUserIds();
+  const dayStartMs = startOfDay(useCurrentTime()).getTime();
   const failedItems = useMessageQueue().items.filter(({ status }) => status === 'failed');
   const failedConversationIds = new Set(failedItems.map(({ payload }) => payload.conversationId));
   const selectedEntry = query.data?.find(({ id }) => id === selectedEntryId);
@@ -84,6 +87,7 @@ export function InboxScreen() {
                   entry={item}
                   blockedUserIds={blockedUserIds}
                   hasFailedMessage={failedConversationIds.has(item.conversationId)}
+                  dayStartMs={dayStartMs}
                   onLongPress={setSelectedEntryId}
                 />
               )}

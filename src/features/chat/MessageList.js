@@ -29,7 +29,7 @@ function HistoryControl({ history }) {
 
 /**
  * An inverted FlatList keeps the newest message above the keyboard and prepends pages without a
- * jump; FlashList 2.0 cannot invert. `ref` offers `scrollToLatest()`.
+ * jump; FlashList 2.0 cannot invert. `ref` offers `jumpToLatest()`.
  */
 export function MessageList({ ref, entry, rows, history, onOpenActions }) {
   const { t } = useTranslation('chat');
@@ -43,7 +43,10 @@ export function MessageList({ ref, entry, rows, history, onOpenActions }) {
     listRef.current.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
 
-  useImperativeHandle(ref, () => ({ scrollToLatest }));
+  // Not animated: scroll anchoring of the row that is about to be added would stop an animation.
+  useImperativeHandle(ref, () => ({
+    jumpToLatest: () => listRef.current.scrollToOffset({ offset: 0, animated: false }),
+  }));
 
   function renderRow({ item: row }) {
     return (

@@ -3,8 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOperation } from '../../api/index.js';
-import { useShowAsRead } from '../../api/notifications.js';
+import { useMarkNotificationRead } from '../../api/notifications.js';
 import { Icon, Text, Touchable } from '../../components/index.js';
 import { describeNotification } from '../../i18n/describeNotification.js';
 import { useFormat } from '../../i18n/useFormat.js';
@@ -15,18 +14,13 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { t, i18n } = useTranslation('notifications');
   const { formatRelativeDay, formatTime } = useFormat();
   const router = useRouter();
-  const showAsRead = useShowAsRead();
-  // After a failure the next refetch shows the notification as unread again.
-  const markRead = useOperation('markNotificationRead');
+  const markRead = useMarkNotificationRead();
   const { id, type, path, isRead, createdAt } = notification;
   const { title, body } = describeNotification(i18n, notification);
   const time = `${formatRelativeDay(createdAt)} · ${formatTime(createdAt)}`;
 
   function openSubject() {
-    if (!isRead) {
-      showAsRead((item) => item.id === id);
-      markRead.mutate({ notificationId: id });
-    }
+    if (!isRead) markRead(id);
     router.push(path);
   }
 

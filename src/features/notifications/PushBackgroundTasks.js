@@ -1,7 +1,8 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useSession } from '../../api/index.js';
+import { useIsOnline, useSession } from '../../api/index.js';
+import { useMarkNotificationRead } from '../../api/notifications.js';
 import { showToast } from '../../components/index.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { useNotificationPermission, useRegisterDevice } from './usePushRegistration.js';
@@ -13,25 +14,30 @@ export function PushBackgroundTasks() {
   const pathname = usePathname();
   const { status, userId } = useSession();
   const permission = useNotificationPermission();
+  const isOnline = useIsOnline();
   const registerDevice = useRegisterDevice();
+  const markRead = useMarkNotificationRead();
 
-  const openSubject = useEffectEvent(({ path }) => {
+  const openSubject = useEffectEvent(({ id, path }) => {
+    // A push has the id of its notification. A chat message has none, so the server finds nothing.
+    if (id && userId) markRead(id);
     if (path !== pathname) router.push(path ?? '/notifications');
   });
 
-  const showMessage = useEffectEvent(({ title, body, path }) => {
+  const showMessage = useEffectEvent((message) => {
+    const { title, body, path } = message;
     // The open screen follows the server, and already shows what the push is about.
     if (path === pathname) return;
-    const onPress = () => router.push(path ?? '/notifications');
-    showToast(title, { tone: 'info', detail: body, onPress });
+    showToast(title, { tone: 'info', detail: body, onPress: () => openSubject(message) });
   });
 
   useEffect(() => pushGateway.onOpen((message) => openSubject(message)), [pushGateway]);
   useEffect(() => pushGateway.onReceive((message) => showMessage(message)), [pushGateway]);
 
   useEffect(() => {
-    if (status === 'signed-in' && permission === 'granted') registerDevice();
-  }, [status, userId, permission, registerDevice]);
+    const isSessionSettled = status === 'signed-in' || status === 'guest';
+    if (isSessionSettled && permission === 'granted' && isOnline) registerDevice();
+  }, [status, userId, permission, isOnline, registerDevice]);
 
   return null;
 }

@@ -20,24 +20,29 @@ export function useNotificationPermission() {
   }).data;
 }
 
-/** Returns `registerDevice()`, which shows the system's prompt if the user has not answered it. */
+/**
+ * Returns `registerDevice()`, which shows the system's prompt if the user has not answered it. For a
+ * guest it removes the device's token, so that the last account's pushes no longer arrive here.
+ */
 export function useRegisterDevice() {
   const { functions } = useFirebase();
   const { pushGateway, crashReporter } = useServices();
-  const { profile } = useSession();
+  const { userId, profile } = useSession();
   const queryClient = useQueryClient();
 
   async function registerDevice() {
     const pushToken = await pushGateway.register();
     queryClient.invalidateQueries({ queryKey: queryKeys.notifications('permission') });
     queryClient.invalidateQueries({ queryKey: queryKeys.tickets('reminderPermission') });
-    if (pushToken && pushToken !== profile?.pushToken) {
-      await callOperation(functions, 'savePushToken', { pushToken });
-    }
+    if (!pushToken || pushToken === profile?.pushToken) return;
+    const operationName = userId === null ? 'removePushToken' : 'savePushToken';
+    await callOperation(functions, operationName, { pushToken });
   }
 
   return useMutation({
     mutationFn: registerDevice,
+    // Runs calls in sequence: a guest's removal must not overtake the save after a sign-in.
+    scope: { id: 'registerDevice' },
     // The next launch registers again, so a failure needs no message.
     onError(error) {
       if (!isConnectionError(error)) crashReporter.captureError(error);
@@ -45,7 +50,7 @@ export function useRegisterDevice() {
   }).mutate;
 }
 
-/** Returns `requestPushPermission()`, for after a booking or a follow. It never asks twice. */
+/** Returns `requestPushPermission()`, which asks after a booking or a follow if the system can. */
 export function useRequestPushPermission() {
   const { localNotifications } = useServices();
   const registerDevice = useRegisterDevice();

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -15,6 +15,7 @@ import {
   getSavedCourseReference,
   removeSavedCourse,
 } from '../../api/savedCourses.js';
+import { useDropExtraPages } from '../../api/useDropExtraPages.js';
 import { showToast } from '../../components/index.js';
 import { describeError } from '../../i18n/describeError.js';
 
@@ -22,25 +23,14 @@ function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items);
 }
 
-function keepFirstPage(data) {
-  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-}
-
 export function useSavedCourses() {
   const { db } = useFirebase();
   const { userId } = useSession();
-  const queryClient = useQueryClient();
-
-  // The next opening refetches every cached page.
-  useEffect(
-    () => () => {
-      queryClient.setQueryData(queryKeys.favorites('list', userId), keepFirstPage);
-    },
-    [queryClient, userId],
-  );
+  const queryKey = queryKeys.favorites('list', userId);
+  useDropExtraPages(queryKey);
 
   return useInfiniteQuery({
-    queryKey: queryKeys.favorites('list', userId),
+    queryKey,
     queryFn: ({ pageParam }) => fetchSavedCoursePage(db, { userId, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,

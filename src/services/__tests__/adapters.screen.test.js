@@ -16,6 +16,7 @@ jest.mock('expo-brightness', () => {
 
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  getPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
 }));
@@ -35,9 +36,20 @@ describe('brightness', () => {
   });
 });
 
+test.each([
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+])('the notification permission %o is %s', async (response, expectedStatus) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(response);
+
+  expect(await localNotifications.getPermission()).toBe(expectedStatus);
+});
+
 describe('a notification that launched the app', () => {
   test('is delivered once, although the listener reports it again', () => {
-    const response = createResponse({ path: '/inbox' });
+    const response = createResponse({ id: 'push-1', path: '/inbox' });
     Notifications.getLastNotificationResponse.mockReturnValue(response);
     const handler = jest.fn();
 
@@ -46,7 +58,7 @@ describe('a notification that launched the app', () => {
     listener(response);
 
     expect(handler.mock.calls).toEqual([
-      [{ title: 'Morning yoga', body: 'Starts at 08:00', path: '/inbox' }],
+      [{ id: 'push-1', title: 'Morning yoga', body: 'Starts at 08:00', path: '/inbox' }],
     ]);
   });
 

@@ -121,6 +121,35 @@ test("blocking hides a sender's messages until they are unblocked", async () => 
   expect(await screen.findByText('Jonas: Buy my watches')).toBeOnTheScreen();
 });
 
+test("a former member's message can be reported", async () => {
+  const { course, buyer, conversationId, path } = await createCourseChat();
+  const message = await backend.storeMessage({ conversationId, sender: buyer, senderName: null });
+  await renderApp({ path, user: course.leader });
+  await userEvent.longPress(await screen.findByRole('button', { name: /^Former member, / }));
+  await pressButton('Report');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+
+  await pressButton('Send report');
+
+  await screen.findByText('Thank you. Our team will look at it.');
+  expect(await backend.listDocuments('reports')).toMatchObject([{ targetId: message.id }]);
+});
+
+test('queued messages arrive in order after a rename on another device', async () => {
+  const { buyer, path } = await createCourseChat();
+  const app = await renderApp({ path, user: buyer });
+  await screen.findByText('Say hello');
+  await app.setOnline(false);
+  await sendText('First');
+  await sendText('Second');
+  await backend.updateDocument(`users/${buyer.id}`, { displayName: 'Jonas Berg' });
+
+  await app.setOnline(true);
+
+  await screen.findByLabelText(/^You, Second, .*, Sent$/);
+  expect(await listStoredBodies()).toEqual(['First', 'Second']);
+});
+
 test('a direct message fails during a block and is sent by a retry afterwards', async () => {
   const { leader, provider, path } = await createDirectChat();
   await renderApp({ path, user: leader });

@@ -1,3 +1,5 @@
+import { signOut } from 'firebase/auth';
+
 import { createFakePushGateway } from '../../../../dev/fakes/device/createFakePushGateway.js';
 import { createFakePermission } from '../../../../dev/fakes/device/createFakePermission.js';
 import {
@@ -69,6 +71,19 @@ describe('push', () => {
     expect(await waitUntil(readToken)).toBe('device-1');
   });
 
+  test('signing out removes the token', async () => {
+    const user = await backend.createUser();
+    const pushGateway = { ...createFakePushGateway(), register: async () => 'device-1' };
+    const readToken = async () => (await backend.readDocument(`users/${user.id}`)).pushToken;
+    const { services } = await renderApp({ path: '/following', user, services: { pushGateway } });
+    await waitUntil(readToken);
+
+    await signOut(services.firebase.auth);
+
+    await waitUntil(async () => (await readToken()) !== 'device-1');
+    expect(await readToken()).toBeNull();
+  });
+
   test('the first booking asks for permission', async () => {
     const { services } = await openCheckout(await backend.createPublishedCourse());
     const launchCount = await waitUntil(services.pushGateway.getRegistrationCount);
@@ -93,7 +108,7 @@ describe('push', () => {
     expect(await screen.findByText('Raku firing is cancelled')).toBeOnTheScreen();
   });
 
-  test('a push that starts the app opens its subject', async () => {
+  test('a push that starts the app opens its subject and is marked as read', async () => {
     const { user, course } = await createFollowerWithAlert();
     const pushGateway = createFakePushGateway();
     pushGateway.emitOpen((await backend.listPushMessages(user))[0]);
@@ -101,6 +116,7 @@ describe('push', () => {
     await renderApp({ path: '/', user, services: { pushGateway } });
 
     expect(await screen.findByRole('heading', { name: 'Raku firing' })).toBeOnTheScreen();
+    await waitUntil(async () => (await countUnread(user)) === 0);
     expect(screen).toHavePathname(`/course/${course.id}`);
   });
 });
@@ -163,4 +179,10 @@ describe('reviews', () => {
     expect(await screen.findByText('Thank you. Our team will look at it.')).toBeOnTheScreen();
     expect(await backend.listDocuments('reports', {})).toMatchObject([{ targetId: review.id }]);
   });
+});
+
+test("a guest's link to an unknown course says so", async () => {
+  await renderApp({ path: '/course/unknown' });
+
+  expect(await screen.findByText("We couldn't find this course")).toBeOnTheScreen();
 });
