@@ -1,7 +1,12 @@
 import { addDaysToDate, getWeekStart, toInstant, toLocalDate } from '../../src/domain/dates.js';
 import { OperationError } from '../../src/domain/errors.js';
 import { isSingleDate } from '../../src/domain/schedule.js';
-import { createSession, planSlots } from './sessions.js';
+import { createSession, hasSeatsOrWaitlist, planSlots } from './sessions.js';
+
+/** A new address can change `timeZone`, so a stored session's date uses the previous course's. */
+function getLocalDate({ start }, { timeZone }) {
+  return toLocalDate(start, timeZone);
+}
 
 function removeFirstMatch(items, predicate) {
   const index = items.findIndex(predicate);
@@ -13,8 +18,7 @@ function removeFirstMatch(items, predicate) {
  * and for a single date whatever it is. Returns the slot of each session, and the slots left over.
  */
 function matchSlots({ course, previousCourse, sessions, slots }) {
-  const getDate = ({ start }) => toLocalDate(start, course.timeZone);
-  const keyFunctions = [getDate, (slot) => getWeekStart(getDate(slot))];
+  const keyFunctions = [(date) => date, getWeekStart];
   if (isSingleDate(course.schedule) && isSingleDate(previousCourse.schedule)) {
     keyFunctions.push(() => 'single-date');
   }
@@ -22,8 +26,9 @@ function matchSlots({ course, previousCourse, sessions, slots }) {
   const slotsBySession = new Map();
   for (const getKey of keyFunctions) {
     for (const session of sessions.filter((candidate) => !slotsBySession.has(candidate))) {
-      const key = getKey(session);
-      const slot = removeFirstMatch(unmatchedSlots, (candidate) => getKey(candidate) === key);
+      const key = getKey(getLocalDate(session, previousCourse));
+      const hasSameKey = (candidate) => getKey(getLocalDate(candidate, course)) === key;
+      const slot = removeFirstMatch(unmatchedSlots, hasSameKey);
       if (slot) slotsBySession.set(session, slot);
     }
   }
@@ -31,7 +36,7 @@ function matchSlots({ course, previousCourse, sessions, slots }) {
 }
 
 function deleteSession(transaction, course, session) {
-  if (session.seatsTaken > 0 || session.waitlistCount > 0) {
+  if (hasSeatsOrWaitlist(session)) {
     throw new OperationError(
       'session-has-tickets',
       `schedule omits sessionId ${session.id} with seatsTaken ${session.seatsTaken}`,
@@ -58,9 +63,9 @@ export async function applySchedule(context, transaction, { course, previousCour
   const movableSessions = recentSessions.filter(isMovable);
 
   // A date whose session has started or was cancelled does not get a second one.
-  const fixedDates = fixedSessions.map(({ start }) => toLocalDate(start, course.timeZone));
+  const fixedDates = fixedSessions.map((session) => getLocalDate(session, previousCourse));
   const slots = planSlots(context, course).filter(
-    ({ start }) => !fixedDates.includes(toLocalDate(start, course.timeZone)),
+    (slot) => !fixedDates.includes(getLocalDate(slot, course)),
   );
   const { slotsBySession, unmatchedSlots } = matchSlots({
     course,
@@ -76,7 +81,7 @@ export async function applySchedule(context, transaction, { course, previousCour
       transaction.update(`sessions/${session.id}`, slot);
       sessions.push({ ...session, ...slot });
     } else {
-      deleteSession(transaction, course, session);
+      deleteSession(transaction, previousCourse, session);
     }
   }
   return [...sessions, ...unmatchedSlots.map((slot) => createSession(transaction, course, slot))];

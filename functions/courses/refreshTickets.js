@@ -24,6 +24,8 @@ export async function refreshTickets(context, { sessionId }) {
 
   await runSellerTransaction(context, storedSession.leaderId, async (transaction) => {
     const session = await transaction.require(path);
+    // The holders of a cancelled session are notified of the cancellation only.
+    if (session.status === 'cancelled') return;
     const course = await transaction.require(`courses/${session.courseId}`);
     const details = { ...summarizeCourse(course), start: session.start, end: session.end };
     const tickets = await transaction.query(

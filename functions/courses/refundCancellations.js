@@ -1,6 +1,7 @@
 import { readPage, readQuery, requireDocument } from '../firestore/documents.js';
 import { deriveId } from '../firestore/ids.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
+import { runEachIndependently } from '../jobs/runEachIndependently.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { applyRefund, refundOrderItems } from '../orders/refundOrderItems.js';
 
@@ -38,9 +39,9 @@ export async function refundSessionTickets(context, { sessionId, reason, pageSiz
       .limit(pageSize),
   );
   const ticketsByOrder = new Map(tickets.map((ticket) => [ticket.orderId, ticket]));
-  for (const ticket of ticketsByOrder.values()) {
-    await refundHolder(context, { session, ticket, reason });
-  }
+  await runEachIndependently([...ticketsByOrder.values()], (ticket) =>
+    refundHolder(context, { session, ticket, reason }),
+  );
   return tickets.length === pageSize ? {} : null;
 }
 
@@ -52,9 +53,11 @@ export async function refundCoursePasses(context, { courseId, reason, cursor = n
       .where('status', '==', 'active'),
     { cursor, pageSize: PAGE_SIZE },
   );
-  for (const { id, orderId, expiresAt } of passPurchases) {
-    if (expiresAt < context.clock.now()) continue;
-    await refundOrderItems(context, { orderId, itemIds: [id], reason });
-  }
+  const unexpiredPurchases = passPurchases.filter(
+    ({ expiresAt }) => expiresAt >= context.clock.now(),
+  );
+  await runEachIndependently(unexpiredPurchases, ({ id, orderId }) =>
+    refundOrderItems(context, { orderId, itemIds: [id], reason }),
+  );
   return nextCursor && { payload: { courseId, reason, cursor: nextCursor } };
 }

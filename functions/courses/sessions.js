@@ -17,6 +17,10 @@ export function planSlots({ clock }, course, timeZone = course.timeZone) {
   return slots;
 }
 
+export function hasSeatsOrWaitlist({ seatsTaken, waitlistCount }) {
+  return seatsTaken > 0 || waitlistCount > 0;
+}
+
 export function createSession(transaction, course, { start, end, roomBookingId = null }) {
   const session = {
     id: randomUUID(),

@@ -2,10 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { isSessionOnSale } from '../../src/domain/course.js';
 import { OperationError } from '../../src/domain/errors.js';
+import { createCourseHeader } from '../chat/inboxEntries.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { offerFreeSeats } from '../waitlist/offerFreeSeats.js';
 import { applySchedule } from './applySchedule.js';
 import { readScheduledSessions, summarizeCourse, writeListings } from './listings.js';
+import { hasSeatsOrWaitlist } from './sessions.js';
 
 export function assertLocationConfirmed(course) {
   if (!course.isLocationConfirmed) {
@@ -42,9 +44,11 @@ export async function updatePublishedCourse(context, transaction, { course, prev
     [summarizeCourse(course), course.schedule],
     [summarizeCourse(previousCourse), previousCourse.schedule],
   );
-  for (const session of upcomingSessions.filter(({ seatsTaken }) => seatsTaken > 0)) {
-    await offerFreeSeats(context, transaction, session.id);
-    if (affectsTickets)
-      enqueueJob(context, transaction, 'refreshTickets', { sessionId: session.id });
+  for (const { id: sessionId } of upcomingSessions.filter(hasSeatsOrWaitlist)) {
+    await offerFreeSeats(context, transaction, sessionId);
+    if (affectsTickets) enqueueJob(context, transaction, 'refreshTickets', { sessionId });
+  }
+  if (!isDeepStrictEqual(createCourseHeader(course), createCourseHeader(previousCourse))) {
+    enqueueJob(context, transaction, 'refreshCourseChatHeaders', { courseId: course.id });
   }
 }

@@ -4,7 +4,7 @@ import { runEachIndependently } from '../jobs/runEachIndependently.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { deleteEntries } from './closeWaitlist.js';
 import { offerFreeSeats } from './offerFreeSeats.js';
-import { getEntryPath, readOwnEntry } from './waitlist.js';
+import { getEntryPath, readOwnEntry, readWaitlist, writeWaitlist } from './waitlist.js';
 
 const BATCH_SIZE = 100;
 
@@ -14,6 +14,19 @@ export async function removeFromWaitlist(context, transaction, { sessionId, user
   if (!(await readOwnEntry(transaction, session, userId))) return;
   await deleteEntries(transaction, sessionId, (entry) => entry.userId === userId);
   await offerFreeSeats(context, transaction, sessionId);
+}
+
+/** After the user has gained one seat without an order, they keep waiting for the other ones. */
+export async function reduceWaitlistEntry(context, transaction, { sessionId, userId }) {
+  const session = await transaction.require(`sessions/${sessionId}`);
+  const entry = await readOwnEntry(transaction, session, userId);
+  if (!entry) return;
+  if (entry.quantity === 1) {
+    await removeFromWaitlist(context, transaction, { sessionId, userId });
+    return;
+  }
+  transaction.update(getEntryPath(sessionId, userId), { quantity: entry.quantity - 1 });
+  writeWaitlist(transaction, sessionId, await readWaitlist(transaction, session));
 }
 
 /** Leaving with an open offer declines it. */

@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
+import { selectSessionsToDownload } from '../domain/checkIn.js';
 import { MAX_CAPACITY } from '../domain/limits.js';
 import { createLiveQueryOptions, useLiveQuery } from './liveQuery.js';
 import { queryKeys } from './queryKeys.js';
@@ -70,7 +71,7 @@ export function useLeaderSession(sessionId) {
 export function useAttendeeDownloads() {
   const { db } = useFirebase();
   const { userId } = useSession();
-  const sessions = useNextLeaderSessions().data ?? [];
+  const sessions = selectSessionsToDownload(useNextLeaderSessions().data ?? []);
   useQueries({
     queries: sessions.map(({ id }) =>
       createLiveQueryOptions(defineAttendeesQuery({ db, userId, sessionId: id })),

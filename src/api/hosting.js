@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
+import { MAX_UPCOMING_SESSIONS } from '../domain/limits.js';
 import { callOperation } from './callOperation.js';
 import { useLiveQuery } from './liveQuery.js';
 import { queryKeys } from './queryKeys.js';
@@ -69,6 +70,24 @@ export function useCourseSessions(courseId, period) {
         where('end', isUpcoming ? '>' : '<=', new Date()),
       ),
     order: [['end', isUpcoming ? 'asc' : 'desc']],
+  });
+}
+
+/** The cancelled sessions of a published course that lie ahead. */
+export function useCancelledSessions(courseId) {
+  const { db } = useFirebase();
+  return useLiveQuery({
+    queryKey: queryKeys.sessions('cancelled', courseId),
+    createSource: () =>
+      query(
+        collection(db, 'sessions'),
+        where('courseId', '==', courseId),
+        where('status', '==', 'cancelled'),
+        where('start', '>', new Date()),
+        orderBy('start'),
+        limit(MAX_UPCOMING_SESSIONS),
+      ),
+    enabled: Boolean(courseId),
   });
 }
 

@@ -1,9 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 
+import { MAX_CAPACITY } from './limits.js';
 import { parseQrToken } from './qrToken.js';
 
 const OPENING_HOURS_BEFORE_START = 2;
 const CORRECTION_HOURS_AFTER_END = 48;
+const MAX_DOWNLOADED_TICKETS = 2 * MAX_CAPACITY;
 
 export const MAX_ADMISSIONS_PER_TICKET = 50;
 
@@ -73,6 +75,21 @@ export function undoAdmissions(ticket, admissionIds) {
   );
 }
 
+/**
+ * Returns the leading `sessions` whose tickets total at most MAX_DOWNLOADED_TICKETS. The device's
+ * cache is bounded, and the lists of later sessions must not evict that of the next one.
+ */
+export function selectSessionsToDownload(sessions) {
+  const selectedSessions = [];
+  let ticketCount = 0;
+  for (const session of sessions) {
+    ticketCount += session.seatsTaken;
+    if (ticketCount > MAX_DOWNLOADED_TICKETS) break;
+    selectedSessions.push(session);
+  }
+  return selectedSessions;
+}
+
 export function indexTickets(tickets) {
   return new Map(tickets.map((ticket) => [ticket.id, ticket]));
 }
@@ -82,7 +99,8 @@ function findScanOutcome({ token, ticket, text, session, now }) {
   if (!ticket) return 'unlisted';
   if (ticket.sessionId !== session.id) return 'ticket-moved';
   if (ticket.qrToken !== text.trim()) return 'not-a-ticket';
-  if (ticket.status !== 'valid') return 'cancelled';
+  // The tickets of a cancelled session stay valid until a job has refunded them.
+  if (ticket.status !== 'valid' || session.status === 'cancelled') return 'cancelled';
   if (ticket.checkIn !== 'none') return 'already-checked-in';
   return findWindowRejection(session, 'scanned', now) ?? 'accepted';
 }

@@ -12,6 +12,7 @@ import {
 } from '../../../dev/factories/index.js';
 import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
 import { listNotificationTypes } from '../../../test/support/orderState.js';
+import { refreshTickets } from '../refreshTickets.js';
 
 let context;
 
@@ -91,6 +92,16 @@ describe('editing a published course', () => {
     ]);
   });
 
+  test('renames the course chat', async () => {
+    const course = await createPublishedCourse(context);
+    await runDueJobs(context);
+
+    await editCourse(context, course, { title: 'Glazing lab' });
+    await runDueJobs(context);
+
+    expect(await listDocuments(context, 'inboxEntries')).toMatchObject([{ title: 'Glazing lab' }]);
+  });
+
   test('refuses a capacity below seatsTaken', async () => {
     const course = await createPublishedCourse(context);
     await createPaidOrder(context, { course, quantity: 3 });
@@ -157,6 +168,19 @@ describe('editing a published course', () => {
       { start, cancellableUntil: start },
     ]);
     expect(await listNotificationTypes(context, buyer)).toContain('session-changed');
+  });
+
+  test('does not announce a new time of a session that is cancelled meanwhile', async () => {
+    const course = await createPublishedCourse(context);
+    const { buyer } = await createPaidOrder(context, { course });
+    const sessionId = course.sessions[0].id;
+    await editSchedule(course, { startTime: '19:00' });
+    await callOperation(context, course.leader, 'cancelSession', { sessionId });
+
+    await refreshTickets(context, { sessionId });
+    await runDueJobs(context);
+
+    expect(await listNotificationTypes(context, buyer)).not.toContain('session-changed');
   });
 
   test('does not notify holders of a new title', async () => {

@@ -16,6 +16,7 @@ import {
 } from '../../../test/support/createTestContext.js';
 import { HOUR_MS, MINUTE_MS } from '../../../test/support/durations.js';
 import { listNotificationTypes, readSeatsTaken } from '../../../test/support/orderState.js';
+import { createContext } from '../../createContext.js';
 
 let context;
 let course;
@@ -35,8 +36,13 @@ async function joinWaitlist(quantity = 1) {
   return user;
 }
 
-function cancelTicket(index = 0) {
-  return callOperation(context, order.buyer, 'cancelTicket', { ticketId: order.items[index].id });
+/** Shares the database and the gateways with `context`, but not its transaction queue. */
+function createServerInstance() {
+  return createContext(context);
+}
+
+function cancelTicket(index = 0, instance = context) {
+  return callOperation(instance, order.buyer, 'cancelTicket', { ticketId: order.items[index].id });
 }
 
 function readEntry(user) {
@@ -139,14 +145,25 @@ test('makes offers when the capacity is raised', async () => {
   expect(await readEntry(user)).toMatchObject({ status: 'offered', heldSeats: 2 });
 });
 
-test('sells no seat to outside buyers who race with cancellations', async () => {
+test('makes an offer when the capacity of a session without tickets is raised', async () => {
+  const user = await joinWaitlist(2);
+  await cancelTicket(0);
+  await editCourse(context, course, { capacity: 1 });
+  await cancelTicket(1);
+
+  await editCourse(context, course, { capacity: 2 });
+
+  expect(await readEntry(user)).toMatchObject({ status: 'offered', heldSeats: 2 });
+});
+
+test('sells no seat to outside buyers who race with cancellations on other server instances', async () => {
   const waitingUsers = [await joinWaitlist(), await joinWaitlist()];
   const outsideBuyers = await Promise.all(Array.from({ length: 10 }, () => createUser(context)));
 
   await Promise.allSettled([
-    cancelTicket(0),
+    cancelTicket(0, createServerInstance()),
     ...outsideBuyers.map((buyer) => createPaidOrder(context, { course, buyer })),
-    cancelTicket(1),
+    cancelTicket(1, createServerInstance()),
   ]);
 
   expect(await listDocuments(context, 'tickets', { status: 'valid' })).toEqual([]);
@@ -154,6 +171,26 @@ test('sells no seat to outside buyers who race with cancellations', async () => 
     { heldSeats: 1 },
     { heldSeats: 1 },
   ]);
+});
+
+test('keeps one holder of a seat when a decline and an expiry race on two server instances', async () => {
+  const firstUser = await joinWaitlist();
+  await joinWaitlist();
+  await joinWaitlist();
+  await cancelTicket();
+  context.clock.advance(2 * HOUR_MS);
+
+  await Promise.all([
+    callOperation(createServerInstance(), firstUser, 'leaveWaitlist', { sessionId: session.id }),
+    runSchedule(context),
+  ]);
+
+  const entries = await listDocuments(context, 'waitlistEntries');
+  expect(entries.sort((first, second) => first.position - second.position)).toMatchObject([
+    { position: 1, heldSeats: 1 },
+    { position: 2, heldSeats: 0 },
+  ]);
+  expect(await readSeatsTaken(context, session)).toBe(2);
 });
 
 test('deletes the entries of a cancelled session', async () => {

@@ -1,4 +1,10 @@
-import { addAdmission, decideScan, indexTickets, undoAdmissions } from '../checkIn.js';
+import {
+  addAdmission,
+  decideScan,
+  indexTickets,
+  selectSessionsToDownload,
+  undoAdmissions,
+} from '../checkIn.js';
 
 const TICKET_ID = '11111111-1111-1111-1111-111111111111';
 const SESSION_ID = '22222222-2222-2222-2222-222222222222';
@@ -18,9 +24,14 @@ const ticket = {
   checkIn: 'none',
 };
 
-function getOutcome({ text = QR_TOKEN, changes, now = '2027-03-04T16:55:00Z' }) {
+function getOutcome({ text = QR_TOKEN, changes, sessionChanges, now = '2027-03-04T16:55:00Z' }) {
   const ticketsById = indexTickets([{ ...ticket, ...changes }]);
-  return decideScan({ text, session, ticketsById, now: new Date(now) }).outcome;
+  return decideScan({
+    text,
+    session: { ...session, ...sessionChanges },
+    ticketsById,
+    now: new Date(now),
+  }).outcome;
 }
 
 function admitTicket(currentTicket, id, time) {
@@ -34,6 +45,7 @@ describe('decideScan', () => {
     ['a token with surrounding whitespace', 'accepted', { text: ` ${QR_TOKEN}\n` }],
     ['a checked-in ticket', 'already-checked-in', { changes: { checkIn: 'manual' } }],
     ['a refunded ticket', 'cancelled', { changes: { status: 'cancelled' } }],
+    ['a cancelled session', 'cancelled', { sessionChanges: { status: 'cancelled' } }],
     ['another session', 'wrong-session', { text: `${TICKET_ID}.${OTHER_ID}.${SIGNATURE}` }],
     ['an unknown ticket id', 'unlisted', { text: `${OTHER_ID}.${SESSION_ID}.${SIGNATURE}` }],
     ['a wrong signature', 'not-a-ticket', { text: QR_TOKEN.replace(SIGNATURE, 'B'.repeat(22)) }],
@@ -76,4 +88,10 @@ describe('admissions', () => {
       checkInConflict: null,
     });
   });
+});
+
+test('downloads the lists of the next sessions up to 1,000 tickets', () => {
+  const sessions = [500, 400, 100, 1].map((seatsTaken) => ({ seatsTaken }));
+
+  expect(selectSessionsToDownload(sessions)).toEqual(sessions.slice(0, 3));
 });

@@ -2,7 +2,7 @@ import { formatAddress } from '../../domain/address.js';
 import { isSessionOnSale } from '../../domain/course.js';
 import { OperationError } from '../../domain/errors.js';
 import { MAX_UPCOMING_SESSIONS } from '../../domain/limits.js';
-import { listUpcomingSlots } from '../../domain/schedule.js';
+import { isSingleDate, listUpcomingSlots } from '../../domain/schedule.js';
 
 /** Applies the server's limits at the schedule step, before the remaining steps are filled in. */
 export function assertUpcomingDates(schedule, timeZone, now) {
@@ -16,6 +16,15 @@ export function assertUpcomingDates(schedule, timeZone, now) {
     throw new OperationError('too-many-sessions', `schedule has ${slotCount} upcoming sessions`, {
       field: 'schedule.endDate',
       limit: MAX_UPCOMING_SESSIONS,
+    });
+  }
+}
+
+/** The server creates no second session on a cancelled date, so a single date would have none. */
+export function assertDateNotCancelled(schedule, cancelledDates) {
+  if (isSingleDate(schedule) && cancelledDates.includes(schedule.startDate)) {
+    throw new OperationError('date-cancelled', `startDate ${schedule.startDate} is cancelled`, {
+      field: 'schedule.startDate',
     });
   }
 }

@@ -2,11 +2,17 @@ import { useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { useCourse, useScheduledSessions } from '../../api/courses.js';
+import { useCancelledSessions } from '../../api/hosting.js';
 import { isConnectionError } from '../../api/index.js';
 import { useZodForm } from '../../components/index.js';
+import { toLocalDate } from '../../domain/dates.js';
 import { nestVenueError, useVenueCheck } from '../places/index.js';
 import { findErrorStep, parseCourseValues, STEP_SCHEMAS } from './courseFormSchemas.js';
-import { assertUpcomingDates, countAffectedTickets } from './scheduleChecks.js';
+import {
+  assertDateNotCancelled,
+  assertUpcomingDates,
+  countAffectedTickets,
+} from './scheduleChecks.js';
 import { useCourseActions } from './useCourseActions.js';
 import { useCourseRoom } from './useCourseRoom.js';
 import { useDraftSync } from './useDraftSync.js';
@@ -28,6 +34,8 @@ export function useCourseEditor(start) {
   const requestedAction = useRef(null);
   const [runningAction, setRunningAction] = useState(null);
   const timeZone = course?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const cancelledSessions = useCancelledSessions(isPublished ? courseId : null).data ?? [];
+  const cancelledDates = cancelledSessions.map((session) => toLocalDate(session.start, timeZone));
 
   const form = useZodForm({
     schema: STEP_SCHEMAS[steps.step] ?? REVIEW_SCHEMA,
@@ -48,7 +56,10 @@ export function useCourseEditor(start) {
   }
 
   async function submitStep({ schedule, venue }) {
-    if (schedule) assertUpcomingDates(schedule, timeZone, new Date());
+    if (schedule) {
+      assertUpcomingDates(schedule, timeZone, new Date());
+      assertDateNotCancelled(schedule, cancelledDates);
+    }
     if (venue) {
       // Without a connection the user can go on, since saveCourse checks the address again.
       await checkVenue(venue, 'venue').catch((error) => {
@@ -98,6 +109,7 @@ export function useCourseEditor(start) {
     isPublished,
     isLoadingSessions: isPublished && sessionsQuery.data === undefined,
     timeZone,
+    cancelledDates,
     form,
     steps,
     room,

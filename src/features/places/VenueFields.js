@@ -28,8 +28,12 @@ export function VenueFields({ form, name, nameLabel, isNameRequired = false }) {
       autoCorrect: false,
       error:
         field === unmatchedField ? describeError(i18n, lookup.error) : form.getFieldError(path),
-      // A pin confirms one address only.
-      onChangeText: (text) => form.setFieldValue(name, { ...venue, [field]: text, pin: null }),
+      // Autofill changes several fields before the next render, so each sets only its own path.
+      onChangeText(text) {
+        form.setFieldValue(path, text);
+        // A pin confirms one address only.
+        form.setFieldValue(`${name}.pin`, null);
+      },
     };
   }
 
@@ -46,6 +50,7 @@ export function VenueFields({ form, name, nameLabel, isNameRequired = false }) {
         {...bindAddressField('street')}
         autoCapitalize="words"
         autoComplete="street-address"
+        textContentType="streetAddressLine1"
       />
       <View style={styles.row}>
         <FormTextField
@@ -58,6 +63,7 @@ export function VenueFields({ form, name, nameLabel, isNameRequired = false }) {
         <FormTextField
           {...bindAddressField('city')}
           autoCapitalize="words"
+          autoComplete="postal-address-locality"
           textContentType="addressCity"
           style={styles.city}
         />

@@ -60,7 +60,9 @@ function AddressFields({ form, onSubmit }) {
         label={t('fields.street')}
         autoCapitalize="words"
         autoCorrect={false}
-        autoComplete="address-line1"
+        // On Android, React Native maps "address-line1" to the region.
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => postcodeRef.current.focus()}

@@ -44,6 +44,7 @@ export default {
     dateCount_other: '{{count}} Termine',
     skipHint: 'Entferne den Haken, um einen Termin auszulassen.',
     skipped: 'Fällt aus',
+    cancelled: 'Abgesagt',
     showMore: 'Weitere Termine anzeigen',
     fixed:
       'Der Raum legt diese Zeiten fest. Wähle einen späteren letzten Termin, um weitere Wochen zu buchen.',
@@ -134,6 +135,7 @@ export default {
     'end-before-start': 'Der letzte Termin darf nicht vor dem ersten liegen.',
     'schedule-too-long': 'Eine Reihe kann höchstens zehn Jahre dauern.',
     'no-upcoming-dates': 'Dieser Zeitplan hat keinen Termin in der Zukunft.',
+    'date-cancelled': 'Dieser Termin wurde abgesagt. Wähle einen anderen oder dupliziere den Kurs.',
     'too-many-sessions':
       'Ein Kurs kann höchstens {{limit}} kommende Termine haben. Wähle einen früheren letzten Termin.',
     'session-has-tickets':

@@ -44,6 +44,7 @@ export default {
     dateCount_other: '{{count}} dates',
     skipHint: 'Untick a date to skip it.',
     skipped: 'Skipped',
+    cancelled: 'Cancelled',
     showMore: 'Show more dates',
     fixed: 'The room fixes these times. Choose a later last date to book further weeks.',
   },
@@ -129,6 +130,7 @@ export default {
     'end-before-start': 'The last date can’t be before the first.',
     'schedule-too-long': 'A series can run for at most ten years.',
     'no-upcoming-dates': 'This schedule has no date in the future.',
+    'date-cancelled': 'This date was cancelled. Choose another one, or duplicate the course.',
     'too-many-sessions':
       'A course can have at most {{limit}} upcoming dates. Choose an earlier last date.',
     'session-has-tickets':

@@ -118,6 +118,19 @@ describe('the venue', () => {
     expect(await saveCourse('Save draft')).toMatchObject({ city: 'Bergen', lat: 52.67, lng: 4.7 });
   });
 
+  test('keeps every field that autofill changes before the next render', async () => {
+    await openEditor(await backend.createDraftCourse(), 'venue');
+    const postcodeField = await screen.findByLabelText('Postcode');
+    const cityField = screen.getByLabelText('City');
+
+    await act(() => {
+      postcodeField.props.onChangeText('20095');
+      cityField.props.onChangeText('Hamburg');
+    });
+
+    expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('20095');
+  });
+
   test('needs a confirmed pin after the address changed', async () => {
     await openEditor(await backend.createDraftCourse(), 'venue');
     await enterText('Street and number', 'Adalbertstraße 9');

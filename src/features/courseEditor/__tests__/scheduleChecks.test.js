@@ -1,4 +1,8 @@
-import { assertUpcomingDates, countAffectedTickets } from '../scheduleChecks.js';
+import {
+  assertDateNotCancelled,
+  assertUpcomingDates,
+  countAffectedTickets,
+} from '../scheduleChecks.js';
 
 const NOW = new Date('2027-03-01T12:00:00Z');
 const TIME_ZONE = 'Europe/Berlin';
@@ -50,5 +54,13 @@ test.each([
 ])('rejects a schedule with %s', (code, changes) => {
   expect(() => assertUpcomingDates({ ...SCHEDULE, ...changes }, TIME_ZONE, NOW)).toThrow(
     expect.objectContaining({ code }),
+  );
+});
+
+test('rejects a single date that is cancelled', () => {
+  const schedule = { ...SCHEDULE, endDate: '2027-03-02' };
+
+  expect(() => assertDateNotCancelled(schedule, ['2027-03-02'])).toThrow(
+    expect.objectContaining({ code: 'date-cancelled' }),
   );
 });

@@ -110,7 +110,7 @@ function ExtensionFields({ form, course, minimumDate }) {
   );
 }
 
-export function ScheduleStep({ editor: { form, course, room, timeZone } }) {
+export function ScheduleStep({ editor: { form, course, room, timeZone, cancelledDates } }) {
   const today = toLocalDate(new Date(), timeZone);
   const hasFieldError = Object.keys(form.values.schedule).some((field) =>
     form.getFieldError(`schedule.${field}`),
@@ -129,6 +129,7 @@ export function ScheduleStep({ editor: { form, course, room, timeZone } }) {
       {form.values.schedule.isWeekly ? (
         <SessionDatesField
           form={form}
+          cancelledDates={cancelledDates}
           minimumDate={hasBookedDates ? addDaysToDate(room.lastBookedDate, 1) : today}
         />
       ) : null}

@@ -9,8 +9,8 @@ import { scheduleInputSchema } from '../courseFormSchemas.js';
 
 const PAGE_SIZE = 12;
 
-/** The dates of a weekly rule from `minimumDate` on, each of which can be skipped. */
-export function SessionDatesField({ form, minimumDate }) {
+/** The dates of a weekly rule from `minimumDate` on, each of which can be skipped unless cancelled. */
+export function SessionDatesField({ form, minimumDate, cancelledDates }) {
   const { t } = useTranslation('courseEditor');
   const { formatDate } = useFormat();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -22,7 +22,13 @@ export function SessionDatesField({ form, minimumDate }) {
     (date) => date >= minimumDate,
   );
   if (dates.length === 0) return null;
-  const sessionCount = dates.filter((date) => !skippedDates.includes(date)).length;
+  const omittedDates = [...skippedDates, ...cancelledDates];
+  const sessionCount = dates.filter((date) => !omittedDates.includes(date)).length;
+
+  function describeOmission(date) {
+    if (cancelledDates.includes(date)) return t('schedule.cancelled');
+    return skippedDates.includes(date) ? t('schedule.skipped') : undefined;
+  }
 
   function setDateIncluded(date, isIncluded) {
     const otherDates = skippedDates.filter((skippedDate) => skippedDate !== date);
@@ -42,8 +48,9 @@ export function SessionDatesField({ form, minimumDate }) {
         <CheckboxRow
           key={date}
           title={formatDate(date)}
-          value={skippedDates.includes(date) ? t('schedule.skipped') : undefined}
-          checked={!skippedDates.includes(date)}
+          value={describeOmission(date)}
+          checked={!omittedDates.includes(date)}
+          disabled={cancelledDates.includes(date)}
           onChange={(isIncluded) => setDateIncluded(date, isIncluded)}
         />
       ))}
