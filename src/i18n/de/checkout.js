@@ -14,7 +14,7 @@ export default {
   bookWithPass: 'Mit Mehrfachkarte buchen',
   keepBookableDates: 'Mit den anderen Terminen fortfahren',
   chooseAnotherDate: 'Anderen Termin wählen',
-  waitForMoreSpots: 'Du brauchst mehr? Auf die Warteliste',
+  waitForMoreSpots: 'Auf mehr Plätze warten',
   offline: 'Du bist offline. Deine Auswahl ist gespeichert; geh online, um zu buchen.',
   earlierOrderConfirmed: 'Deine frühere Buchung für diesen Kurs ist bestätigt',
   pending: {
