@@ -17,6 +17,8 @@ const DATA_PACKAGES = [
   '@expo-google-fonts/dm-sans',
   '@expo-google-fonts/fraunces',
 ];
+// Bundled, because resolving their hundreds of ES modules would dominate the cold start.
+const BUNDLED_PACKAGES = ['date-fns', 'date-fns-tz', 'jsvat-next', 'uuid', 'zod'];
 
 function readRootJson(fileName) {
   return JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, fileName), 'utf8'));
@@ -73,7 +75,9 @@ await runCommand(async () => {
     format: 'esm',
     platform: 'node',
     target: 'node22',
-    packages: 'external',
+    external: Object.keys(readRootJson('package.json').dependencies).filter(
+      (name) => !BUNDLED_PACKAGES.includes(name),
+    ),
     sourcemap: true,
     metafile: true,
   });

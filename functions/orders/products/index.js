@@ -14,10 +14,13 @@ import { ticketProduct } from './ticketProduct.js';
  * - `acquireHolds(order)` and `releaseHolds(order)`: seats, slots, a code use. A released order has
  *   its `failureReason`.
  * - `offerReleasedHolds(order)`: optional; runs after a release, and after a replacement's holds.
+ * - `hasWaitlist(order)`: optional; whether others wait for what the order holds.
  * - `authorizeOrder(order)`: for `captureMethod: 'manual'`. Returns when the authorization expires.
  * - `listFulfillmentPaths(order)`: optional, without context; the same for `fulfillOrder`.
  * - `fulfillOrder(order)`: delivers a paid order. Returns its items with their current times.
  * - `revokeItem(order, item, reason)`: takes an item back. Returns the cents to refund, or null if
  *   nothing is left to take back.
+ * - `isBatchable`: an optional flag; true if holding and fulfilling run no query, so that concurrent
+ *   orders may share a transaction.
  */
 export const products = { ticket: ticketProduct, pass: passProduct, room: roomProduct };
