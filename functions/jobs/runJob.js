@@ -34,10 +34,15 @@ async function claimJob({ db, clock }, jobId) {
 
 async function recordFailure(context, job, error) {
   context.logger.error(`job ${job.name} ${job.id} failed on attempt ${job.attemptCount}`, error);
-  await context.db.doc(`jobs/${job.id}`).update({
-    status: job.attemptCount >= MAX_ATTEMPTS ? 'failed' : 'pending',
-    runAt: addMinutes(context.clock.now(), 2 ** (job.attemptCount - 1)),
-    lastError: error.message,
+  await runTransaction(context, async (transaction) => {
+    const path = `jobs/${job.id}`;
+    // The job is gone if its completion was committed although the call failed.
+    if (!(await transaction.get(path))) return;
+    transaction.update(path, {
+      status: job.attemptCount >= MAX_ATTEMPTS ? 'failed' : 'pending',
+      runAt: addMinutes(context.clock.now(), 2 ** (job.attemptCount - 1)),
+      lastError: error.message,
+    });
   });
 }
 

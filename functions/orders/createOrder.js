@@ -3,6 +3,7 @@ import { readDocument } from '../firestore/documents.js';
 import { deriveId } from '../firestore/ids.js';
 import { getRateLimitPath, incrementHourlyCounter } from '../rateLimit.js';
 import { buildOrder } from './buildOrder.js';
+import { createOrderPayment } from './createOrderPayment.js';
 import { expireOverdueOrders } from './expireOrders.js';
 import { releaseOrder } from './failOrder.js';
 import { markOrderPaid } from './markOrderPaid.js';
@@ -13,11 +14,20 @@ import { settleOrder } from './settleOrder.js';
 // The refusals that an expired hold of another buyer can cause.
 const HOLD_CONFLICT_CODES = ['sold-out', 'code-used-up', 'slot-unavailable'];
 
-async function releaseReplacedOrder(context, transaction, request) {
+async function findReplacedOrder(context, transaction, request) {
   const orderId = await products[request.type].findReplacedOrderId?.(context, transaction, request);
-  if (!orderId) return null;
-  const order = await transaction.require(`orders/${orderId}`);
-  return releaseOrder(context, transaction, order, 'replaced');
+  return orderId ? transaction.require(`orders/${orderId}`) : null;
+}
+
+/** Moves the holds of `replacedOrder` to `order`, and returns when the new holds expire. */
+async function replaceOrder(context, transaction, replacedOrder, order) {
+  const product = products[order.type];
+  await releaseOrder(context, transaction, replacedOrder, 'replaced');
+  await product.acquireHolds(context, transaction, order);
+  await product.offerReleasedHolds?.(context, transaction, replacedOrder);
+  // Otherwise repeated replacements could keep a seat from the waitlist for ever.
+  const keepsOthersWaiting = await product.hasWaitlist?.(context, transaction, order);
+  return keepsOthersWaiting ? replacedOrder.expiresAt : order.expiresAt;
 }
 
 async function holdOrder(context, transaction, request) {
@@ -35,9 +45,12 @@ async function holdOrder(context, transaction, request) {
     request,
     await product.priceOrder(context, transaction, request),
   );
-  const replacedOrder = await releaseReplacedOrder(context, transaction, request);
-  await product.acquireHolds(context, transaction, order);
-  if (replacedOrder) await product.offerReleasedHolds?.(context, transaction, replacedOrder);
+  const replacedOrder = await findReplacedOrder(context, transaction, request);
+  if (replacedOrder) {
+    order.expiresAt = await replaceOrder(context, transaction, replacedOrder, order);
+  } else {
+    await product.acquireHolds(context, transaction, order);
+  }
 
   if (order.totalCents === 0) return markOrderPaid(context, transaction, order, 0);
   transaction.set(`orders/${order.id}`, order);
@@ -74,23 +87,6 @@ async function placeOrderAfterExpiry(context, input) {
   }
 }
 
-async function createPayment(context, order) {
-  try {
-    return await context.paymentGateway.createPayment({
-      amountCents: order.totalCents,
-      captureMethod: order.captureMethod,
-      reference: order.id,
-      idempotencyKey: order.id,
-    });
-  } catch (error) {
-    context.logger.error(`createPayment failed for orderId ${order.id}`, error);
-    throw new OperationError(
-      'payments-unavailable',
-      `createPayment failed for orderId ${order.id}`,
-    );
-  }
-}
-
 export function summarizeOrder({ id, status, failureReason, totalCents, expiresAt, items }) {
   const itemIds = items.map((item) => item.id);
   return { orderId: id, status, failureReason, totalCents, expiresAt, itemIds };
@@ -105,10 +101,11 @@ export async function createOrder(context, input) {
   const order = await placeOrderAfterExpiry(context, { ...input, orderId });
   if (order.status !== 'pending') return { ...summarizeOrder(order), clientSecret: null };
 
-  const payment = await createPayment(context, order);
-  if (!order.paymentRef) {
-    await context.db.doc(`orders/${orderId}`).update({ paymentRef: payment.id });
-  }
+  const payment = await createOrderPayment(context, order).catch((error) => {
+    const message = `createOrderPayment failed for orderId ${orderId}`;
+    context.logger.error(message, error);
+    throw new OperationError('payments-unavailable', message);
+  });
   if (payment.status !== 'open') {
     return { ...summarizeOrder(await settleOrder(context, orderId)), clientSecret: null };
   }

@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { readQuery, requireDocument } from '../firestore/documents.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
 import { runEachIndependently } from '../jobs/runEachIndependently.js';
+import { createOrderPayment } from './createOrderPayment.js';
 import { failOrder } from './failOrder.js';
 import { settleOrder } from './settleOrder.js';
 
@@ -36,10 +37,12 @@ export async function expireOverdueOrders(context, { sellerId } = {}) {
 
 /** Cancels a failed order's payment. A payment that can no longer be cancelled is settled. */
 export async function cancelOrderPayment(context, { orderId }) {
-  const { status, paymentRef } = await requireDocument(context, `orders/${orderId}`);
-  if (status !== 'failed' || !paymentRef) return null;
+  const order = await requireDocument(context, `orders/${orderId}`);
+  if (order.status !== 'failed') return null;
+  // Without a paymentRef, createOrder may still be creating the payment, or crashed after doing so.
+  const paymentId = order.paymentRef ?? (await createOrderPayment(context, order)).id;
   const payment = await context.paymentGateway.cancelPayment({
-    paymentId: paymentRef,
+    paymentId,
     idempotencyKey: `${orderId}_cancel`,
   });
   if (payment.status === 'succeeded') await settleOrder(context, orderId);

@@ -27,8 +27,8 @@ function compareOrder(order, { payments, refunds, isConfirmed }) {
       refunds.filter((refund) => !isSucceeded(refund)).length,
       0,
     ],
-    'the number of authorizations': [
-      payments.filter(({ status }) => status === 'authorized').length,
+    'the number of open payments and authorizations': [
+      payments.filter(({ status }) => ['open', 'authorized'].includes(status)).length,
       0,
     ],
     'an open hold': [order.expiresAt !== null, false],

@@ -1,4 +1,6 @@
 import {
+  callOperation,
+  runSchedule,
   createPaidOrder,
   createPendingOrder,
   createPublishedCourse,
@@ -7,6 +9,7 @@ import {
   runDueJobs,
 } from '../../../dev/factories/index.js';
 import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
+import { MINUTE_MS } from '../../../test/support/durations.js';
 import { readOrder, readPayment, readSeatsTaken } from '../../../test/support/orderState.js';
 
 let context;
@@ -86,6 +89,29 @@ test("replaces the buyer's pending order and cancels its payment", async () => {
   });
   expect((await readPayment(context, firstOrder)).status).toBe('cancelled');
   expect(await readSeatsTaken(context, course.sessions[0])).toBe(1);
+});
+
+test('cancels the payment of an expired order whose createPayment timed out', async () => {
+  const course = await createPublishedCourse(context);
+  context.paymentGateway.scheduleTimeout('createPayment', 'after');
+  await Promise.allSettled([createPendingOrder(context, { course })]);
+  context.clock.advance(15 * MINUTE_MS);
+
+  await runSchedule(context);
+
+  expect(await context.paymentGateway.listPayments()).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('does not extend a hold by a replacement while others wait for the seat', async () => {
+  const course = await createPublishedCourse(context, { capacity: 1 });
+  const { buyer } = await createPendingOrder(context, { course });
+  const waitlistInput = { sessionId: course.sessions[0].id, quantity: 1 };
+  await callOperation(context, await createUser(context), 'joinWaitlist', waitlistInput);
+  context.clock.advance(14 * MINUTE_MS);
+
+  const { expiresAt } = await createPendingOrder(context, { course, buyer });
+
+  expect(expiresAt).toEqual(new Date('2027-03-01T11:15:00Z'));
 });
 
 test('refuses a total that differs from expectedTotalCents and names the new total', async () => {

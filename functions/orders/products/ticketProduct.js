@@ -124,6 +124,11 @@ async function offerReleasedHolds(context, transaction, order) {
   for (const sessionId of order.sessionIds) await offerFreeSeats(context, transaction, sessionId);
 }
 
+async function hasWaitlist(context, transaction, order) {
+  const sessions = await transaction.requireAll(listSessionPaths(order));
+  return sessions.some(({ waitlistCount }) => waitlistCount > 0);
+}
+
 function listFulfillmentPaths(order) {
   const { userId, courseId } = order;
   return [`courses/${courseId}`, getPendingOrderPath(userId, courseId), ...listSessionPaths(order)];
@@ -146,6 +151,7 @@ export const ticketProduct = {
   acquireHolds,
   releaseHolds,
   offerReleasedHolds,
+  hasWaitlist,
   listFulfillmentPaths,
   fulfillOrder,
   revokeItem: revokeTicket,
