@@ -1,6 +1,7 @@
 import { OperationError } from '../../src/domain/errors.js';
 import { assertOwner } from '../access.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { releaseUnpaidRoomOrder } from '../rooms/openOrders.js';
 import { readUpcomingBookings } from './roomRules.js';
 
@@ -20,5 +21,6 @@ export async function deleteDraft(context, { courseId }) {
     );
     passes.forEach((pass) => transaction.delete(`passes/${pass.id}`));
     transaction.delete(path);
+    enqueueJob(context, transaction, 'deleteUnusedPhotos', { photoIds: course.photos });
   });
 }

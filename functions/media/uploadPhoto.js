@@ -1,10 +1,16 @@
+import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
 
 import { OperationError } from '../../src/domain/errors.js';
 import { MAX_PHOTO_BYTES } from '../../src/domain/limits.js';
+import { runTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { consumeHourlyLimit } from '../rateLimit.js';
 import { encodePhoto } from './encodePhoto.js';
 import { getPhotoFilePath, getPhotoPath } from './photoPaths.js';
+
+// Until a course is saved, only the draft on the phone refers to its photos.
+const UNUSED_PHOTO_DAYS = 30;
 
 async function uploadPhoto(context, { base64 }) {
   const inputBuffer = decodeBase64(base64);
@@ -13,12 +19,14 @@ async function uploadPhoto(context, { base64 }) {
 
   const { db, clock, userId: ownerId } = context;
   const { id } = db.collection('photos').doc();
-  const batch = db.batch();
-  batch.create(db.doc(getPhotoPath(id)), { ownerId, placeholder, createdAt: clock.now() });
-  for (const [size, data] of Object.entries(files)) {
-    batch.create(db.doc(getPhotoFilePath(id, size)), { ownerId, contentType: 'image/webp', data });
-  }
-  await batch.commit();
+  await runTransaction(context, (transaction) => {
+    transaction.set(getPhotoPath(id), { ownerId, placeholder, createdAt: clock.now() });
+    for (const [size, data] of Object.entries(files)) {
+      transaction.set(getPhotoFilePath(id, size), { ownerId, contentType: 'image/webp', data });
+    }
+    const runAt = addHours(clock.now(), UNUSED_PHOTO_DAYS * 24);
+    enqueueJob(context, transaction, 'deleteUnusedPhotos', { photoIds: [id] }, runAt);
+  });
   return { id, placeholder };
 }
 

@@ -2,9 +2,10 @@ import { OperationError } from '../../src/domain/errors.js';
 import { findPassRejection } from '../../src/domain/passes.js';
 import { assertOwner } from '../access.js';
 import { moveEarnings } from '../billing/ledger.js';
+import { summarizeCourse } from '../courses/listings.js';
 import { requireDocument } from '../firestore/documents.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
-import { removeFromWaitlist } from '../waitlist/leaveWaitlist.js';
+import { reduceWaitlistEntry } from '../waitlist/leaveWaitlist.js';
 import { assertTicketChangeable } from './buyerActions.js';
 import { createSessionFields } from './products/tickets.js';
 import { assertSessionOnSale, freeTicketSeat, holdSeats } from './seats.js';
@@ -40,9 +41,13 @@ export async function rescheduleTicket(context, { ticketId, sessionId }) {
     }
 
     await holdSeats(context, transaction, { sessionId, userId, quantity: 1 });
-    await removeFromWaitlist(context, transaction, { sessionId, userId });
+    await reduceWaitlistEntry(context, transaction, { sessionId, userId });
     await freeTicketSeat(context, transaction, ticket.sessionId);
-    transaction.update(path, createSessionFields(context, ticketId, session));
+    // A pending refreshTickets job covers only the session that the ticket leaves.
+    transaction.update(path, {
+      ...summarizeCourse(await transaction.require(`courses/${session.courseId}`)),
+      ...createSessionFields(context, ticketId, session),
+    });
     await moveEarnings(transaction, [ticketId], session);
   });
 }

@@ -4,6 +4,7 @@ import {
   createPass,
   createPassPurchase,
   createPublishedCourse,
+  editCourse,
   listSessions,
   runDueJobs,
 } from '../../../dev/factories/index.js';
@@ -94,4 +95,34 @@ test('refunds a moved ticket when its new session is cancelled', async () => {
   await runDueJobs(context);
 
   expect((await readOrder(context, order)).status).toBe('refunded');
+});
+
+test('keeps the rest of a waitlist offer for the second ticket', async () => {
+  const [, session] = course.sessions;
+  await editCourse(context, course, { capacity: 2 });
+  const order = await createPaidOrder(context, { course, quantity: 2 });
+  await createPaidOrder(context, { course, sessions: [session], quantity: 2 });
+  await callOperation(context, order.buyer, 'joinWaitlist', { sessionId: session.id, quantity: 2 });
+  await editCourse(context, course, { capacity: 4 });
+
+  await moveTicket(order, session);
+
+  expect(await listDocuments(context, 'waitlistEntries')).toMatchObject([
+    { status: 'offered', quantity: 1, heldSeats: 1 },
+  ]);
+  expect(await readDocument(context, `sessions/${session.id}`)).toMatchObject({
+    seatsTaken: 4,
+    waitlistSeats: 1,
+  });
+});
+
+test('gives a ticket the new address when it moves before the refresh job runs', async () => {
+  const order = await createPaidOrder(context, { course });
+  await editCourse(context, course, {
+    venue: { ...course.input.venue, street: 'Adalbertstraße 9' },
+  });
+
+  const { address } = await moveTicket(order, course.sessions[1]);
+
+  expect(address).toBe('Adalbertstraße 9, 10999 Berlin');
 });
