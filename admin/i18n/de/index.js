@@ -134,9 +134,8 @@ export default {
   },
   balances: {
     title: 'Negative Salden',
-    description:
-      'Anbieter, deren Erstattungen beim letzten Auszahlungslauf über den Einnahmen lagen.',
-    empty: 'Beim letzten Auszahlungslauf war kein Anbieter im Minus.',
+    description: 'Anbieter, deren Erstattungen über den Einnahmen liegen.',
+    empty: 'Kein Anbieter ist im Minus.',
     notice:
       'Neue Einnahmen gleichen zuerst diesen Saldo aus. Auszahlungen folgen, sobald er über null liegt.',
   },

@@ -132,8 +132,8 @@ export default {
   },
   balances: {
     title: 'Negative balances',
-    description: 'Sellers whose refunds exceeded their earnings at the last payout run.',
-    empty: 'No seller owed money at the last payout run.',
+    description: 'Sellers whose refunds exceed their earnings.',
+    empty: 'No seller owes money.',
     notice: "New earnings settle this balance first. Payouts resume once it's above zero.",
   },
   audit: {
