@@ -123,7 +123,7 @@ describe('the venue', () => {
     const postcodeField = await screen.findByLabelText('Postcode');
     const cityField = screen.getByLabelText('City');
 
-    await act(() => {
+    await act(async () => {
       postcodeField.props.onChangeText('20095');
       cityField.props.onChangeText('Hamburg');
     });
