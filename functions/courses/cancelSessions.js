@@ -2,7 +2,7 @@ import { OperationError } from '../../src/domain/errors.js';
 import { assertOwner } from '../access.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
-import { closeWaitlist } from '../waitlist/closeWaitlist.js';
+import { cancelWaitlist } from '../waitlist/closeWaitlist.js';
 import { readScheduledSessions, writeListings } from './listings.js';
 
 /**
@@ -19,7 +19,7 @@ export async function applySessionCancellation(
   for (const session of sessions) {
     if (session.status !== 'scheduled' || !sessionIds.includes(session.id)) continue;
     transaction.update(`sessions/${session.id}`, { status: 'cancelled' });
-    await closeWaitlist(transaction, session.id);
+    await cancelWaitlist(context, transaction, session);
     enqueueJob(context, transaction, 'refundSessionTickets', { sessionId: session.id, reason });
     if (session.roomBookingId) {
       enqueueJob(context, transaction, 'cancelSessionBooking', {

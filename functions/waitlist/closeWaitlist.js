@@ -1,4 +1,5 @@
 import { changeSeatsTaken } from '../courses/changeSeatsTaken.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { getEntryPath, readWaitlist, writeWaitlist } from './waitlist.js';
 
 /** Deletes the entries that match `predicate` and frees the seats that their offers hold. */
@@ -20,4 +21,17 @@ export async function deleteEntries(transaction, sessionId, predicate) {
 
 export function closeWaitlist(transaction, sessionId) {
   return deleteEntries(transaction, sessionId, () => true);
+}
+
+/** Closes the waitlist of a cancelled session and notifies the users on it. */
+export async function cancelWaitlist(context, transaction, session) {
+  for (const { userId, title, timeZone } of await readWaitlist(transaction, session)) {
+    enqueueNotification(context, transaction, {
+      userId,
+      type: 'waitlist-session-cancelled',
+      params: { title, start: session.start.toISOString(), timeZone },
+      path: `/course/${session.courseId}`,
+    });
+  }
+  await closeWaitlist(transaction, session.id);
 }

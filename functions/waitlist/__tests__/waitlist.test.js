@@ -200,3 +200,12 @@ test('deletes the entries of a cancelled session', async () => {
 
   expect(await listDocuments(context, 'waitlistEntries')).toEqual([]);
 });
+
+test('notifies the users who wait for a cancelled session', async () => {
+  const user = await joinWaitlist();
+
+  await callOperation(context, course.leader, 'cancelSession', { sessionId: session.id });
+  await runDueJobs(context);
+
+  expect(await listNotificationTypes(context, user)).toEqual(['waitlist-session-cancelled']);
+});

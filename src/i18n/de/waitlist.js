@@ -69,6 +69,10 @@ export default {
       body_other:
         '{{count}} Plätze in {{title}} am {{start, date}} sind bis {{expiresAt, time}} für dich reserviert.',
     },
+    'waitlist-session-cancelled': {
+      title: 'Dein Wartelisten-Termin ist abgesagt',
+      body: '{{title}} am {{start, date}} findet nicht statt.',
+    },
     'waitlist-offer-expired': {
       title: 'Dein Angebot ist abgelaufen',
       body: 'Für {{title}} am {{start, date}} ist kein Platz mehr für dich reserviert.',

@@ -67,6 +67,10 @@ export default {
       body_other:
         '{{count}} spots in {{title}} on {{start, date}} are held for you until {{expiresAt, time}}.',
     },
+    'waitlist-session-cancelled': {
+      title: 'The date you waited for is cancelled',
+      body: '{{title}} on {{start, date}} will not take place.',
+    },
     'waitlist-offer-expired': {
       title: 'Your offer ran out',
       body: 'We no longer hold a spot for you in {{title}} on {{start, date}}.',
