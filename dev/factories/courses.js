@@ -28,7 +28,7 @@ export function createSchedule(context, { startsInDays = 3, weekCount = 1, ...ov
 }
 
 /** Returns the input of `saveCourse`. `schedule` takes the options of `createSchedule`. */
-export function createCourseInput(context, { schedule, ...overrides } = {}) {
+function createCourseInput(context, { schedule, ...overrides } = {}) {
   return {
     courseId: randomUUID(),
     title: 'Wheel throwing for beginners',

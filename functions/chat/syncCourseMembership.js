@@ -37,7 +37,7 @@ async function createCourseEntry(context, course, userId) {
  * Makes `userId` a member of the course's conversation exactly while they lead the course or hold a
  * valid ticket. Returns 'member', 'not-member' or 'full'.
  */
-export function updateCourseMembership(context, { courseId, userId }) {
+function updateCourseMembership(context, { courseId, userId }) {
   return runTransaction(context, async (transaction) => {
     const path = `conversations/${courseId}`;
     const entryPath = getInboxEntryPath(userId, courseId);

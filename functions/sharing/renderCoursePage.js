@@ -1,3 +1,4 @@
+import { formatVenue } from '../../src/domain/address.js';
 import { APP_URL, getCourseAppUrl, getCoursePageUrl } from '../../src/domain/courseLinks.js';
 import { getFormatters } from '../../src/i18n/formatters.js';
 import { getI18n } from '../i18n.js';
@@ -45,7 +46,7 @@ export function renderCoursePage({ language, functionsUrl, course, sessions }) {
   const [photoId] = course.photos;
   const photoUrl = photoId && `${functionsUrl}/getPhoto/${photoId}/large`;
   const price = priceCents === 0 ? t('free') : formatPrice(priceCents);
-  const venue = [course.venueName, course.address].filter(Boolean).join(', ');
+  const venue = formatVenue(course);
   const nextDate = sessions.length > 0 && formatDateTime(sessions[0].start, timeZone);
 
   return renderDocument({

@@ -94,7 +94,7 @@ export function createSyncQueue({ storage, name, createId, sendItem }) {
   }
 
   /** Starts sending, and returns a function that stops it. */
-  function start() {
+  function startSending() {
     isStarted = true;
     const unsubscribeFromConnection = onlineManager.subscribe(sendNextItem);
     const unsubscribeFromFocus = focusManager.subscribe(sendNextItem);
@@ -107,5 +107,5 @@ export function createSyncQueue({ storage, name, createId, sendItem }) {
     };
   }
 
-  return { store, enqueueItem, retryItem, removeItem, start, isRunning: () => isStarted };
+  return { store, enqueueItem, retryItem, removeItem, startSending, isRunning: () => isStarted };
 }

@@ -11,7 +11,7 @@ import {
 
 import { fetchDocument } from './documents.js';
 import { useLiveQuery } from './liveQuery.js';
-import { fetchPage } from './pagedQuery.js';
+import { fetchPage, flattenPages } from './pagedQuery.js';
 import { queryKeys } from './queryKeys.js';
 import { runRequest } from './runRequest.js';
 import { useSession } from './session/SessionProvider.js';
@@ -71,10 +71,6 @@ async function fetchLeaderPage(db, { userId, cursor }) {
   );
   // A leader who deleted their account has no profile.
   return { items: profiles.filter(Boolean), nextCursor };
-}
-
-function flattenPages({ pages }) {
-  return pages.flatMap((page) => page.items);
 }
 
 /** The public profiles of the leaders that the user follows, the latest first. */

@@ -1,10 +1,9 @@
 export { callFunction, callOperation } from './callOperation.js';
 export { useIsOnline } from './connectivity.js';
 export { createRequestId } from './createRequestId.js';
-export { fetchDocument, fetchDocuments } from './documents.js';
+export { fetchDocument } from './documents.js';
 export { isConnectionError } from './errors.js';
-export { createLiveQueryOptions, useLiveQuery } from './liveQuery.js';
-export { fetchPage, usePagedQuery } from './pagedQuery.js';
+export { useLiveQuery } from './liveQuery.js';
 export { queryKeys } from './queryKeys.js';
 export { runRequest } from './runRequest.js';
 export { createSyncQueueHook } from './session/createSyncQueueHook.js';

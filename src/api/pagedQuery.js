@@ -27,6 +27,11 @@ export async function fetchPage({ source, order, pageSize = DEFAULT_PAGE_SIZE, c
   return { items, nextCursor: [...order.map(([field]) => lastItem[field]), lastItem.id] };
 }
 
+/** A `select` for an infinite query whose pages are `{ items }`. */
+export function flattenPages({ pages }) {
+  return pages.flatMap((page) => page.items);
+}
+
 /**
  * An infinite query over `createSource()` (see fetchPage for `order` and `pageSize`). Its `data` is
  * the flat list of loaded documents, and `loadMore` suits a list's `onEndReached`.

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { OperationError } from '../domain/errors.js';
 import { convertError } from './errors.js';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /**
  * Runs a network request, and rejects only with an OperationError: 'offline' without a connection,

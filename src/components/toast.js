@@ -27,7 +27,7 @@ function ToastMessage({ icon, text1, text2, onPress, isVisible }) {
   );
 }
 
-export const toastConfig = {
+const toastConfig = {
   success: (toastProps) => <ToastMessage {...toastProps} icon={CircleCheck} />,
   error: (toastProps) => <ToastMessage {...toastProps} icon={CircleAlert} />,
   info: (toastProps) => <ToastMessage {...toastProps} icon={Info} />,

@@ -29,6 +29,11 @@ export function formatAddress({ street, postcode, city }) {
   return [street, locality].filter(Boolean).join(', ');
 }
 
+/** Takes a course or a ticket. */
+export function formatVenue({ venueName, address }) {
+  return [venueName, address].filter(Boolean).join(', ');
+}
+
 /** A candidate below street precision needs a confirmed pin before publication. */
 export function isStreetPrecision(precision) {
   return precision === 'house' || precision === 'street';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { toLocalDate } from './dates.js';
 import { createIntegerSchema, createTextSchema, dateSchema, priceCentsSchema } from './fields.js';
 
-export const MAX_CODE_LENGTH = 30;
+const MAX_CODE_LENGTH = 30;
 
 /** Codes ignore case and surrounding spaces. */
 export const codeTextSchema = createTextSchema(MAX_CODE_LENGTH).normalize().toUpperCase();

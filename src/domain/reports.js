@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createOptionalTextSchema, idSchema } from './fields.js';
 import { MAX_REASON_LENGTH } from './limits.js';
 
-export const REPORT_TARGET_TYPES = ['message', 'review', 'course', 'room'];
+const REPORT_TARGET_TYPES = ['message', 'review', 'course', 'room'];
 export const REPORT_REASONS = ['spam', 'harassment', 'misleading', 'illegal', 'other'];
 
 export const reportTargetSchema = z.object({

@@ -24,11 +24,11 @@ import {
 import { calculateShare } from './money.js';
 
 export const SLOT_STEP_MINUTES = 15;
-export const MIN_SLOT_MINUTES = 60;
+const MIN_SLOT_MINUTES = 60;
 export const MAX_STUDIOS = 10;
 export const MAX_ROOMS = 40;
 export const MAX_RANGES_PER_DAY = 6;
-export const MAX_BLOCKED_DATES = 730;
+const MAX_BLOCKED_DATES = 730;
 
 export const BOOKING_MODES = ['instant', 'request'];
 export const AMENITY_IDS = [
@@ -74,7 +74,7 @@ function checkWeeklyHours(ranges, refinement) {
   });
 }
 
-export const weeklyHoursSchema = createListSchema(
+const weeklyHoursSchema = createListSchema(
   z.object({ weekday: weekdaySchema, start: slotTimeSchema, end: slotTimeSchema }),
   7 * MAX_RANGES_PER_DAY,
 )

@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
+
 const CALENDAR_VALUE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -32,7 +33,7 @@ function formatInStyle(locale, styleName, value, timeZone) {
 
 function getDayIndex(value, timeZone) {
   const [day, month, year] = formatInStyle('en-GB', 'numeric', value, timeZone).split('/');
-  return Date.UTC(Number(year), Number(month) - 1, Number(day)) / DAY_MS;
+  return Date.UTC(Number(year), Number(month) - 1, Number(day)) / millisecondsInDay;
 }
 
 /**

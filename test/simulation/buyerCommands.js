@@ -6,7 +6,7 @@ import { pickItem, pickRecentItem } from './model.js';
 const PAYMENT_OUTCOMES = ['success', 'success', 'success', 'processing', 'card-declined', null];
 
 /** Runs the app's checkout. Repeating it for the same `order` reuses the requestId. */
-export async function runCheckout(context, model, order, choice) {
+async function runCheckout(context, model, order, choice) {
   Object.assign(order, await callOperation(context, order.buyer, 'createOrder', order.input));
   const outcome = pickItem(PAYMENT_OUTCOMES, choice);
   if (order.clientSecret) {

@@ -1,6 +1,6 @@
 import { PAYMENT_GATEWAY_METHODS } from '../../functions/gateways/paymentGateway.js';
 
-export class InjectedFault extends Error {}
+class InjectedFault extends Error {}
 
 export function isInjectedFault(error) {
   return error instanceof InjectedFault || Boolean(error.errors?.every(isInjectedFault));

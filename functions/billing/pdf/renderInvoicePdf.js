@@ -12,7 +12,7 @@ const BOTTOM_MARGIN = 40;
 const FOOTER_GAP = 16;
 
 /** Returns one block a page. The summary stays on the page of the last line. */
-function paginate({ header, tableHeader, lines, summary }, maxHeight) {
+function paginateBlocks({ header, tableHeader, lines, summary }, maxHeight) {
   const pages = [createStack([header, tableHeader])];
   for (const block of [...lines.slice(0, -1), createStack([lines.at(-1), summary])]) {
     const hasSpace = pages.at(-1).height + block.height <= maxHeight;
@@ -35,7 +35,7 @@ export function renderInvoicePdf(invoice) {
 
   const blocks = layOutInvoice(pdf, content);
   const footerY = pdf.page.height - BOTTOM_MARGIN - blocks.layOutFooter(1, 1).height;
-  const pages = paginate(blocks, footerY - FOOTER_GAP - TOP_MARGIN);
+  const pages = paginateBlocks(blocks, footerY - FOOTER_GAP - TOP_MARGIN);
   pages.forEach((page, index) => {
     if (index > 0) pdf.addPage();
     page.draw(TOP_MARGIN);

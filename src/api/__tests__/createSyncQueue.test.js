@@ -19,7 +19,7 @@ async function startQueue({ asyncStorage = createFakeAsyncStorage(), sendItem = 
       sentItems.push(item);
     },
   });
-  const stop = queue.start();
+  const stop = queue.startSending();
   stopFunctions.push(stop);
   const getSentPayloads = () => sentItems.map((item) => item.payload);
   return { queue, storage, stop, sentItems, getSentPayloads };

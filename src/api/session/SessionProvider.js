@@ -62,7 +62,7 @@ export function SessionProvider({ children }) {
   const scope = useStore(manager.store, (state) => state.scope);
 
   useEffect(() => subscribeToDeviceState(firebase.db), [firebase.db]);
-  useEffect(() => manager.start(), [manager]);
+  useEffect(() => manager.startObserving(), [manager]);
 
   if (!scope) return null;
   return (

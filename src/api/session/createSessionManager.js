@@ -45,7 +45,7 @@ export function createSessionManager({ auth, asyncStorage, queryClient, onError 
   }
 
   /** Returns a function that stops the manager. */
-  function start() {
+  function startObserving() {
     isStarted = true;
     runSerially(restoreLastScope);
     const unsubscribe = onAuthStateChanged(auth, (user) =>
@@ -68,5 +68,5 @@ export function createSessionManager({ auth, asyncStorage, queryClient, onError 
     await scope.storage.clear();
   }
 
-  return { store, start, signOut };
+  return { store, startObserving, signOut };
 }

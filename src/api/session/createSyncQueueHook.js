@@ -28,7 +28,7 @@ export function createSyncQueueHook(name, sendItem) {
     );
 
     useEffect(() => {
-      if (!queue.isRunning()) addCleanup(queue.start());
+      if (!queue.isRunning()) addCleanup(queue.startSending());
     }, [queue, addCleanup]);
 
     const items = useStore(queue.store, (state) => state.items);

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,7 @@ import {
   Screen,
   showToast,
   useDiscardGuard,
+  useLeaveScreen,
   useZodForm,
 } from '../../components/index.js';
 import { broadcastSchema } from '../../domain/chat.js';
@@ -19,7 +20,7 @@ import { AudienceField } from './AudienceField.js';
 
 export function BroadcastScreen() {
   const { t } = useTranslation('chat');
-  const router = useRouter();
+  const leaveScreen = useLeaveScreen('/inbox');
   const { courseId = null } = useLocalSearchParams();
   const sendBroadcast = useOperation('sendBroadcast');
   const lastRequest = useRef(null);
@@ -39,8 +40,7 @@ export function BroadcastScreen() {
       const { courseCount } = await sendBroadcast.mutateAsync(createRequest(values));
       showToast(t('broadcast.sent', { count: courseCount }));
       allowLeaving();
-      if (router.canGoBack()) router.back();
-      else router.replace('/inbox');
+      leaveScreen();
     },
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.values.body.trim() !== '');

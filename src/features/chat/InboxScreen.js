@@ -16,8 +16,8 @@ import {
   QueryContent,
   Screen,
   SkeletonRows,
+  useCurrentTime,
 } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { hasSellerRole } from '../../domain/profile.js';
 import { ChatOptionsSheet } from './ChatOptionsSheet.js';
 import { InboxRow } from './InboxRow.js';

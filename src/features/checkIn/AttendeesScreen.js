@@ -16,8 +16,8 @@ import {
   SegmentedControl,
   Text,
   TextButton,
+  useCurrentTime,
 } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { findWindowRejection } from '../../domain/checkIn.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useServices } from '../../services/ServicesProvider.js';

@@ -1,21 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Cover, Text } from '../../components/index.js';
+import { CourseCover, Text } from '../../components/index.js';
 import { spacing } from '../../theme/index.js';
 
 /** The course's cover and title, with `lines` of supporting text. */
 export function OrderHeader({ course, lines }) {
-  const [photoId] = course.photos;
-
   return (
     <View style={styles.header}>
-      <Cover
-        photoId={photoId}
-        placeholder={course.photoPlaceholders[photoId]}
-        name={course.categoryId}
-        seed={course.id}
-        style={styles.cover}
-      />
+      <CourseCover course={course} style={styles.cover} />
       <View style={styles.text}>
         <Text variant="rowTitle">{course.title}</Text>
         {lines.filter(Boolean).map((line) => (

@@ -2,8 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { usePassesOnSale } from '../../api/booking.js';
-import { Divider, Panel, showToast, Text } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { Divider, Panel, showToast, Text, useCurrentTime } from '../../components/index.js';
 import { PASS_RETURN_DAYS } from '../../domain/deadlines.js';
 import { calculatePassExpiry } from '../../domain/passes.js';
 import { CheckoutEmpty, CheckoutLoading } from './CheckoutFallback.js';
@@ -41,7 +40,12 @@ export function PassCheckout({ cart: { passId }, course, onComplete }) {
       totalCents={priceCents}
       blocker={course.status === 'cancelled' ? { code: 'course-cancelled' } : null}
       onPay={(billingAddress) =>
-        payment.pay({ type: 'pass', passId, expectedTotalCents: priceCents, billingAddress })
+        payment.submitOrder({
+          type: 'pass',
+          passId,
+          expectedTotalCents: priceCents,
+          billingAddress,
+        })
       }
     >
       <OrderHeader

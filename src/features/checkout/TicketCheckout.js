@@ -6,8 +6,7 @@ import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useOperation } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
-import { showToast } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { showToast, useCurrentTime } from '../../components/index.js';
 import { MAX_QUANTITY } from '../../domain/limits.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { CancellationNotice } from './CancellationNotice.js';
@@ -70,7 +69,7 @@ export function TicketCheckout({ cart, course, onComplete, WaitlistSheet }) {
       }
       // The order is an earlier one for other dates, so this cart is still to be paid.
       showToast(t('earlierOrderConfirmed'));
-      payment.reset();
+      payment.resetPayment();
     },
     onError({ code }) {
       // The course's price follows the server by itself; the code's terms do not.
@@ -97,13 +96,13 @@ export function TicketCheckout({ cart, course, onComplete, WaitlistSheet }) {
   const { timeZone } = course;
 
   function changeCart(changes) {
-    if (payment.status === 'failed') payment.reset();
+    if (payment.status === 'failed') payment.resetPayment();
     updateCart(changes);
   }
 
   function payForTickets(billingAddress) {
     setSubmittedQuote(quote);
-    payment.pay({ ...quote.orderInput, billingAddress });
+    payment.submitOrder({ ...quote.orderInput, billingAddress });
   }
 
   function getBlockerAction() {

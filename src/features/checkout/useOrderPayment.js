@@ -32,9 +32,9 @@ function getPaymentStatus(mutation, isSubmitted) {
 
 /**
  * Pays an order at most once, also across timeouts and restarts. `attemptKey` names what is bought,
- * such as `ticket/${courseId}`. `pay(orderInput)` takes createOrder's input without `requestId`.
- * `onSuccess({ orderId, status, itemIds, orderInput })` runs once the order is 'paid' or
- * 'authorized', also for an order of an earlier visit. `reset()` then allows another order.
+ * such as `ticket/${courseId}`. `submitOrder(orderInput)` takes createOrder's input without
+ * `requestId`. `onSuccess({ orderId, status, itemIds, orderInput })` runs once the order is 'paid' or
+ * 'authorized', also for an order of an earlier visit. `resetPayment()` then allows another order.
  *
  * `status` is 'idle', 'paying', 'pending' (submitted; the result is polled), 'paid', 'authorized' or
  * 'failed' (with `error`). While `isLocked`, the screen must not let the order change.
@@ -95,14 +95,14 @@ export function useOrderPayment({ attemptKey, onSuccess, onError }) {
   }
 
   // Callbacks that are passed to mutate do not run after unmount, so they never navigate late.
-  function pay(orderInput) {
+  function submitOrder(orderInput) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     mutation.mutate(orderInput, { onSuccess: handleResult, onError: handleError });
   }
 
   const pollResult = useEffectEvent(() => {
-    if (getAttempt(attemptKey)?.submittedOrderId) pay(null);
+    if (getAttempt(attemptKey)?.submittedOrderId) submitOrder(null);
   });
 
   useEffect(() => {
@@ -112,17 +112,17 @@ export function useOrderPayment({ attemptKey, onSuccess, onError }) {
     return () => clearInterval(timerId);
   }, [isSubmitted, isOnline]);
 
-  function reset() {
+  function resetPayment() {
     isRunningRef.current = false;
     mutation.reset();
   }
 
   const status = getPaymentStatus(mutation, isSubmitted);
   return {
-    pay,
+    submitOrder,
     status,
     error: mutation.error,
     isLocked: status !== 'idle' && status !== 'failed',
-    reset,
+    resetPayment,
   };
 }

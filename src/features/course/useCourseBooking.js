@@ -4,7 +4,7 @@ import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useSession } from '../../api/index.js';
 import { useUpcomingTickets } from '../../api/tickets.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { useCurrentTime } from '../../components/index.js';
 import { countAvailableSeats, isOfferOpen } from '../../domain/booking.js';
 import { isSessionOnSale } from '../../domain/course.js';
 import { useRequireAccount } from '../auth/index.js';

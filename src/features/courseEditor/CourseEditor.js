@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import {
   Screen,
   showToast,
   StepProgress,
+  useLeaveScreen,
 } from '../../components/index.js';
 import { CoursePreview } from './CoursePreview.js';
 import { RestoredDraftBanner } from './RestoredDraftBanner.js';
@@ -36,7 +36,7 @@ const STEP_COMPONENTS = {
 /** Edits `course`, duplicates `sourceCourse`, or creates a course if neither is given. */
 export function CourseEditor({ course, sourceCourse, initialStep, onReset }) {
   const { t } = useTranslation('courseEditor');
-  const router = useRouter();
+  const leaveScreen = useLeaveScreen('/my-courses');
   const scrollRef = useRef(null);
   const start = useEditorStart({ course, sourceCourse, initialStep });
   const editor = useCourseEditor(start);
@@ -53,8 +53,7 @@ export function CourseEditor({ course, sourceCourse, initialStep, onReset }) {
 
   function closeEditor() {
     if (draft.hasChanges) showToast(t('toasts.keptOnPhone'), { tone: 'info' });
-    if (router.canGoBack()) router.back();
-    else router.replace('/my-courses');
+    leaveScreen();
   }
 
   function discardDraft() {

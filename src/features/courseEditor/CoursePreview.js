@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../api/index.js';
 import { usePublicProfile } from '../../api/publicProfiles.js';
-import { Banner, Screen } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { Banner, Screen, useCurrentTime } from '../../components/index.js';
 import { formatAddress } from '../../domain/address.js';
 import { listUpcomingSlots } from '../../domain/schedule.js';
 import { CourseOverview } from '../course/index.js';

@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
+import { useHardwareBack } from '../../components/index.js';
 import { STEP_SCHEMAS } from './courseFormSchemas.js';
 
 export const STEPS = [...Object.keys(STEP_SCHEMAS), 'review'];
@@ -18,17 +17,7 @@ export function useStepHistory(initialHistory, { isStored }) {
   const nextStep = isStored || isReviewed ? 'review' : STEPS[STEPS.indexOf(step) + 1];
 
   const goBack = useCallback(() => setStepHistory((history) => history.slice(0, -1)), []);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!canGoBack) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canGoBack, goBack]),
-  );
+  useHardwareBack(canGoBack ? goBack : undefined);
 
   function openStep(openedStep) {
     if (openedStep !== step) setStepHistory([...stepHistory, openedStep]);

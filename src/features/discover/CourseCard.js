@@ -2,22 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Cover, Touchable } from '../../components/index.js';
+import { Badge, SummaryCover, Touchable } from '../../components/index.js';
 import { MAX_LISTED_SEATS } from '../../domain/listings.js';
 import { spacing } from '../../theme/index.js';
 import { ListingSummary } from './ListingSummary.js';
 import { useCourseLink } from './useCourseLink.js';
 
 export function ListingCover({ listing, ...coverProps }) {
-  return (
-    <Cover
-      photoId={listing.photoId}
-      placeholder={listing.photoPlaceholder}
-      name={listing.categoryId}
-      seed={listing.courseId}
-      {...coverProps}
-    />
-  );
+  return <SummaryCover summary={listing} {...coverProps} />;
 }
 
 /**

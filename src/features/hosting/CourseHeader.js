@@ -8,7 +8,7 @@ import { useNextCourseSession } from '../../api/hosting.js';
 import { Button, ScreenTitle, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
-import { CourseCover } from './CourseCover.js';
+import { CourseThumbnail } from './CourseThumbnail.js';
 import { CourseStatusBadge } from './CourseStatusBadge.js';
 import { describeSchedule } from './describeSchedule.js';
 
@@ -27,7 +27,7 @@ export function CourseHeader({ course }) {
     <View style={styles.header}>
       <ScreenTitle eyebrow={t(`common:categories.${course.categoryId}`)} title={course.title} />
       <View style={styles.summary}>
-        <CourseCover course={course} />
+        <CourseThumbnail course={course} />
         <View style={styles.facts}>
           <CourseStatusBadge course={course} nextSession={nextSession} />
           <Text variant="supportingMedium">{describeSchedule(format, course.schedule)}</Text>

@@ -18,7 +18,7 @@ import {
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { RequireSeller } from '../verification/index.js';
-import { CourseCover } from './CourseCover.js';
+import { CourseThumbnail } from './CourseThumbnail.js';
 import { CourseStatusBadge } from './CourseStatusBadge.js';
 import { describeSchedule } from './describeSchedule.js';
 import { describeSeats } from './describeSeats.js';
@@ -39,7 +39,7 @@ const CourseRow = memo(function CourseRow({ course }) {
 
   return (
     <ListRow
-      leading={<CourseCover course={course} />}
+      leading={<CourseThumbnail course={course} />}
       title={course.title}
       subtitle={describeDates()}
       numberOfLines={2}

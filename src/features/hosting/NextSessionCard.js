@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Panel, ProgressBar, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
-import { CourseCover } from './CourseCover.js';
+import { CourseThumbnail } from './CourseThumbnail.js';
 import { describeSeats } from './describeSeats.js';
 
 export function NextSessionCard({ course, session, now }) {
@@ -31,7 +31,7 @@ export function NextSessionCard({ course, session, now }) {
             {course.venueName || course.address}
           </Text>
         </View>
-        <CourseCover course={course} />
+        <CourseThumbnail course={course} />
       </View>
       <View style={styles.seats}>
         <Text variant="supportingMedium">{seatsText}</Text>

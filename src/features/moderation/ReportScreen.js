@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOperation } from '../../api/index.js';
@@ -11,6 +11,7 @@ import {
   Screen,
   showToast,
   useDiscardGuard,
+  useLeaveScreen,
   useZodForm,
 } from '../../components/index.js';
 import { REPORT_REASONS, reportSchema, reportTargetSchema } from '../../domain/reports.js';
@@ -18,7 +19,7 @@ import { RequireAccount } from '../auth/index.js';
 
 function ReportForm({ target }) {
   const { t } = useTranslation('moderation');
-  const router = useRouter();
+  const leaveScreen = useLeaveScreen();
   const createReport = useOperation('createReport');
   const form = useZodForm({
     schema: reportSchema,
@@ -27,8 +28,7 @@ function ReportForm({ target }) {
       const { isRepeat } = await createReport.mutateAsync(report);
       showToast(t(isRepeat ? 'alreadySent' : 'sent'));
       allowLeaving();
-      if (router.canGoBack()) router.back();
-      else router.replace('/');
+      leaveScreen();
     },
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.values.comment !== '');

@@ -24,7 +24,7 @@ import { describeError } from '../../i18n/describeError.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { RequireAccount } from '../auth/index.js';
 import { NotificationRow } from './NotificationRow.js';
-import { useNotificationPermission } from './usePushRegistration.js';
+import { useNotificationPermission } from './useNotificationPermission.js';
 
 function renderNotification({ item }) {
   return <NotificationRow notification={item} />;

@@ -5,7 +5,8 @@ import { useIsOnline, useSession } from '../../api/index.js';
 import { useMarkNotificationRead } from '../../api/notifications.js';
 import { showToast } from '../../components/index.js';
 import { useServices } from '../../services/ServicesProvider.js';
-import { useNotificationPermission, useRegisterDevice } from './usePushRegistration.js';
+import { useNotificationPermission } from './useNotificationPermission.js';
+import { useRegisterDevice } from './usePushRegistration.js';
 
 /** Keeps the push token current, shows a received push as a toast, and opens a tapped one. */
 export function PushBackgroundTasks() {

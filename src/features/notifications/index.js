@@ -1,3 +1,4 @@
 export { NotificationsScreen } from './NotificationsScreen.js';
 export { PushBackgroundTasks } from './PushBackgroundTasks.js';
-export { useNotificationPermission, useRequestPushPermission } from './usePushRegistration.js';
+export { useNotificationPermission } from './useNotificationPermission.js';
+export { useRequestPushPermission } from './usePushRegistration.js';

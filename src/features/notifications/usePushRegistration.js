@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import {
   callOperation,
@@ -8,17 +8,6 @@ import {
   useSession,
 } from '../../api/index.js';
 import { useServices } from '../../services/ServicesProvider.js';
-
-/** Returns 'granted', 'denied' or 'undetermined', or undefined until the system has answered. */
-export function useNotificationPermission() {
-  const { localNotifications } = useServices();
-  // Always stale, so that a change made in the system's settings is read on return to the app.
-  return useQuery({
-    queryKey: queryKeys.notifications('permission'),
-    queryFn: () => localNotifications.getPermission(),
-    staleTime: 0,
-  }).data;
-}
 
 /**
  * Returns `registerDevice()`, which shows the system's prompt if the user has not answered it. For a
@@ -33,7 +22,6 @@ export function useRegisterDevice() {
   async function registerDevice() {
     const pushToken = await pushGateway.register();
     queryClient.invalidateQueries({ queryKey: queryKeys.notifications('permission') });
-    queryClient.invalidateQueries({ queryKey: queryKeys.tickets('reminderPermission') });
     if (!pushToken || pushToken === profile?.pushToken) return;
     const operationName = userId === null ? 'removePushToken' : 'savePushToken';
     await callOperation(functions, operationName, { pushToken });

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { callOperation, queryKeys, useFirebase } from '../../api/index.js';
+import { useDebouncedValue } from './useDebouncedValue.js';
 
 const MIN_TEXT_LENGTH = 2;
 const DEBOUNCE_MS = 250;
@@ -13,12 +13,7 @@ const DEBOUNCE_MS = 250;
 export function usePlaceSuggestions(text) {
   const { functions } = useFirebase();
   const currentText = text.trim();
-  const [searchText, setSearchText] = useState(currentText);
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setSearchText(currentText), DEBOUNCE_MS);
-    return () => clearTimeout(timerId);
-  }, [currentText]);
+  const searchText = useDebouncedValue(currentText, DEBOUNCE_MS);
 
   const search = useQuery({
     queryKey: queryKeys.places(searchText),

@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { callOperation, queryKeys, useFirebase } from '../../api/index.js';
 import { addressSchema, formatAddress } from '../../domain/address.js';
 import { OperationError } from '../../domain/errors.js';
+import { useDebouncedValue } from './useDebouncedValue.js';
 import { nestVenueError, requiresPin } from './venue.js';
 
 const DEBOUNCE_MS = 600;
@@ -21,12 +21,7 @@ export function useVenueLookup(venue) {
   const { functions } = useFirebase();
   const address = addressSchema.safeParse(venue).data ?? null;
   const addressText = formatAddress(venue);
-  const [debouncedText, setDebouncedText] = useState(addressText);
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setDebouncedText(addressText), DEBOUNCE_MS);
-    return () => clearTimeout(timerId);
-  }, [addressText]);
+  const debouncedText = useDebouncedValue(addressText, DEBOUNCE_MS);
 
   return useQuery({
     ...createLookupOptions(functions, address),

@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { queryKeys, useOperation, useSession } from '../../api/index.js';
 import {
   Button,
-  Cover,
+  CourseCover,
   Field,
   FormError,
   FormTextField,
@@ -15,6 +14,7 @@ import {
   Stars,
   Text,
   useDiscardGuard,
+  useLeaveScreen,
   useZodForm,
 } from '../../components/index.js';
 import { MAX_REVIEW_LENGTH } from '../../domain/limits.js';
@@ -24,16 +24,7 @@ import { radii, spacing } from '../../theme/index.js';
 
 function CourseRow({ course }) {
   const { t } = useTranslation();
-  const [photoId] = course.photos;
-  const cover = (
-    <Cover
-      photoId={photoId}
-      placeholder={course.photoPlaceholders[photoId]}
-      name={course.categoryId}
-      seed={course.id}
-      style={styles.cover}
-    />
-  );
+  const cover = <CourseCover course={course} style={styles.cover} />;
   return (
     <ListRow leading={cover} title={course.title} subtitle={t(`categories.${course.categoryId}`)} />
   );
@@ -64,7 +55,7 @@ function StarsField({ form }) {
 /** `review` is the user's earlier review, or null. */
 export function ReviewForm({ course, review }) {
   const { t } = useTranslation('reviews');
-  const router = useRouter();
+  const leaveScreen = useLeaveScreen(`/course/${course.id}`);
   const { profile } = useSession();
   const saveReview = useOperation('saveReview', {
     invalidates: [
@@ -80,8 +71,7 @@ export function ReviewForm({ course, review }) {
       await saveReview.mutateAsync({ courseId: course.id, ...values });
       showToast(t('form.saved'));
       allowLeaving();
-      if (router.canGoBack()) router.back();
-      else router.replace(`/course/${course.id}`);
+      leaveScreen();
     },
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty);

@@ -1,6 +1,6 @@
 import { useFirstAttendedTicket, useOwnReview } from '../../api/reviews.js';
 import { combineQueries } from '../../api/combineQueries.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { useCurrentTime } from '../../components/index.js';
 import { canRateAfterTicket } from '../../domain/tickets.js';
 
 function getAccess({ ticket, review }, now) {

@@ -12,8 +12,8 @@ import {
   Screen,
   Section,
   Text,
+  useCurrentTime,
 } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { isOrderOpen } from '../../domain/orders.js';
 import {
   getBookingRole,

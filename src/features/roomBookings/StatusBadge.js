@@ -1,8 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { Badge, useCurrentTime } from '../../components/index.js';
 import { getOrderBookingStatus } from '../../domain/roomBookings.js';
 import { useFormat } from '../../i18n/useFormat.js';
 

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { combineQueries } from '../../api/combineQueries.js';
 import { usePendingRequests, useWeekBlocks, useWeekBookings } from '../../api/roomBookings.js';
 import { useOwnRooms } from '../../api/rooms.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { useCurrentTime } from '../../components/index.js';
 import { addDaysToDate, getWeekStart } from '../../domain/dates.js';
 import { createEntries } from './calendarEntries.js';
 

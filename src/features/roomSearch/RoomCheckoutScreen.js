@@ -1,12 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../api/courses.js';
 import { queryKeys } from '../../api/index.js';
 import { useRoomQuote } from '../../api/roomSearch.js';
-import { ErrorState, FormError, QueryContent, Screen } from '../../components/index.js';
+import {
+  ErrorState,
+  FormError,
+  QueryContent,
+  Screen,
+  useLeaveScreen,
+} from '../../components/index.js';
 import { requiresBillingAddress } from '../../domain/pricing.js';
 import { RequireAccount } from '../auth/index.js';
 import {
@@ -25,7 +31,6 @@ function findBlocker({ conflicts, freeSlotCount }) {
 
 function RoomCheckout({ courseId, roomId }) {
   const { t } = useTranslation('courseEditor');
-  const router = useRouter();
   const queryClient = useQueryClient();
   const scrollRef = useRef(null);
   const courseQuery = useCourse(courseId);
@@ -33,11 +38,7 @@ function RoomCheckout({ courseId, roomId }) {
   const quoteQuery = useRoomQuote({ roomId, courseId, schedule: course?.schedule });
   const quote = quoteQuery.data;
   const editorHref = `/course-editor?courseId=${courseId}`;
-
-  function returnToEditor() {
-    if (router.canGoBack()) router.back();
-    else router.replace(editorHref);
-  }
+  const returnToEditor = useLeaveScreen(editorHref);
 
   const payment = useOrderPayment({
     attemptKey: `room/${courseId}`,
@@ -48,7 +49,7 @@ function RoomCheckout({ courseId, roomId }) {
 
   function payRent(billingAddress) {
     const expectedTotalCents = quote.totalCents;
-    payment.pay({ type: 'room', roomId, courseId, expectedTotalCents, billingAddress });
+    payment.submitOrder({ type: 'room', roomId, courseId, expectedTotalCents, billingAddress });
   }
 
   const billingForm = useBillingAddressForm({ onSubmit: payRent });

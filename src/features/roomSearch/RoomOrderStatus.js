@@ -3,8 +3,7 @@ import { useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { Banner, useCurrentTime } from '../../components/index.js';
 import { getOrderBookingStatus } from '../../domain/roomBookings.js';
 
 const TONES = {

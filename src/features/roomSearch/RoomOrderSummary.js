@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Cover, ListRow, Panel } from '../../components/index.js';
+import { ListRow, Panel, RoomCover } from '../../components/index.js';
 import { FREE_RENT_CANCELLATION_HOURS, REQUEST_HOURS } from '../../domain/roomBookings.js';
 import { listScheduleDates } from '../../domain/schedule.js';
 import { OrderTotals } from '../checkout/index.js';
@@ -18,7 +18,6 @@ export function RoomOrderSummary({ quote, schedule }) {
   const { t } = useTranslation('courseEditor');
   const summarizeSchedule = useScheduleSummary();
   const { room, freeSlotCount, slotPriceCents, totalCents } = quote;
-  const [photoId] = room.photos;
   const { title: times, subtitle: dates } = summarizeSchedule(schedule);
   // The order of an extension covers only some dates of the schedule.
   const coversSchedule = listScheduleDates(schedule).length === freeSlotCount;
@@ -33,15 +32,7 @@ export function RoomOrderSummary({ quote, schedule }) {
       <ListRow
         title={`${room.title} · ${room.studioName}`}
         subtitle={lines.join('\n')}
-        leading={
-          <Cover
-            photoId={photoId}
-            placeholder={room.photoPlaceholders[photoId]}
-            name="room"
-            seed={room.id}
-            style={styles.cover}
-          />
-        }
+        leading={<RoomCover room={room} style={styles.cover} />}
       />
       <OrderTotals
         lines={[{ label: rentLabel, amountCents: totalCents }]}

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Cover, ListRow, Text } from '../../components/index.js';
+import { Badge, ListRow, RoomCover, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { BookingModeBadge } from './BookingModeBadge.js';
@@ -12,22 +12,13 @@ export const RoomResultRow = memo(function RoomResultRow({ quote, isChosen, onPr
   const { t } = useTranslation('courseEditor');
   const { formatDistance, formatPrice } = useFormat();
   const { room, conflicts, freeSlotCount, totalCents } = quote;
-  const [photoId] = room.photos;
 
   return (
     <ListRow
       title={room.title}
       subtitle={`${room.studioName} · ${formatDistance(quote.distanceKm)}`}
       onPress={() => onPress(quote)}
-      leading={
-        <Cover
-          photoId={photoId}
-          placeholder={room.photoPlaceholders[photoId]}
-          name="room"
-          seed={room.id}
-          style={styles.cover}
-        />
-      }
+      leading={<RoomCover room={room} style={styles.cover} />}
     >
       <View style={styles.price}>
         <Text variant="numeral">

@@ -1,7 +1,6 @@
-import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { createRequestId, useOperation, useSession } from '../../api/index.js';
 import { useOwnRooms } from '../../api/rooms.js';
@@ -14,6 +13,7 @@ import {
   showToast,
   StepProgress,
   useDiscardGuard,
+  useHardwareBack,
   useZodForm,
 } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
@@ -42,23 +42,14 @@ function RoomForm({ room, studioId }) {
   const [isUploading, setIsUploading] = useState(false);
   const saveRoom = useOperation('saveRoom');
   const isLastStep = stepIndex === LAST_STEP_INDEX;
-  const hasEarlierStep = !room && stepIndex > 0;
 
-  const showStep = useCallback((index) => {
+  function showStep(index) {
     setStepIndex(index);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, []);
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasEarlierStep) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showStep(stepIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasEarlierStep, showStep, stepIndex]),
-  );
+  const showPreviousStep = !room && stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined;
+  useHardwareBack(showPreviousStep);
 
   const form = useZodForm({
     schema: STEP_SCHEMAS[stepIndex],
@@ -101,7 +92,7 @@ function RoomForm({ room, studioId }) {
       {...headerProps}
       scrollRef={scrollRef}
       fallbackHref="/my-rooms"
-      onBack={hasEarlierStep ? () => showStep(stepIndex - 1) : undefined}
+      onBack={showPreviousStep}
       banner={<ConnectionBanner />}
       footer={
         <>

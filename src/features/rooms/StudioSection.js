@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Cover, ListRow, Section, TextButton } from '../../components/index.js';
+import { Badge, ListRow, RoomCover, Section, TextButton } from '../../components/index.js';
 import { spacing } from '../../theme/index.js';
 
 const STATUS_TONES = { listed: 'success', unlisted: 'warning', removed: 'error' };
@@ -17,22 +17,13 @@ function getListingStatus(room, isVerified) {
 const RoomRow = memo(function RoomRow({ room, isVerified }) {
   const { t } = useTranslation('rooms');
   const router = useRouter();
-  const [photoId] = room.photos;
   const status = getListingStatus(room, isVerified);
 
   return (
     <ListRow
       title={room.title}
       subtitle={t('list.roomSummary', { count: room.capacity, priceCents: room.hourlyPriceCents })}
-      leading={
-        <Cover
-          name="room"
-          seed={room.id}
-          photoId={photoId}
-          placeholder={room.photoPlaceholders[photoId]}
-          style={styles.cover}
-        />
-      }
+      leading={<RoomCover room={room} style={styles.cover} />}
       onPress={() => router.push({ pathname: '/room-editor', params: { roomId: room.id } })}
     >
       <View style={styles.badges}>

@@ -9,6 +9,7 @@ import {
   useLiveQuery,
   useSession,
 } from '../../api/index.js';
+import { flattenPages } from '../../api/pagedQuery.js';
 import {
   addSavedCourse,
   fetchSavedCoursePage,
@@ -18,10 +19,6 @@ import {
 import { useDropExtraPages } from '../../api/useDropExtraPages.js';
 import { showToast } from '../../components/index.js';
 import { describeError } from '../../i18n/describeError.js';
-
-function flattenPages({ pages }) {
-  return pages.flatMap((page) => page.items);
-}
 
 export function useSavedCourses() {
   const { db } = useFirebase();

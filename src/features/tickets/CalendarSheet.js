@@ -4,9 +4,9 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner, ListRow, Section, Sheet, showToast } from '../../components/index.js';
+import { formatVenue } from '../../domain/address.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { useServices } from '../../services/ServicesProvider.js';
-import { formatVenue } from './formatVenue.js';
 
 /** `seriesTickets` has one ticket for each session of the course that the user has booked. */
 export function CalendarSheet({ ticket, seriesTickets, onClose }) {

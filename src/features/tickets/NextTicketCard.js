@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
-import { CourseCover } from './CourseCover.js';
+import { TicketCover } from './TicketCover.js';
 import { useDayLabel } from './useDayLabel.js';
 
 /** The tickets of the user's next session. */
@@ -34,7 +34,7 @@ export function NextTicketCard({ tickets, now }) {
             {ticket.venueName || ticket.address}
           </Text>
         </View>
-        <CourseCover item={ticket} style={styles.cover} />
+        <TicketCover item={ticket} style={styles.cover} />
       </View>
       <View style={styles.action}>
         <Icon icon={QrCode} color="onPrimary" />

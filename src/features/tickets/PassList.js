@@ -10,8 +10,8 @@ import {
   QueryContent,
   showToast,
   SkeletonRows,
+  useCurrentTime,
 } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { canReturnPass } from '../../domain/passes.js';
 import { NoTicketsState } from './NoTicketsState.js';
 import { PassRow } from './PassRow.js';

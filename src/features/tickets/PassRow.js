@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ListRow, ProgressBar, Text } from '../../components/index.js';
 import { spacing } from '../../theme/index.js';
-import { CourseCover } from './CourseCover.js';
+import { TicketCover } from './TicketCover.js';
 
 export const PassRow = memo(function PassRow({ passPurchase, canReturn, onReturn }) {
   const { t } = useTranslation('tickets');
@@ -16,7 +16,7 @@ export const PassRow = memo(function PassRow({ passPurchase, canReturn, onReturn
   return (
     <View style={styles.container}>
       <ListRow
-        leading={<CourseCover item={passPurchase} />}
+        leading={<TicketCover item={passPurchase} />}
         eyebrow={t('passes.name', { visits })}
         title={title}
         subtitle={t('passes.validUntil', { expiresAt, timeZone })}

@@ -1,6 +1,11 @@
 import { usePastTickets } from '../../api/tickets.js';
-import { ConnectionBanner, List, QueryContent, SkeletonRows } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import {
+  ConnectionBanner,
+  List,
+  QueryContent,
+  SkeletonRows,
+  useCurrentTime,
+} from '../../components/index.js';
 import { canRateAfterTicket, groupTickets } from '../../domain/tickets.js';
 import { NoTicketsState } from './NoTicketsState.js';
 import { TicketRow } from './TicketRow.js';

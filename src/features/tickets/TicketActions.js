@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, showToast, Text, Touchable } from '../../components/index.js';
+import { formatVenue } from '../../domain/address.js';
 import { listBookedSessions } from '../../domain/tickets.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { CalendarSheet } from './CalendarSheet.js';
 import { CancelTicketSheet } from './CancelTicketSheet.js';
 import { ChangeDateSheet } from './ChangeDateSheet.js';
-import { formatVenue } from './formatVenue.js';
 import { MoreSheet } from './MoreSheet.js';
 
 function ActionButton({ icon, label, onPress }) {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
 import { useUpcomingTickets } from '../../api/tickets.js';
+import { formatVenue } from '../../domain/address.js';
 import { planReminders } from '../../domain/tickets.js';
 import { useServices } from '../../services/ServicesProvider.js';
-import { formatVenue } from './formatVenue.js';
 import { useReminderSettings } from './useReminderSettings.js';
 
 function createReminder(t, { ticket, hoursAhead, date }) {

@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { Icon, Text } from '../../components/index.js';
+import { formatVenue } from '../../domain/address.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { colors, radii, spacing, tones } from '../../theme/index.js';
-import { formatVenue } from './formatVenue.js';
 import { TicketQrCode } from './TicketQrCode.js';
 import { useDayLabel } from './useDayLabel.js';
 

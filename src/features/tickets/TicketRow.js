@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, ListRow, TextButton } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
-import { CourseCover, THUMBNAIL_SIZE } from './CourseCover.js';
+import { TicketCover, THUMBNAIL_SIZE } from './TicketCover.js';
 
 /** One session's tickets. Pressing the row opens `ticket`. */
 export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = false }) {
@@ -20,7 +20,7 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
   return (
     <View>
       <ListRow
-        leading={<CourseCover item={ticket} />}
+        leading={<TicketCover item={ticket} />}
         eyebrow={`${formatShortDate(start, timeZone)} · ${formatTime(start, timeZone)}`}
         title={title}
         subtitle={`${t('seatCount', { count: seatCount })} · ${ticket.venueName || ticket.address}`}

@@ -11,9 +11,9 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  useCurrentTime,
   useIsOffline,
 } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { canRateAfterTicket, listSeats } from '../../domain/tickets.js';
 import { useFullBrightness } from '../../services/useFullBrightness.js';
 import { radii, spacing } from '../../theme/index.js';

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUpcomingTickets } from '../../api/tickets.js';
-import { ConnectionBanner, List, QueryContent, SkeletonRows } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import {
+  ConnectionBanner,
+  List,
+  QueryContent,
+  SkeletonRows,
+  useCurrentTime,
+} from '../../components/index.js';
 import { groupUpcomingTickets } from '../../domain/tickets.js';
 import { WaitlistSection } from '../waitlist/index.js';
 import { NextTicketCard } from './NextTicketCard.js';

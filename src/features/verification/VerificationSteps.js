@@ -1,7 +1,4 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import {
   Button,
@@ -11,13 +8,15 @@ import {
   StepProgress,
   TextButton,
   useDiscardGuard,
+  useHardwareBack,
+  useLeaveScreen,
 } from '../../components/index.js';
 import { FIELDS_BY_STEP } from './stepFields.js';
 import { useVerificationForm } from './useVerificationForm.js';
 
 export function VerificationSteps({ defaultValues, onSubmitted }) {
   const { t } = useTranslation('verification');
-  const router = useRouter();
+  const leaveScreen = useLeaveScreen('/hosting');
   const { form, step, stepIndex, stepCount, isLastStep, setStepIndex, submitStep } =
     useVerificationForm({ defaultValues, onSubmitted });
   // The draft keeps every other field.
@@ -25,21 +24,8 @@ export function VerificationSteps({ defaultValues, onSubmitted }) {
   const StepFields = FIELDS_BY_STEP[step.name];
   const position = { step: stepIndex + 1, stepCount };
 
-  useFocusEffect(
-    useCallback(() => {
-      if (stepIndex === 0) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [stepIndex, setStepIndex]),
-  );
-
-  function leaveScreen() {
-    if (router.canGoBack()) router.back();
-    else router.replace('/hosting');
-  }
+  const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useHardwareBack(showPreviousStep);
 
   return (
     <Screen
@@ -52,7 +38,7 @@ export function VerificationSteps({ defaultValues, onSubmitted }) {
       title={t(`steps.${step.name}.title`)}
       subtitle={t(`steps.${step.name}.subtitle`)}
       banner={<ConnectionBanner offlineMessage={t('offline')} />}
-      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : leaveScreen}
+      onBack={showPreviousStep ?? leaveScreen}
       footer={
         <>
           <ErrorBanner error={form.formError} />

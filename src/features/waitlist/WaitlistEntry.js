@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Cover,
   ListRow,
   Panel,
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
+  SummaryCover,
   Text,
 } from '../../components/index.js';
 import { WAITLIST_OFFER_HOURS } from '../../domain/deadlines.js';
@@ -39,15 +39,7 @@ export function WaitlistEntry({ entry }) {
   return (
     <>
       <ListRow
-        leading={
-          <Cover
-            photoId={entry.photoId}
-            placeholder={entry.photoPlaceholder}
-            name={entry.categoryId}
-            seed={entry.courseId}
-            style={styles.cover}
-          />
-        }
+        leading={<SummaryCover summary={entry} style={styles.cover} />}
         title={entry.title}
         subtitle={formatDateTimeRange(entry.start, entry.end, timeZone)}
         divider={false}

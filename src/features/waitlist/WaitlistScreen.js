@@ -13,8 +13,8 @@ import {
   QueryContent,
   Screen,
   showToast,
+  useCurrentTime,
 } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
 import { isOfferOpen } from '../../domain/booking.js';
 import { RequireAccount } from '../auth/index.js';
 import { useOpenCheckout } from '../checkout/index.js';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useWaitlistEntries } from '../../api/booking.js';
-import { Badge, Cover, ListRow, Section } from '../../components/index.js';
-import { useCurrentTime } from '../../components/useCurrentTime.js';
+import { Badge, ListRow, Section, SummaryCover, useCurrentTime } from '../../components/index.js';
 import { isOfferOpen } from '../../domain/booking.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
@@ -18,15 +17,7 @@ const WaitlistRow = memo(function WaitlistRow({ entry }) {
 
   return (
     <ListRow
-      leading={
-        <Cover
-          photoId={entry.photoId}
-          placeholder={entry.photoPlaceholder}
-          name={entry.categoryId}
-          seed={entry.courseId}
-          style={styles.cover}
-        />
-      }
+      leading={<SummaryCover summary={entry} style={styles.cover} />}
       title={entry.title}
       subtitle={formatDateTime(entry.start, entry.timeZone)}
       numberOfLines={2}

@@ -1,4 +1,4 @@
-export { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+export { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 export { waitUntil } from '../waitUntil.js';
 export { backend } from './backend.js';

@@ -1,3 +1,0 @@
-export function formatVenue({ venueName, address }) {
-  return [venueName, address].filter(Boolean).join(', ');
-}
