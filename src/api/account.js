@@ -45,6 +45,10 @@ export function useDeletionPreview() {
   });
 }
 
+export function hasAppleProvider(auth) {
+  return auth.currentUser.providerData.some(({ providerId }) => providerId === 'apple.com');
+}
+
 function throwAuthError(error) {
   if (!ERRORS_BY_AUTH_CODE[error.code]) throw error;
   const { code, ...details } = ERRORS_BY_AUTH_CODE[error.code];

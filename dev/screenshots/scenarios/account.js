@@ -50,6 +50,11 @@ export default [
     name: 'delete-password',
     steps: ({ page }) => pressButton(page, 'Delete my account'),
   },
+  {
+    ...deletion,
+    name: 'delete-without-profile',
+    arrange: async ({ context, factories }) => ({ login: await factories.createAccount(context) }),
+  },
   { ...deletion, name: 'delete-loading', state: 'loading' },
   { ...deletion, name: 'delete-error', state: 'error' },
   { ...deletion, name: 'delete-offline', state: 'offline' },

@@ -190,6 +190,18 @@ describe('deleteAccount', () => {
     expect(await findCollectionsContaining(context, PERSONAL_DATA_PATTERN)).toEqual([]);
   });
 
+  test('deletes an account without a profile, with its uploaded photo', async () => {
+    const account = await factories.createAccount(context);
+    await uploadPhoto(context, account);
+
+    await completeDeletion(context, account);
+
+    expect(await findCollectionsContaining(context, new RegExp(account.id))).toEqual([]);
+    await expect(context.auth.getUser(account.id)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
+  });
+
   test("removes an admin's name from the audit log", async () => {
     await context.db.doc(`users/${user.id}`).update({ roles: ['admin'] });
     const { id: userId } = await factories.createVerifiedLeader(context);

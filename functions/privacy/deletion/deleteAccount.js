@@ -30,7 +30,8 @@ export async function deleteAccount(context) {
   await runSellerTransaction(context, userId, async (transaction) => {
     const path = getAccountDeletionPath(userId);
     if (await transaction.get(path)) return;
-    transaction.set(path, { language: user.language, requestedAt: clock.now(), completedAt: null });
+    const language = user?.language ?? 'en';
+    transaction.set(path, { language, requestedAt: clock.now(), completedAt: null });
     transaction.delete(`users/${userId}`);
     transaction.delete(`publicProfiles/${userId}`);
     await postponeEarnings(context, transaction, {

@@ -84,7 +84,7 @@ async function previewSales(context) {
 /** Returns what a deletion would cancel, refund and pay out, and changes nothing. */
 export async function previewAccountDeletion(context) {
   const [purchases, sales] = await Promise.all([previewPurchases(context), previewSales(context)]);
-  const { verificationStatus } = context.user;
+  const verificationStatus = context.user?.verificationStatus ?? 'none';
   const blocker = findDeletionBlocker({ ...sales, verificationStatus });
   return { ...purchases, ...sales, blocker };
 }

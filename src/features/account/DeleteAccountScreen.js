@@ -3,8 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeletionPreview } from '../../api/account.js';
-import { useSession } from '../../api/index.js';
+import { hasAppleProvider, useDeletionPreview } from '../../api/account.js';
+import { useFirebase, useSession } from '../../api/index.js';
 import {
   Banner,
   Button,
@@ -20,6 +20,7 @@ import { RequireAccount } from '../auth/index.js';
 import { AppleConfirmationSheet, PasswordConfirmationSheet } from './confirmationSheets.js';
 import { DeletionConsequences } from './DeletionConsequences.js';
 import { ExportSheet } from './ExportSheet.js';
+import { SupportRow } from './SupportRow.js';
 
 const BLOCKER_PATHS = { 'balance-negative': '/finance', 'balance-not-payable': '/verification' };
 
@@ -28,20 +29,23 @@ function BlockerBanner({ preview: { blocker, finalBalanceCents } }) {
   const router = useRouter();
   const details = { amountCents: Math.abs(finalBalanceCents) };
   return (
-    <Banner
-      title={t('deletion.blockedTitle')}
-      message={describeError(i18n, { code: blocker, details })}
-      action={{
-        label: t(`deletion.blockerActions.${blocker}`),
-        onPress: () => router.push(BLOCKER_PATHS[blocker]),
-      }}
-    />
+    <>
+      <Banner
+        title={t('deletion.blockedTitle')}
+        message={describeError(i18n, { code: blocker, details })}
+        action={{
+          label: t(`deletion.blockerActions.${blocker}`),
+          onPress: () => router.push(BLOCKER_PATHS[blocker]),
+        }}
+      />
+      <SupportRow />
+    </>
   );
 }
 
 function DeleteAccountContent() {
   const { t } = useTranslation('account');
-  const { profile } = useSession();
+  const { auth } = useFirebase();
   const { appleSignIn } = useServices();
   const isOffline = useIsOffline();
   const previewQuery = useDeletionPreview();
@@ -49,7 +53,7 @@ function DeleteAccountContent() {
   const closeSheet = () => setSheetName(null);
 
   async function openConfirmation() {
-    const usesApple = profile.appleSub && (await appleSignIn.isAvailable());
+    const usesApple = hasAppleProvider(auth) && (await appleSignIn.isAvailable());
     setSheetName(usesApple ? 'apple' : 'password');
   }
 
@@ -92,9 +96,8 @@ function DeleteAccountContent() {
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
-  return (
-    <RequireAccount title={t('deletion.title')} message={t('deletion.guestMessage')}>
-      <DeleteAccountContent />
-    </RequireAccount>
-  );
+  const { status } = useSession();
+  // An account can be deleted before Profile setup is complete.
+  if (status === 'signed-in' || status === 'profile-missing') return <DeleteAccountContent />;
+  return <RequireAccount title={t('deletion.title')} message={t('deletion.guestMessage')} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { useSession } from '../../api/index.js';
-import { Button, ConfirmSheet, FormError, Screen } from '../../components/index.js';
+import { Button, ConfirmSheet, FormError, Screen, TextButton } from '../../components/index.js';
 import { hasSellerRole } from '../../domain/profile.js';
 import { EmailVerificationNotice } from './EmailVerificationNotice.js';
 import { LegalLinks } from './LegalLinks.js';
@@ -71,6 +71,11 @@ export function ProfileSetupScreen() {
       <ProfileFields form={form} scrollRef={scrollRef} />
       <EmailVerificationNotice />
       <LegalLinks />
+      <TextButton
+        label={t('account:deletion.title')}
+        color="textMuted"
+        onPress={() => router.push('/delete-account')}
+      />
       <ConfirmSheet
         visible={isLeaveSheetOpen}
         title={t('profileSetup.leaveTitle')}

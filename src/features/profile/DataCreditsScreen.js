@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, Section } from '../../components/index.js';
 import { DATA_CREDITS } from '../../domain/dataCredits.js';
-import { ExternalLinkRow } from './ExternalLinkRow.js';
+import { ExternalLinkRow } from '../account/index.js';
 
 export function DataCreditsScreen() {
   const { t } = useTranslation('profile');

@@ -167,7 +167,7 @@ export default {
     'apple-confirmation-failed':
       'Die Bestätigung mit Apple hat nicht geklappt. Es wurde nichts gelöscht.',
     'balance-negative':
-      'Nach Erstattungen und deren Zahlungskosten wäre dein Guthaben {{amountCents, money}} im Minus. Führe zuerst deine gebuchten Termine durch oder wende dich an den Support.',
+      'Nach Erstattungen und deren Zahlungskosten wäre dein Guthaben {{amountCents, money}} im Minus. Einnahmen aus Terminen oder Vermietungen, die stattfinden, gleichen das aus. Steht nichts mehr an, schreib dem Support, um den Betrag zu klären.',
     'balance-not-payable':
       'Dir stehen noch {{amountCents, money}} zu. Auszahlen können wir nur, solange du verifiziert bist.',
     'order-not-paid': 'Diese Bestellung wurde nicht bezahlt, daher gibt es nichts zu melden.',

@@ -164,7 +164,7 @@ export default {
     'account-deleted': 'This account was deleted. Sign out to create a new one.',
     'apple-confirmation-failed': "Confirming with Apple didn't work. Nothing was deleted.",
     'balance-negative':
-      'After refunds and their processing costs, your balance would be {{amountCents, money}} short. Hold your booked sessions first, or contact support.',
+      'After refunds and their processing costs, your balance would be {{amountCents, money}} short. Earnings from sessions or rentals that take place make up for it. If none are coming, write to support to settle the amount.',
     'balance-not-payable':
       'We still owe you {{amountCents, money}}, and can pay it only while you are verified.',
     'order-not-paid': "This order wasn't paid, so there is nothing to report.",

@@ -75,6 +75,18 @@ describe('deletion', () => {
     expect(await backend.readDocument(`users/${user.id}`)).not.toBeNull();
   });
 
+  test('deletes an account that has no profile', async () => {
+    const account = await backend.createAccount();
+    await renderApp({ user: account });
+    await pressButton('Delete account');
+
+    await confirmWithPassword(account.password);
+
+    expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(await backend.readDocument(`accountDeletions/${account.id}`)).not.toBeNull();
+  });
+
   test('revokes the Apple token', async () => {
     const app = await openAppleConfirmation();
 
@@ -102,6 +114,7 @@ describe('deletion', () => {
     await renderApp({ path: '/delete-account', user: course.leader });
 
     expect(await screen.findByText(/your balance would be €0.55 short/)).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: /Contact support/ })).toBeOnTheScreen();
     expect(await findButton('Delete my account')).toBeDisabled();
   });
 });
