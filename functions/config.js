@@ -1,12 +1,29 @@
-export function readRequiredVariable(environment, name) {
-  if (!environment[name]) throw new Error(`environment variable ${name} is not set`);
-  return environment[name];
+function readRequiredVariable(environment, name) {
+  const value = environment[name]?.trim();
+  if (!value) throw new Error(`environment variable ${name} is not set`);
+  return value;
+}
+
+function isPercent(text) {
+  return /^\d{1,2}(\.\d+)?$/.test(text);
+}
+
+function isTimeZone(timeZone) {
+  return Intl.supportedValuesOf('timeZone').includes(timeZone);
+}
+
+export function readQrSigningKey(environment) {
+  return readRequiredVariable(environment, 'QR_SIGNING_KEY');
 }
 
 export function readConfig(environment) {
-  const readVariable = (name) => readRequiredVariable(environment, name);
+  function readVariable(name, isValid = () => true) {
+    const value = readRequiredVariable(environment, name);
+    if (!isValid(value)) throw new Error(`environment variable ${name} has invalid value ${value}`);
+    return value;
+  }
   return {
-    functionsUrl: readVariable('FUNCTIONS_URL'),
+    functionsUrl: readVariable('FUNCTIONS_URL', URL.canParse).replace(/\/$/, ''),
     operator: {
       legalName: readVariable('OPERATOR_LEGAL_NAME'),
       address: {
@@ -16,8 +33,8 @@ export function readConfig(environment) {
       },
       taxNumber: readVariable('OPERATOR_TAX_NUMBER'),
       vatMode: 'rate',
-      vatPercent: Number(readVariable('OPERATOR_VAT_PERCENT')),
-      timeZone: readVariable('OPERATOR_TIME_ZONE'),
+      vatPercent: Number(readVariable('OPERATOR_VAT_PERCENT', isPercent)),
+      timeZone: readVariable('OPERATOR_TIME_ZONE', isTimeZone),
     },
   };
 }

@@ -4,18 +4,23 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/core';
 import * as logger from 'firebase-functions/logger';
 
-import { readConfig, readRequiredVariable } from './config.js';
+import { readConfig, readQrSigningKey } from './config.js';
 import { createContext, systemClock } from './createContext.js';
 import { createFunctions } from './createFunctions.js';
 import { createUnconfiguredPaymentGateway } from './gateways/paymentGateway.js';
 import { createUnconfiguredPushGateway } from './gateways/pushGateway.js';
 
+function readSettings() {
+  return { config: readConfig(process.env), qrSigningKey: readQrSigningKey(process.env) };
+}
+
+// K_SERVICE is set in an instance, and not while the CLI analyzes the code. An error here fails the
+// deployment and keeps the previous revision, whereas onInit waits for the first request.
+if (process.env.K_SERVICE) readSettings();
+
 let context;
 
-// Runs when an instance starts, and not while the CLI analyzes the code for deployment.
 onInit(() => {
-  const config = readConfig(process.env);
-  const qrSigningKey = readRequiredVariable(process.env, 'QR_SIGNING_KEY');
   const app = initializeApp();
   context = createContext({
     db: getFirestore(app),
@@ -23,9 +28,8 @@ onInit(() => {
     clock: systemClock,
     paymentGateway: createUnconfiguredPaymentGateway(),
     pushGateway: createUnconfiguredPushGateway(),
-    qrSigningKey,
-    config,
     logger,
+    ...readSettings(),
   });
 });
 

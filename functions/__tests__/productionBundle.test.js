@@ -3,12 +3,14 @@ import { promisify } from 'node:util';
 
 import { createUser } from '../../dev/factories/index.js';
 import { createTestContext } from '../../test/support/createTestContext.js';
+import { readConfig } from '../config.js';
 
 const runFile = promisify(execFile);
 // Inside the repository, so that the bundle finds its packages in node_modules.
 const BUNDLE_DIRECTORY = 'build/functions-test';
 
 const PRODUCTION_VARIABLES = {
+  K_SERVICE: 'executeoperation',
   FUNCTIONS_URL: 'https://functions.example',
   QR_SIGNING_KEY: 'test-signing-key',
   OPERATOR_LEGAL_NAME: 'Studiolo GmbH',
@@ -58,8 +60,24 @@ test('refuses payment calls until a gateway is configured', async () => {
   expect((await callBundle('getFeeSchedule')).errorCode).toBe('payments-unavailable');
 });
 
-test('names a missing environment variable', async () => {
-  const { errorMessage } = await callBundle('getFeeSchedule', { OPERATOR_TAX_NUMBER: '' });
+test('fails to load with the name of a missing environment variable', async () => {
+  await expect(callBundle('getFeeSchedule', { OPERATOR_TAX_NUMBER: '' })).rejects.toThrow(
+    'environment variable OPERATOR_TAX_NUMBER is not set',
+  );
+});
 
-  expect(errorMessage).toBe('environment variable OPERATOR_TAX_NUMBER is not set');
+test.each([
+  ['FUNCTIONS_URL', 'functions.example'],
+  ['OPERATOR_VAT_PERCENT', '19%'],
+  ['OPERATOR_TIME_ZONE', 'Berlin'],
+])('rejects %s=%s', (name, value) => {
+  expect(() => readConfig({ ...PRODUCTION_VARIABLES, [name]: value })).toThrow(
+    `environment variable ${name} has invalid value ${value}`,
+  );
+});
+
+test('removes a trailing slash from FUNCTIONS_URL', () => {
+  const variables = { ...PRODUCTION_VARIABLES, FUNCTIONS_URL: 'https://functions.example/' };
+
+  expect(readConfig(variables).functionsUrl).toBe('https://functions.example');
 });

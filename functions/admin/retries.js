@@ -1,4 +1,5 @@
 import { OperationError } from '../../src/domain/errors.js';
+import { assertVerified } from '../access.js';
 import { payDueBalance } from '../billing/payouts.js';
 import { runTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
@@ -47,6 +48,8 @@ export async function retryPayout(context, { payoutId }) {
   const { userId } = await runTransaction(context, async (transaction) => {
     const targetPath = `payouts/${payoutId}`;
     const failedPayout = await requireFailed(transaction, targetPath);
+    const verification = await transaction.get(`verifications/${failedPayout.userId}`);
+    assertVerified({ id: failedPayout.userId, verificationStatus: verification?.status });
     recordAdminAction(context, transaction, { action: 'payout-retried', targetPath });
     return failedPayout;
   });

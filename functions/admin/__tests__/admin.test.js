@@ -162,6 +162,17 @@ describe('retries', () => {
     });
   });
 
+  test('logs no retry when the payout of a suspended seller is refused', async () => {
+    const { id: userId } = await createVerifiedLeader(context);
+    await context.db.doc('payouts/failed-payout').set({ userId, status: 'failed' });
+    await callAsAdmin('decideVerification', { userId, status: 'suspended' });
+
+    await expect(callAsAdmin('retryPayout', { payoutId: 'failed-payout' })).rejects.toMatchObject({
+      code: 'not-verified',
+    });
+    expect(await listDocuments(context, 'auditLog', { action: 'payout-retried' })).toEqual([]);
+  });
+
   test('queues a failed job again with no attempts', async () => {
     const job = { name: 'syncLeaderListings', payload: { leaderId: admin.id }, status: 'failed' };
     await context.db.doc('jobs/failed-job').set({ ...job, attemptCount: 8 });
