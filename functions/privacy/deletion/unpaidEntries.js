@@ -1,6 +1,10 @@
+import { sumCents } from '../../../src/domain/money.js';
 import { readQuery } from '../../firestore/documents.js';
 import { runSellerTransaction } from '../../firestore/transactions.js';
 import { selectDocuments } from '../selectDocuments.js';
+
+// Firestore limits a transaction to 10 MiB, changed index entries included.
+const ITEMS_PER_TRANSACTION = 250;
 
 function selectUnpaidEntries(context, sellerId) {
   return selectDocuments(context, 'ledgerEntries', { sellerId, payoutId: null });
@@ -10,24 +14,35 @@ export function readUnpaidEntries(context, sellerId) {
   return readQuery(selectUnpaidEntries(context, sellerId));
 }
 
+function groupByItem(entries) {
+  const groups = new Map();
+  for (const entry of entries) {
+    groups.set(entry.itemId, [...(groups.get(entry.itemId) ?? []), entry]);
+  }
+  return [...groups.values()];
+}
+
 /**
  * Makes the entries of refunded items due now. They sum to minus the processing, which no later
  * payout could offset if they stayed due after the date of the cancelled session.
  */
-export function offsetCancelledSales(context, sellerId) {
-  return runSellerTransaction(context, sellerId, async (transaction) => {
-    const now = context.clock.now();
-    const entries = await transaction.query(
-      selectUnpaidEntries(context, sellerId).where('availableAt', '>', now),
-    );
-    const netCentsByItemId = new Map();
-    for (const { itemId, netCents } of entries) {
-      netCentsByItemId.set(itemId, (netCentsByItemId.get(itemId) ?? 0) + netCents);
-    }
-    for (const { id } of entries.filter(({ itemId }) => netCentsByItemId.get(itemId) <= 0)) {
-      transaction.update(`ledgerEntries/${id}`, { availableAt: now });
-    }
-  });
+export async function offsetCancelledSales(context, sellerId) {
+  const now = context.clock.now();
+  const entries = await readQuery(
+    selectUnpaidEntries(context, sellerId).where('availableAt', '>', now),
+  );
+  const refundedItems = groupByItem(entries).filter(
+    (itemEntries) => sumCents(itemEntries, 'netCents') <= 0,
+  );
+  // An item's entries move together, so that a payout never takes a sale without its refund.
+  for (let index = 0; index < refundedItems.length; index += ITEMS_PER_TRANSACTION) {
+    const pageEntries = refundedItems.slice(index, index + ITEMS_PER_TRANSACTION).flat();
+    await runSellerTransaction(context, sellerId, (transaction) => {
+      pageEntries.forEach(({ id }) =>
+        transaction.update(`ledgerEntries/${id}`, { availableAt: now }),
+      );
+    });
+  }
 }
 
 /** Keeps the weekly run from paying out earnings that the deletion's refunds still have to offset. */
