@@ -28,7 +28,8 @@ export function mountBackOffice(container, backend) {
       <BackendContext value={backend}>
         <QueryClientProvider client={new QueryClient({ defaultOptions: QUERY_DEFAULTS })}>
           <I18nextProvider i18n={i18n} defaultNS={NAMESPACE}>
-            <HashRouter>
+            {/* A transition would close a detail pane only after the refetch that empties it. */}
+            <HashRouter useTransitions={false}>
               <App />
             </HashRouter>
           </I18nextProvider>

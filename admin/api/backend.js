@@ -4,8 +4,6 @@ import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { createContext, useContext } from 'react';
 
-import { FUNCTIONS_REGION } from '../../src/domain/deployment.js';
-
 export const BackendContext = createContext(null);
 
 /** The sign-in ends with the tab, and Firestore Lite has no cache, so no data stays on disk. */
@@ -14,7 +12,8 @@ export function createBackend({ firebaseOptions, functionsUrl }) {
   return {
     auth: initializeAuth(app, { persistence: browserSessionPersistence }),
     db: getFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    // The Content Security Policy allows only this origin, which can be a custom domain.
+    functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
 }

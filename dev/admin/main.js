@@ -1,6 +1,5 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createBackend } from '../../admin/api/backend.js';
 import { mountBackOffice } from '../../admin/mountBackOffice.jsx';
@@ -12,6 +11,5 @@ const backend = createBackend(
 );
 connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(backend.db, host, ports.firestore);
-connectFunctionsEmulator(backend.functions, host, ports.functions);
 
 mountBackOffice(document.getElementById('root'), backend);

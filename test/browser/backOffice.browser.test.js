@@ -196,6 +196,22 @@ describe('operations', () => {
     });
   });
 
+  test.each([
+    ['Reject', 'rejected'],
+    ['Suspend', 'suspended'],
+  ])('%s gives the seller status %s and the reason', async (label, verificationStatus) => {
+    const seller = await createVerifiedLeader(context);
+    const page = await openAsAdmin(`/verifications/${seller.id}`);
+    const reason = 'The tax number belongs to someone else.';
+
+    await confirmOperation(page, { label, reason, confirmLabel: `${label} seller` });
+
+    expect(await readDocument(context, `users/${seller.id}`)).toMatchObject({
+      verificationStatus,
+      verificationReason: reason,
+    });
+  });
+
   test('a decision requires a reason', async () => {
     const page = await openAsAdmin(`/verifications/${course.leader.id}`);
 
@@ -271,6 +287,31 @@ describe('operations', () => {
       isRemoved: true,
       status: 'cancelled',
     });
+  });
+
+  test('dismissing a report keeps the course published', async () => {
+    const target = await createPublishedCourse(context);
+    const report = await createReport(context, { reporter: admin, targetType: 'course', target });
+    const page = await openAsAdmin(`/reports/${report.id}`);
+
+    await confirmOperation(page, {
+      label: 'Dismiss',
+      reason: 'It is a real course.',
+      confirmLabel: 'Dismiss report',
+    });
+
+    expect((await readDocument(context, `reports/${report.id}`)).status).toBe('dismissed');
+    expect((await readDocument(context, `courses/${target.id}`)).status).toBe('published');
+  });
+
+  test('a retried job leaves the list of failures', async () => {
+    const page = await openAsAdmin('/failures?filter=jobs');
+
+    await page.getByRole('rowheader').getByRole('link').click();
+    await confirmOperation(page, { label: 'Retry', confirmLabel: 'Retry job' });
+    await page.getByText('All done').waitFor();
+
+    expect(await readRowTitles(page)).toEqual([]);
   });
 
   test('a retried refund reaches the buyer', async () => {
