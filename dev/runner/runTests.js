@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { ALL_EMULATORS, DATABASE_EMULATORS, startEmulators, warmUpFunctions } from './emulators.js';
@@ -6,10 +7,12 @@ import { checkIndexes } from './indexCheck.js';
 import { ensurePreviewServer } from './metro.js';
 import { getChromiumPath } from './prerequisites.js';
 import { CommandError, createTemporaryDirectory, runCommand, runNodeProcess } from './processes.js';
-import { getEmulatorEnvironment, ROOT_DIRECTORY } from './settings.js';
+import { getEmulatorEnvironment, PORT_OFFSET, ROOT_DIRECTORY } from './settings.js';
 import { selectTestFiles } from './testFiles.js';
 
 const JEST_PATH = 'node_modules/jest/bin/jest.js';
+const MIN_CORES_FOR_SECOND_SUITE = 4;
+const SECOND_SUITE_PORT_OFFSET = PORT_OFFSET + 10;
 const NATIVE_MODULE_FLAGS = ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning'];
 
 // Screen and browser tests share the one project whose triggers fire, so they run serially.
@@ -53,6 +56,23 @@ async function startRequiredServers(filesByLayer) {
   }
 }
 
+function runJest(layer, files, jestFlags) {
+  const args = [...JEST_COMMANDS[layer], '--forceExit', ...jestFlags];
+  return runNodeProcess([...args, '--runTestsByPath', ...files]);
+}
+
+/** One serial run occupies two cores, so half of the files get emulators of their own. */
+async function runScreenTestsOnTwoSuites(files, jestFlags) {
+  const selectHalf = (remainder) => files.filter((_, index) => index % 2 === remainder);
+  const results = await Promise.all([
+    runJest('screen', selectHalf(0), jestFlags),
+    runNodeProcess(['dev/runner/runTests.js', ...selectHalf(1), ...jestFlags], {
+      env: { STUDIOLO_PORT_OFFSET: String(SECOND_SUITE_PORT_OFFSET), STUDIOLO_CHECK_INDEXES: '1' },
+    }),
+  ]);
+  return results.every(Boolean);
+}
+
 await runCommand(async () => {
   const { pathFilters, jestFlags } = parseArguments(process.argv.slice(2));
   const filesByLayer = selectTestFiles(pathFilters);
@@ -64,14 +84,17 @@ await runCommand(async () => {
   process.env.STUDIOLO_PROJECT_ID_LOG = path.join(createTemporaryDirectory(), 'project-ids');
   await startRequiredServers(filesByLayer);
 
+  const isFullRun = pathFilters.length === 0;
   const failedSteps = [];
   for (const layer of layers) {
     if (layer === 'browser') process.env.PREVIEW_URL = await ensurePreviewServer();
-    const args = [...JEST_COMMANDS[layer], '--forceExit', ...jestFlags];
-    const hasPassed = await runNodeProcess([...args, '--runTestsByPath', ...filesByLayer[layer]]);
+    const hasPassed =
+      layer === 'screen' && isFullRun && availableParallelism() >= MIN_CORES_FOR_SECOND_SUITE
+        ? await runScreenTestsOnTwoSuites(filesByLayer.screen, jestFlags)
+        : await runJest(layer, filesByLayer[layer], jestFlags);
     if (!hasPassed) failedSteps.push(`${layer} tests`);
   }
-  if (pathFilters.length === 0 || process.env.STUDIOLO_CHECK_INDEXES) {
+  if (isFullRun || process.env.STUDIOLO_CHECK_INDEXES) {
     if (!(await checkIndexes())) failedSteps.push('index check');
   }
   if (failedSteps.length > 0) throw new CommandError(`Failed: ${failedSteps.join(', ')}`);

@@ -1,12 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { configure, screen } from '@testing-library/react-native';
 
 import { setDeviceOnline } from './connectivity.js';
 import { resetDeviceTime } from './deviceClock.js';
 import { takeMissingTranslationKeys } from './missingTranslations.js';
-import { stopApp, takeUnnamedControls } from './renderApp.js';
+import { renderApp, stopApp, takeUnnamedControls } from './renderApp.js';
+
+const WARM_UP_TIMEOUT_MS = 600_000;
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// React Native loads its modules on first render. With a cold transform cache that blocks the event
+// loop for longer than the app's request timeout, so it must not happen during a test.
+beforeAll(async () => {
+  await globalThis.testHost.backend.reset();
+  await renderApp({ path: '/' });
+  await screen.findByRole('heading', { name: 'Discover' }, { timeout: WARM_UP_TIMEOUT_MS });
+  await stopApp();
+}, WARM_UP_TIMEOUT_MS);
 
 beforeEach(async () => {
   setDeviceOnline(true);
