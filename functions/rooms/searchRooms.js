@@ -2,7 +2,7 @@ import { OperationError } from '../../src/domain/errors.js';
 import { calculateRent } from '../../src/domain/rooms.js';
 import { assertOwner } from '../access.js';
 import { readDocuments, readQuery, requireDocument } from '../firestore/documents.js';
-import { calculateDistanceKm } from '../../src/domain/geography.js';
+import { calculateDistanceKm, getCircleBounds } from '../../src/domain/geography.js';
 import {
   assertRentableSchedule,
   findFixedRoomId,
@@ -15,7 +15,6 @@ import {
 import { findConflicts, listIntervals, listOccupancyPaths } from './occupancy.js';
 import { assertRoomActive } from './priceRoomOrder.js';
 
-const KM_PER_DEGREE = 111;
 const MAX_QUERIED_ROOMS = 500;
 const MAX_QUOTED_ROOMS = 50;
 
@@ -33,17 +32,16 @@ async function readBookingState(context, courseId) {
   };
 }
 
-function queryRoomsInBounds({ db }, { coordinates: { lat, lng }, radiusKm, capacity }) {
-  const latDelta = radiusKm / KM_PER_DEGREE;
-  const lngDelta = latDelta / Math.cos((lat * Math.PI) / 180);
+function queryRoomsInBounds({ db }, { coordinates, radiusKm, capacity }) {
+  const { south, north, west, east } = getCircleBounds(coordinates, radiusKm);
   return readQuery(
     db
       .collection('rooms')
       .where('active', '==', true)
-      .where('lat', '>=', lat - latDelta)
-      .where('lat', '<=', lat + latDelta)
-      .where('lng', '>=', lng - lngDelta)
-      .where('lng', '<=', lng + lngDelta)
+      .where('lat', '>=', south)
+      .where('lat', '<=', north)
+      .where('lng', '>=', west)
+      .where('lng', '<=', east)
       .where('capacity', '>=', capacity)
       .orderBy('lat')
       .orderBy('lng')

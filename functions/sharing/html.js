@@ -1,4 +1,4 @@
-const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+import escapeHtml from 'escape-html';
 
 /** Text that `markup` inserts without escaping. */
 export class TrustedHtml {
@@ -11,7 +11,7 @@ function serializeValue(value) {
   if (value instanceof TrustedHtml) return value.text;
   if (Array.isArray(value)) return value.map(serializeValue).join('');
   if (value === null || value === false) return '';
-  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]);
+  return escapeHtml(String(value));
 }
 
 /** A template tag that escapes every value except nested templates. Null and false are omitted. */

@@ -1,14 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { EmailAuthProvider, OAuthProvider, reauthenticateWithCredential } from 'firebase/auth';
 
-import { OperationError } from '../domain/errors.js';
+import { runAuthRequest } from './auth.js';
 import { callOperation } from './callOperation.js';
 import { queryKeys } from './queryKeys.js';
-import { runRequest } from './runRequest.js';
 import { useSession } from './session/SessionProvider.js';
 import { useFirebase } from './useFirebase.js';
 
-const AUTH_TIMEOUT_MS = 20_000;
 const WRONG_PASSWORD = { code: 'wrong-password', field: 'password' };
 
 const ERRORS_BY_AUTH_CODE = {
@@ -49,23 +47,17 @@ export function hasAppleProvider(auth) {
   return auth.currentUser.providerData.some(({ providerId }) => providerId === 'apple.com');
 }
 
-function throwAuthError(error) {
-  if (!ERRORS_BY_AUTH_CODE[error.code]) throw error;
-  const { code, ...details } = ERRORS_BY_AUTH_CODE[error.code];
-  throw new OperationError(code, error.message, details);
-}
-
-function reauthenticate(auth, credential) {
-  return runRequest(
-    () => reauthenticateWithCredential(auth.currentUser, credential).catch(throwAuthError),
-    { timeoutMs: AUTH_TIMEOUT_MS },
+function reauthenticateUser(auth, credential) {
+  return runAuthRequest(
+    () => reauthenticateWithCredential(auth.currentUser, credential),
+    ERRORS_BY_AUTH_CODE,
   );
 }
 
 export function reauthenticateWithPassword(auth, password) {
-  return reauthenticate(auth, EmailAuthProvider.credential(auth.currentUser.email, password));
+  return reauthenticateUser(auth, EmailAuthProvider.credential(auth.currentUser.email, password));
 }
 
 export function reauthenticateWithAppleToken(auth, { idToken, rawNonce }) {
-  return reauthenticate(auth, new OAuthProvider('apple.com').credential({ idToken, rawNonce }));
+  return reauthenticateUser(auth, new OAuthProvider('apple.com').credential({ idToken, rawNonce }));
 }

@@ -25,13 +25,14 @@ const ERRORS_BY_AUTH_CODE = {
   'auth/password-does-not-meet-requirements': { code: 'weak-password', field: 'password' },
 };
 
-function throwAuthError(error) {
-  if (!ERRORS_BY_AUTH_CODE[error.code]) throw error;
-  const { code, ...details } = ERRORS_BY_AUTH_CODE[error.code];
-  throw new OperationError(code, error.message, details);
-}
+/** `errorsByAuthCode` maps Firebase Auth's codes to the `{ code, ...details }` of an OperationError. */
+export function runAuthRequest(sendRequest, errorsByAuthCode = ERRORS_BY_AUTH_CODE) {
+  function throwAuthError(error) {
+    if (!errorsByAuthCode[error.code]) throw error;
+    const { code, ...details } = errorsByAuthCode[error.code];
+    throw new OperationError(code, error.message, details);
+  }
 
-function runAuthRequest(sendRequest) {
   return runRequest(() => sendRequest().catch(throwAuthError), { timeoutMs: AUTH_TIMEOUT_MS });
 }
 

@@ -36,7 +36,7 @@ function createButtonSteps(...names) {
 const list = { login: 'participant', path: '/tickets' };
 const arrangeTicket = createTicketArranger();
 const checkIn = ({ context, factories, ticket }) => factories.checkInTicket(context, { ticket });
-const refund = ({ context, factories, ticket }) =>
+const refundTicket = ({ context, factories, ticket }) =>
   factories.refundTicketAsAdmin(context, { ticket });
 
 export default [
@@ -56,7 +56,7 @@ export default [
   { name: 'guest', path: '/tickets' },
   { name: 'ticket', arrange: createTicketArranger({ quantity: 2 }) },
   { name: 'ticket-checked-in', arrange: createTicketArranger({ changeTicket: checkIn }) },
-  { name: 'ticket-cancelled', arrange: createTicketArranger({ changeTicket: refund }) },
+  { name: 'ticket-cancelled', arrange: createTicketArranger({ changeTicket: refundTicket }) },
   { name: 'ticket-attended', arrange: createTicketArranger({ daysAgo: 5, changeTicket: checkIn }) },
   { name: 'ticket-loading', ...list, path: '/ticket/unknown', state: 'loading' },
   { name: 'ticket-not-found', ...list, path: '/ticket/unknown' },

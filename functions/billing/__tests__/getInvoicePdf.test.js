@@ -4,36 +4,14 @@ import {
   createPublishedCourse,
   createUser,
 } from '../../../dev/factories/index.js';
+import { createIdToken } from '../../../test/operations/createIdToken.js';
+import { createResponseRecorder } from '../../../test/support/createResponseRecorder.js';
 import { createTestContext } from '../../../test/support/createTestContext.js';
 import { getInvoicePdf } from '../getInvoicePdf.js';
 
-/** The Auth emulator accepts an unsigned token for an existing account of the project. */
-function createIdToken(context, user) {
-  const { projectId } = context.auth.app.options;
-  const nowSeconds = Math.floor(Date.now() / 1000);
-  const payload = {
-    aud: projectId,
-    iss: `https://securetoken.google.com/${projectId}`,
-    sub: user.id,
-    auth_time: nowSeconds,
-    iat: nowSeconds,
-    exp: nowSeconds + 3600,
-  };
-  const encodePart = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
-  return `${encodePart({ alg: 'none', typ: 'JWT' })}.${encodePart(payload)}.`;
-}
-
 async function requestPdf(context, { invoiceId, user, idToken, method = 'GET' }) {
   const token = user ? createIdToken(context, user) : idToken;
-  const result = { status: 200, headers: {} };
-  const response = {
-    set(headers) {
-      Object.assign(result.headers, headers);
-      return response;
-    },
-    sendStatus: (status) => Object.assign(result, { status }),
-    send: (body) => Object.assign(result, { body }),
-  };
+  const { response, result } = createResponseRecorder();
   const headers = token ? { authorization: `Bearer ${token}` } : {};
   await getInvoicePdf(context, { method, path: `/${invoiceId}`, headers }, response);
   return result;
@@ -56,7 +34,7 @@ test('serves an admin', async () => {
   const { context, invoiceId } = await createInvoice();
   const user = await createAdmin(context);
   expect(await requestPdf(context, { invoiceId, user })).toMatchObject({
-    status: 200,
+    statusCode: 200,
     headers: { 'Content-Type': 'application/pdf', 'Cache-Control': 'private, no-store' },
   });
 });
@@ -71,24 +49,24 @@ test('serves the stored file instead of rendering again', async () => {
 test('refuses another user', async () => {
   const { context, invoiceId } = await createInvoice();
   const user = await createUser(context);
-  expect(await requestPdf(context, { invoiceId, user })).toMatchObject({ status: 403 });
+  expect(await requestPdf(context, { invoiceId, user })).toMatchObject({ statusCode: 403 });
 });
 
 test.each([undefined, 'malformed'])('refuses the ID token %s', async (idToken) => {
   const response = await requestPdf(createTestContext(), { invoiceId: 'any', idToken });
-  expect(response.status).toBe(401);
+  expect(response.statusCode).toBe(401);
 });
 
 test.each(['unknown', '..', ''])('answers 404 for invoiceId "%s"', async (invoiceId) => {
   const context = createTestContext();
   const user = await createUser(context);
-  expect(await requestPdf(context, { invoiceId, user })).toMatchObject({ status: 404 });
+  expect(await requestPdf(context, { invoiceId, user })).toMatchObject({ statusCode: 404 });
 });
 
 test('allows the Authorization header in a CORS preflight', async () => {
   const response = await requestPdf(createTestContext(), { invoiceId: 'any', method: 'OPTIONS' });
   expect(response).toMatchObject({
-    status: 204,
+    statusCode: 204,
     headers: { 'Access-Control-Allow-Headers': 'Authorization' },
   });
 });

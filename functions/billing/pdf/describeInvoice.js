@@ -4,7 +4,7 @@ import { getI18n } from '../../i18n.js';
 
 const VAT_ID_PATTERN = /^[A-Z]{2}/i;
 
-function formatAddress(address) {
+function listAddressLines(address) {
   return address ? [address.street, `${address.postcode} ${address.city}`] : [];
 }
 
@@ -66,7 +66,7 @@ export function describeInvoice(invoice) {
   const format = getFormatters(language);
   const locale = { t, format };
   const taxLabel = t(VAT_ID_PATTERN.test(issuer.taxNumber) ? 'vatId' : 'taxNumber');
-  const issuerAddress = formatAddress(issuer.address).join(', ');
+  const issuerAddress = listAddressLines(issuer.address).join(', ');
 
   return {
     title: t(isCreditNote(invoice) ? 'creditNote' : 'invoice'),
@@ -74,7 +74,7 @@ export function describeInvoice(invoice) {
     issuerAddress,
     buyerLabel: t('buyer'),
     buyerName: buyer.name,
-    buyerAddress: formatAddress(buyer.address),
+    buyerAddress: listAddressLines(buyer.address),
     facts: [
       { label: t('number'), value: number },
       { label: t('issueDate'), value: format.formatFullDate(invoice.issuedAt, issuer.timeZone) },

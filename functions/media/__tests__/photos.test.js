@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { createResponseRecorder } from '../../../test/support/createResponseRecorder.js';
 import {
   createTestContext,
   listDocuments,
@@ -27,23 +28,8 @@ function uploadPhoto({ buffer = JPEG, caller = { uid: 'anna' } } = {}) {
   return runOperation(context, uploadPhotoOperation, { input, caller });
 }
 
-/** Calls getPhoto with the subset of Express that it uses, and returns the recorded response. */
 async function requestPhoto(path, method = 'GET') {
-  const result = { statusCode: 200, headers: {}, body: null };
-  const response = {
-    set(name, value) {
-      result.headers[name] = value;
-      return response;
-    },
-    status(statusCode) {
-      result.statusCode = statusCode;
-      return response;
-    },
-    send(body) {
-      result.body = body;
-    },
-    end() {},
-  };
+  const { response, result } = createResponseRecorder();
   await getPhoto(context, { method, path }, response);
   return result;
 }

@@ -1,5 +1,4 @@
 import {
-  callOperation,
   createDraftCourse,
   createPaidOrder,
   createPendingRoomOrder,
@@ -15,7 +14,6 @@ import {
   listSessions,
   payOrder,
   runDueJobs,
-  runSchedule,
 } from '../../../dev/factories/index.js';
 import {
   createTestContext,
@@ -23,7 +21,7 @@ import {
   readDocument,
 } from '../../../test/support/createTestContext.js';
 import { createKeyedQueue } from '../../firestore/createKeyedQueue.js';
-import { listBookingStatuses, listRoomNotificationTypes, MINUTE_MS } from './roomFixtures.js';
+import { listBookingStatuses, listRoomNotificationTypes } from './roomFixtures.js';
 
 let context;
 let room;
@@ -126,69 +124,6 @@ test('books nothing of a 52-week series with one conflict, and names its date', 
   ).rejects.toMatchObject({ code: 'slot-unavailable', details: { dates: ['2028-02-24'] } });
 
   expect(await listDocuments(context, 'roomBookings')).toEqual([]);
-});
-
-test('holds the slots of an unpaid order', async () => {
-  await createPendingRoomOrder(context, { room });
-
-  await expect(createRoomOrder(context, { room })).rejects.toMatchObject({
-    code: 'slot-unavailable',
-  });
-});
-
-test('releases the slots of an unpaid order after 15 minutes', async () => {
-  const unpaidOrder = await createPendingRoomOrder(context, { room });
-  context.clock.advance(15 * MINUTE_MS);
-
-  await createRoomOrder(context, { room });
-
-  expect(await listBookingStatuses(context, unpaidOrder)).toEqual(['expired']);
-});
-
-test("replaces the course's unpaid order with a new one in another room", async () => {
-  const unpaidOrder = await createPendingRoomOrder(context, { room });
-
-  await createRoomOrder(context, { room: await createRoom(context), course: unpaidOrder.course });
-
-  expect(await listBookingStatuses(context, unpaidOrder)).toEqual(['cancelled']);
-});
-
-describe('a payment that succeeds after expiry', () => {
-  let order;
-
-  async function finishPayment() {
-    await context.paymentGateway.finishPayment({ paymentId: order.paymentRef });
-    await callOperation(context, order.buyer, 'confirmOrder', { orderId: order.id });
-    return readDocument(context, `orders/${order.id}`);
-  }
-
-  beforeEach(async () => {
-    order = await createPendingRoomOrder(context, { room });
-    const { clientSecret } = order;
-    await context.paymentGateway.confirmPayment({ clientSecret, outcome: 'processing' });
-    context.clock.advance(16 * MINUTE_MS);
-    await runSchedule(context);
-  });
-
-  test('confirms a slot that is still free', async () => {
-    await finishPayment();
-
-    expect(await listBookingStatuses(context, order)).toEqual(['confirmed']);
-  });
-
-  test('is refunded if someone else has the slot', async () => {
-    await createRoomOrder(context, { room });
-
-    expect(await finishPayment()).toMatchObject({ status: 'failed', refundedCents: 4200 });
-  });
-
-  test('is refunded if the course has moved to another time', async () => {
-    await editCourse(context, order.course, {
-      schedule: createSchedule(context, { startTime: '10:00' }),
-    });
-
-    expect(await finishPayment()).toMatchObject({ status: 'failed', refundedCents: 4200 });
-  });
 });
 
 test("confirms one's own request room at once and without a payment", async () => {

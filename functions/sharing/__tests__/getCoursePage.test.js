@@ -3,6 +3,7 @@ import {
   createDraftCourse,
   createPublishedCourse,
 } from '../../../dev/factories/index.js';
+import { createResponseRecorder } from '../../../test/support/createResponseRecorder.js';
 import { createTestContext } from '../../../test/support/createTestContext.js';
 import { getCoursePage } from '../getCoursePage.js';
 
@@ -16,23 +17,8 @@ beforeEach(() => {
   context.config.functionsUrl = 'https://functions.example.com';
 });
 
-/** Calls getCoursePage with the subset of Express that it uses, and returns the response. */
 async function requestPage(courseId, { method = 'GET', language = 'en' } = {}) {
-  const result = { headers: {} };
-  const response = {
-    set(name, value) {
-      result.headers[name] = value;
-      return response;
-    },
-    status(statusCode) {
-      result.statusCode = statusCode;
-      return response;
-    },
-    send(body) {
-      result.body = body;
-    },
-    end() {},
-  };
+  const { response, result } = createResponseRecorder();
   const acceptsLanguages = (...languages) => languages.includes(language) && language;
   await getCoursePage(context, { method, path: `/${courseId}`, acceptsLanguages }, response);
   return result;

@@ -31,7 +31,7 @@ export function useZodForm({ schema, initialValues, onSubmit, ...formikOptions }
     },
   });
 
-  async function submit() {
+  async function submitOnce() {
     if (isSubmitPending.current) return;
     isSubmitPending.current = true;
     setFailure(null);
@@ -60,7 +60,7 @@ export function useZodForm({ schema, initialValues, onSubmit, ...formikOptions }
 
   return {
     ...formik,
-    submit,
+    submit: submitOnce,
     getFieldError,
     hasFieldErrors: Object.keys({ ...serverErrors, ...validationErrors }).length > 0,
     // The empty path belongs to a refinement of the whole schema.

@@ -1,10 +1,16 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { useSession } from '../../api/index.js';
-import { Button, ConfirmSheet, FormError, Screen, TextButton } from '../../components/index.js';
+import {
+  Button,
+  ConfirmSheet,
+  FormError,
+  Screen,
+  TextButton,
+  useHardwareBack,
+} from '../../components/index.js';
 import { hasSellerRole } from '../../domain/profile.js';
 import { EmailVerificationNotice } from './EmailVerificationNotice.js';
 import { LegalLinks } from './LegalLinks.js';
@@ -31,15 +37,8 @@ export function ProfileSetupScreen() {
     }, [needsVerification, status, router, leaveAuthFlow]),
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsLeaveSheetOpen(true);
-        return true;
-      });
-      return () => subscription.remove();
-    }, []),
-  );
+  const openLeaveSheet = () => setIsLeaveSheetOpen(true);
+  useHardwareBack(openLeaveSheet);
 
   function confirmLeaving() {
     setIsLeaveSheetOpen(false);
@@ -55,7 +54,7 @@ export function ProfileSetupScreen() {
       title={t('profileSetup.title')}
       subtitle={t('profileSetup.subtitle')}
       scrollRef={scrollRef}
-      onBack={() => setIsLeaveSheetOpen(true)}
+      onBack={openLeaveSheet}
       footer={
         <>
           <FormError form={form} />
