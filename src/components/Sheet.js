@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +11,7 @@ import { IconButton } from './IconButton.js';
 import { InsideListContext } from './InsideListContext.js';
 import { Text } from './Text.js';
 import { useReducedMotion } from './useReducedMotion.js';
+import { useSwipeDown } from './useSwipeDown.js';
 
 const SLIDE_DISTANCE = 160;
 
@@ -18,7 +20,9 @@ function SheetContent({ title, message, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  const slideY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  const swipe = useSwipeDown(onClose);
+  const transform = [{ translateY: slideY }, { translateY: swipe.offsetY }];
 
   useEffect(() => {
     const animation = Animated.timing(progress, {
@@ -48,15 +52,16 @@ function SheetContent({ title, message, onClose, footer, children }) {
         <Animated.View
           aria-modal
           onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom + spacing.md, transform: [{ translateY }] },
-          ]}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md, transform }]}
         >
           <View style={styles.header}>
-            <Text variant="section" role="heading" style={styles.title}>
-              {title}
-            </Text>
+            <GestureDetector gesture={swipe.gesture}>
+              <View collapsable={false} style={styles.title}>
+                <Text variant="section" role="heading">
+                  {title}
+                </Text>
+              </View>
+            </GestureDetector>
             <IconButton icon={X} color="textMuted" label={t('actions.close')} onPress={onClose} />
           </View>
           <ScrollView
@@ -85,7 +90,10 @@ export function Sheet({ visible, ...contentProps }) {
       navigationBarTranslucent
       onRequestClose={contentProps.onClose}
     >
-      <SheetContent {...contentProps} />
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <SheetContent {...contentProps} />
+      </GestureHandlerRootView>
     </Modal>
   );
 }
