@@ -1,3 +1,4 @@
+import { createI18n } from '../../src/i18n/createI18n.js';
 import { openPreviewPage } from '../runner/previewPage.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { createPageControls } from './pageControls.js';
@@ -24,6 +25,13 @@ export async function setProfileLanguage({ auth, db }, { email }, language) {
     await profile.ref.update({ language });
 }
 
+// The preview shows a push as a toast, which would cover the picture.
+async function discardPendingPushes({ context, factories }, { email }) {
+  const { uid } = await context.auth.getUserByEmail(email);
+  await factories.runDueJobs(context);
+  await context.pushGateway.takeMessages(uid);
+}
+
 async function navigateInState(page, controls, { path = '/', state, user }) {
   if (state === 'loading' || state === 'error') {
     if (user) {
@@ -44,14 +52,18 @@ export async function captureScenario(definition, run) {
   try {
     const scenario = { ...definition, ...(await definition.arrange?.(server)) };
     const user = TEST_LOGINS[scenario.login] ?? scenario.login;
-    if (user) await setProfileLanguage(server.context, user, language);
+    if (user) {
+      await setProfileLanguage(server.context, user, language);
+      await discardPendingPushes(server, user);
+    }
 
     page = await openPreviewPage(browser, { ...run, ...scenario, user });
     collectPageErrors(page, pageErrors);
     await page.route(/\/index\.bundle\?/, (route) => route.continue({ url: bundleUrl }));
     const controls = createPageControls(page);
     await navigateInState(page, controls, { ...scenario, user });
-    await scenario.steps?.({ ...scenario, ...server, ...controls, page });
+    const { t } = createI18n(language);
+    await scenario.steps?.({ ...scenario, ...server, ...controls, page, t });
     if (!(await controls.waitForIdle())) pageErrors.add('The page was still loading when captured');
     return { failure: null, pageErrors };
   } catch (failure) {
