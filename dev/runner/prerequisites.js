@@ -15,10 +15,12 @@ function findExecutable(name) {
 
 export function assertEmulatorPrerequisites() {
   if (!findExecutable('java')) {
-    throw new CommandError('java is not on PATH: install a Java runtime (version 21).');
+    throw new CommandError('java is not on PATH: install Java 17 or later.');
   }
   if (!findExecutable('firebase')) {
-    throw new CommandError('firebase is not on PATH: run "npm install --global firebase-tools".');
+    throw new CommandError(
+      'firebase is not on PATH: run "npm install --global firebase-tools@14".',
+    );
   }
 }
 
