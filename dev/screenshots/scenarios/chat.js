@@ -1,8 +1,10 @@
+import { createLongTextCourse, UNBROKEN_TEXT } from '../longText.js';
+
 const COURSE_CHAT_PATH = '/chat/ceramics-1';
 
-async function sendText(page, text) {
-  await page.getByLabel('Message', { exact: true }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+async function sendText({ page, t }, text) {
+  await page.getByLabel(t('chat:chat.inputLabel'), { exact: true }).fill(text);
+  await page.getByRole('button', { name: t('chat:chat.send'), exact: true }).click();
 }
 
 async function arrangeDirectChat({ context, factories }) {
@@ -34,6 +36,18 @@ async function arrangeBlock(options) {
   return chat;
 }
 
+async function arrangeLongTextChat(server) {
+  const { context, factories } = server;
+  const course = await createLongTextCourse(server, { priceCents: 2000 });
+  const { buyer } = await factories.createPaidOrder(context, { course });
+  await factories.runDueJobs(context);
+  await factories.sendBroadcast(context, { course });
+  const message = { conversationId: course.id, body: UNBROKEN_TEXT };
+  await factories.sendMessage(context, { ...message, sender: buyer });
+  await factories.sendMessage(context, { ...message, sender: course.leader });
+  return { login: buyer, path: `/chat/${course.id}` };
+}
+
 export default [
   { name: 'inbox', login: 'participant', path: '/inbox' },
   { name: 'inbox-leader', login: 'leader', path: '/inbox' },
@@ -58,18 +72,18 @@ export default [
     name: 'options',
     login: 'participant',
     path: COURSE_CHAT_PATH,
-    steps: ({ page }) => page.getByRole('button', { name: 'Chat options' }).click(),
+    steps: ({ page, t }) => page.getByRole('button', { name: t('chat:chat.options') }).click(),
   },
   { name: 'direct-empty', arrange: arrangeDirectChat },
   {
     name: 'direct-failed-and-offline',
     arrange: arrangeMessages,
-    async steps({ page, context, factories, login, provider, goOffline }) {
+    async steps({ page, t, context, factories, login, provider, goOffline }) {
       await factories.blockUser(context, { user: provider, blockedUser: login });
-      await sendText(page, 'Thank you. Is there a sink?');
-      await page.getByRole('button', { name: /Not sent/ }).waitFor();
+      await sendText({ page, t }, 'Thank you. Is there a sink?');
+      await page.getByRole('button', { name: t('chat:message.failed') }).waitFor();
       await goOffline();
-      await sendText(page, 'And where do I get the key?');
+      await sendText({ page, t }, 'And where do I get the key?');
     },
   },
   {
@@ -100,6 +114,12 @@ export default [
     name: 'broadcast-audience',
     login: 'leader',
     path: '/broadcast',
-    steps: ({ page }) => page.getByRole('button', { name: 'To the participants of' }).click(),
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: t('chat:broadcast.audience') }).click(),
+  },
+  { name: 'long-text', arrange: arrangeLongTextChat },
+  {
+    name: 'inbox-long-text',
+    arrange: async (server) => ({ ...(await arrangeLongTextChat(server)), path: '/inbox' }),
   },
 ];

@@ -1,3 +1,5 @@
+import { createLongTextCourse } from '../longText.js';
+
 const WHEEL_PATH = '/course/ceramics-1';
 
 function pressButton(page, name) {
@@ -104,4 +106,16 @@ export default [
     },
   },
   { name: 'empty', login: 'participant', path: '/checkout' },
+  {
+    name: 'long-text',
+    height: 1400,
+    async arrange(server) {
+      const course = await createLongTextCourse(server);
+      return { ...(await arrangeBuyer(server)), path: `/course/${course.id}` };
+    },
+    async steps({ page }) {
+      await openCheckout(page);
+      await pressButton(page, /Increase|erhöhen/);
+    },
+  },
 ];

@@ -1,3 +1,5 @@
+import { createLongTextCourse } from '../longText.js';
+
 const WHEEL_PATH = '/course/ceramics-1';
 
 async function arrangeCancelledCourse({ context, factories }) {
@@ -12,6 +14,12 @@ async function arrangeEndedCourse({ context, factories }) {
   return { path: `/course/${course.id}` };
 }
 
+async function arrangeLongTextCourse(server) {
+  const course = await createLongTextCourse(server);
+  await server.factories.createPass(server.context, { course, visits: 50, priceCents: 499999 });
+  return { path: `/course/${course.id}` };
+}
+
 export default [
   { name: 'detail', path: WHEEL_PATH },
   { name: 'detail-whole', login: 'participant', path: WHEEL_PATH, height: 1650 },
@@ -22,4 +30,5 @@ export default [
   { name: 'loading', path: WHEEL_PATH, state: 'loading' },
   { name: 'error', path: WHEEL_PATH, state: 'error' },
   { name: 'offline', path: WHEEL_PATH, state: 'offline' },
+  { name: 'long-text', arrange: arrangeLongTextCourse, height: 1900 },
 ];

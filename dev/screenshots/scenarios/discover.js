@@ -1,14 +1,19 @@
+import { createLongTextCourse } from '../longText.js';
+
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
 
-async function openMap({ page, waitForIdle }) {
-  await pressButton(page, 'Map');
+async function openMap({ page, t, waitForIdle }) {
+  await pressButton(page, t('discover:showMap'));
   await waitForIdle();
 }
 
-async function selectMapPin({ page, waitForIdle }) {
+async function selectMapPin({ page, t, waitForIdle }) {
   await page.getByRole('searchbox').fill('sunrise');
-  await openMap({ page, waitForIdle });
-  await page.getByRole('button', { name: /, €/ }).first().click();
+  await openMap({ page, t, waitForIdle });
+  await page
+    .getByRole('button', { name: /^Sunrise.*€/ })
+    .first()
+    .click();
 }
 
 export default [
@@ -16,23 +21,27 @@ export default [
   { name: 'loading', path: '/', state: 'loading' },
   { name: 'error', path: '/', state: 'error' },
   { name: 'offline', path: '/', state: 'offline' },
-  { name: 'filters', path: '/', steps: ({ page }) => pressButton(page, 'Filters') },
+  {
+    name: 'filters',
+    path: '/',
+    steps: ({ page, t }) => pressButton(page, t('discover:filters.title')),
+  },
   {
     name: 'no-match',
     path: '/',
-    async steps({ page }) {
-      await pressButton(page, 'Filters');
-      await page.getByRole('radio', { name: 'Tomorrow' }).click();
-      await page.getByLabel('Min price').fill('900');
-      await pressButton(page, 'Show courses');
+    async steps({ page, t }) {
+      await pressButton(page, t('discover:filters.title'));
+      await page.getByRole('radio', { name: t('discover:filters.presets.tomorrow') }).click();
+      await page.getByLabel(t('discover:filters.minPrice')).fill('900');
+      await pressButton(page, t('discover:filters.apply'));
     },
   },
   {
     name: 'place',
     path: '/',
-    async steps({ page }) {
-      await page.getByRole('button', { name: /Change place/ }).click();
-      await page.getByLabel('City or postcode').fill('Ham');
+    async steps({ page, t }) {
+      await page.getByRole('button', { name: t('discover:place.change', { label: '' }) }).click();
+      await page.getByLabel(t('discover:place.cityLabel')).fill('Ham');
     },
   },
   { name: 'location-denied', login: 'participant', path: '/', locationPermission: 'denied' },
@@ -45,5 +54,11 @@ export default [
       await openMap(controls);
       await controls.goOffline();
     },
+  },
+  {
+    name: 'long-text',
+    path: '/',
+    arrange: async (server) => ({ course: await createLongTextCourse(server) }),
+    steps: ({ page }) => page.getByRole('searchbox').fill('trimming'),
   },
 ];

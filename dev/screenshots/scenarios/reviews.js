@@ -1,3 +1,5 @@
+import { createLongTextCourseOptions, LONG_NAME, UNBROKEN_TEXT } from '../longText.js';
+
 const WHEEL_REVIEWS_PATH = '/reviews/ceramics-1';
 const REPORT_PATH = '/report?targetType=course&targetId=ceramics-1';
 
@@ -7,9 +9,19 @@ async function arrangeAttendee({ context, factories }) {
   return { login, path: `/rate/${course.id}` };
 }
 
-async function chooseStars({ page }) {
-  await page.getByRole('radio', { name: '4 stars' }).click();
+async function chooseStars({ page, t }) {
+  await page.getByRole('radio', { name: t('common:stars.option', { count: 4 }) }).click();
   await page.getByRole('textbox').fill('Smoky, hot and very well organised.');
+}
+
+async function arrangeLongTextReview(server) {
+  const { context, factories } = server;
+  const options = await createLongTextCourseOptions(server);
+  const course = await factories.createRunningCourse(context, { ...options, priceCents: 2000 });
+  const buyer = await factories.createUser(context, { displayName: LONG_NAME });
+  const author = await factories.createAttendee(context, { course, buyer });
+  await factories.createReview(context, { course, author, text: UNBROKEN_TEXT });
+  return { login: author, path: `/reviews/${course.id}` };
 }
 
 export default [
@@ -22,9 +34,10 @@ export default [
   {
     name: 'rate-invalid',
     arrange: arrangeAttendee,
-    steps: ({ page }) => page.getByRole('button', { name: 'Submit review' }).click(),
+    steps: ({ page, t }) => page.getByRole('button', { name: t('reviews:form.submit') }).click(),
   },
   { name: 'rate-not-attended', login: 'provider', path: '/rate/ceramics-1' },
   { name: 'report', login: 'participant', path: REPORT_PATH },
   { name: 'report-guest', path: REPORT_PATH },
+  { name: 'long-text', arrange: arrangeLongTextReview },
 ];

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { withTime } from '../../seed/withTime.js';
+import { createLongTextCourse } from '../longText.js';
 
 async function arrangeNewUser({ context, factories }) {
   return { login: await factories.createUser(context) };
@@ -27,9 +28,18 @@ async function arrangeUnusedPass({ context, factories }) {
   return { login: (await factories.createPassPurchase(context, { pass })).buyer };
 }
 
-function createButtonSteps(...names) {
-  return async ({ page }) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+async function arrangeLongTextTicket(server) {
+  const { context, factories } = server;
+  const course = await createLongTextCourse(server, { priceCents: 2000 });
+  const order = await factories.createPaidOrder(context, { course, quantity: 10 });
+  return { login: order.buyer, path: `/ticket/${order.tickets[0].id}` };
+}
+
+function createButtonSteps(...labelKeys) {
+  return async ({ page, t }) => {
+    for (const labelKey of labelKeys) {
+      await page.getByRole('button', { name: t(labelKey), exact: true }).click();
+    }
   };
 }
 
@@ -51,7 +61,7 @@ export default [
     name: 'return-pass',
     path: '/tickets?tab=passes',
     arrange: arrangeUnusedPass,
-    steps: createButtonSteps('Return'),
+    steps: createButtonSteps('tickets:passes.return'),
   },
   { name: 'guest', path: '/tickets' },
   { name: 'ticket', arrange: createTicketArranger({ quantity: 2 }) },
@@ -60,8 +70,25 @@ export default [
   { name: 'ticket-attended', arrange: createTicketArranger({ daysAgo: 5, changeTicket: checkIn }) },
   { name: 'ticket-loading', ...list, path: '/ticket/unknown', state: 'loading' },
   { name: 'ticket-not-found', ...list, path: '/ticket/unknown' },
-  { name: 'calendar', arrange: arrangeTicket, steps: createButtonSteps('Calendar') },
-  { name: 'more', arrange: arrangeTicket, steps: createButtonSteps('More') },
-  { name: 'change-date', arrange: arrangeTicket, steps: createButtonSteps('More', 'Change date') },
-  { name: 'cancel', arrange: arrangeTicket, steps: createButtonSteps('More', 'Cancel ticket') },
+  {
+    name: 'calendar',
+    arrange: arrangeTicket,
+    steps: createButtonSteps('tickets:actions.calendar'),
+  },
+  { name: 'more', arrange: arrangeTicket, steps: createButtonSteps('tickets:actions.more') },
+  {
+    name: 'change-date',
+    arrange: arrangeTicket,
+    steps: createButtonSteps('tickets:actions.more', 'tickets:changeDate.title'),
+  },
+  {
+    name: 'cancel',
+    arrange: arrangeTicket,
+    steps: createButtonSteps('tickets:actions.more', 'tickets:cancel.action'),
+  },
+  { name: 'ticket-long-text', arrange: arrangeLongTextTicket },
+  {
+    name: 'upcoming-long-text',
+    arrange: async (server) => ({ ...(await arrangeLongTextTicket(server)), path: '/tickets' }),
+  },
 ];

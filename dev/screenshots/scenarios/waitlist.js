@@ -1,5 +1,7 @@
-async function arrangeSoldOutCourse({ context, factories }) {
-  const course = await factories.createPublishedCourse(context, { capacity: 4 });
+import { createLongTextCourseOptions } from '../longText.js';
+
+async function arrangeSoldOutCourse({ context, factories, courseOptions }) {
+  const course = await factories.createPublishedCourse(context, { ...courseOptions, capacity: 4 });
   const order = await factories.createPaidOrder(context, { course, quantity: 4 });
   const login = await factories.createUser(context);
   return { course, order, login, path: `/course/${course.id}` };
@@ -37,4 +39,11 @@ export default [
   { name: 'loading', login: 'participant', path: '/waitlist/unknown', state: 'loading' },
   { name: 'error', login: 'participant', path: '/waitlist/unknown', state: 'error' },
   { name: 'offline', arrange: arrangeEntry, state: 'offline' },
+  {
+    name: 'long-text',
+    async arrange(server) {
+      const courseOptions = { ...(await createLongTextCourseOptions(server)), priceCents: 2000 };
+      return arrangeOffer({ ...server, courseOptions });
+    },
+  },
 ];
