@@ -19,3 +19,11 @@ test('masks an email address in an exception message', () => {
     { value: 'No account for [email] here' },
   ]);
 });
+
+test('masks a user id in an exception message', () => {
+  const value = 'userId Xk3fQ9aLm2PzR7tYb1NcV5dWe8Hs lacks access leader';
+
+  expect(removePersonalData({ exception: { values: [{ value }] } }).exception.values).toEqual([
+    { value: 'userId [id] lacks access leader' },
+  ]);
+});
