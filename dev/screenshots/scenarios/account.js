@@ -36,7 +36,7 @@ export default [
     name: 'export',
     path: '/profile',
     login: 'participant',
-    steps: ({ page }) => pressButton(page, 'Export my data'),
+    steps: ({ page, t }) => pressButton(page, t('account:export.title')),
   },
   { ...deletion, name: 'delete-participant', height: 1100 },
   { ...deletion, name: 'delete-leader', login: 'leader', height: 1100 },
@@ -48,7 +48,7 @@ export default [
   {
     ...deletion,
     name: 'delete-password',
-    steps: ({ page }) => pressButton(page, 'Delete my account'),
+    steps: ({ page, t }) => pressButton(page, t('account:deletion.action')),
   },
   {
     ...deletion,

@@ -1,16 +1,21 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { LONG_NAME, LONG_TITLE, UNBROKEN_NAME } from '../longHostingText.js';
+
 const QUANTITIES_BY_NAME = { 'Aylin Becker': 1, 'Jonas Neumann': 2, 'Tomás Ortega': 1 };
 
 /** Returns an `arrange` function for `screen`. The first ticket is scanned `scanCount` times. */
-function createSessionArranger(screen, { scanCount = 1 } = {}) {
+function createSessionArranger(
+  screen,
+  { scanCount = 1, title = 'Sunrise vinyasa', quantitiesByName = QUANTITIES_BY_NAME } = {},
+) {
   return async ({ context, factories }) => {
     const course = await factories.createImminentCourse(context, {
-      title: 'Sunrise vinyasa',
+      title,
       categoryId: 'yoga',
     });
     const tickets = [];
-    for (const [displayName, quantity] of Object.entries(QUANTITIES_BY_NAME)) {
+    for (const [displayName, quantity] of Object.entries(quantitiesByName)) {
       const buyer = await factories.createUser(context, { displayName });
       const order = await factories.createPaidOrder(context, { course, buyer, quantity });
       tickets.push(...order.tickets);
@@ -47,12 +52,15 @@ export default [
     name: 'attendees-offline',
     arrange: createSessionArranger('attendees'),
     state: 'offline',
-    steps: ({ page }) => page.getByRole('button', { name: 'Check in Tomás Ortega' }).click(),
+    steps: ({ page, t }) =>
+      page
+        .getByRole('button', { name: t('checkIn:checkIn.label', { holderName: 'Tomás Ortega' }) })
+        .click(),
   },
   {
     name: 'attendees-conflict',
     arrange: createSessionArranger('attendees', { scanCount: 2 }),
-    steps: ({ page }) => page.getByRole('tab', { name: 'Checked in' }).click(),
+    steps: ({ page }) => page.getByRole('tab').last().click(),
   },
   { name: 'attendees-empty', arrange: arrangeEmptySession },
   { name: 'attendees-loading', login: 'leader', path: '/attendees/unknown', state: 'loading' },
@@ -62,4 +70,11 @@ export default [
   createScanScenario('scan-accepted', (tickets) => tickets[1].qrToken),
   createScanScenario('scan-repeated', (tickets) => tickets[0].qrToken),
   createScanScenario('scan-not-a-ticket', () => 'https://menu.test'),
+  {
+    name: 'attendees-long-text',
+    arrange: createSessionArranger('attendees', {
+      title: LONG_TITLE,
+      quantitiesByName: { [UNBROKEN_NAME]: 1, [LONG_NAME]: 2 },
+    }),
+  },
 ];

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { LONG_TITLE } from '../longHostingText.js';
+
 const WEEKLY = { weekCount: 5, startsInDays: 40, startTime: '10:00' };
 
 function pressButton(page, name) {
@@ -71,7 +73,7 @@ export default [
     name: 'details-invalid',
     login: 'leader',
     path: '/course-editor',
-    steps: ({ page }) => pressButton(page, 'Continue'),
+    steps: ({ page, t }) => pressButton(page, t('common:actions.continue')),
   },
   { name: 'photos', arrange: arrangePhotos },
   { name: 'schedule', arrange: arrangeDraft('schedule'), height: 1050 },
@@ -79,9 +81,9 @@ export default [
     name: 'venue-pin',
     arrange: arrangeDraft('venue'),
     height: 1000,
-    async steps({ page }) {
-      await page.getByLabel('Street and number').fill('Adalbertstraße 9');
-      await page.getByRole('button', { name: 'Confirm pin' }).waitFor();
+    async steps({ page, t }) {
+      await page.getByLabel(t('geocoding:street')).fill('Adalbertstraße 9');
+      await page.getByRole('button', { name: t('geocoding:confirmPin') }).waitFor();
     },
   },
   { name: 'review', arrange: arrangeDraft('review') },
@@ -91,7 +93,7 @@ export default [
   {
     name: 'preview',
     arrange: arrangeDraft('review'),
-    steps: ({ page }) => pressButton(page, 'Preview'),
+    steps: ({ page, t }) => pressButton(page, t('courseEditor:review.preview')),
   },
   { name: 'room-search', arrange: arrangeRoomSearch, height: 1200 },
   {
@@ -107,4 +109,8 @@ export default [
   { name: 'room-checkout', arrange: arrangeRoomCheckout },
   { name: 'room-requested', arrange: arrangeRoomOrder('request', 'review') },
   { name: 'room-price', arrange: arrangeRoomOrder('instant', 'price') },
+  {
+    name: 'review-long-text',
+    arrange: arrangeDraft('review', { title: LONG_TITLE, capacity: 500, priceCents: 500_000 }),
+  },
 ];

@@ -1,5 +1,4 @@
-const LONG_TITLE =
-  'Glazing and raku firing in the courtyard: a long weekend for people who already throw their own pots';
+import { LONG_TITLE } from '../longHostingText.js';
 
 async function arrangeNewLeader({ context, factories }) {
   return { login: await factories.createUser(context, { roles: ['leader'] }) };
@@ -31,13 +30,25 @@ async function arrangeDraft({ context, factories }) {
   return { login: draft.leader, path: `/my-courses/${draft.id}` };
 }
 
+function arrangeLongCourse(getPath) {
+  return async ({ context, factories }) => {
+    const course = await factories.createPublishedCourse(context, {
+      title: LONG_TITLE,
+      capacity: 500,
+      priceCents: 500_000,
+    });
+    await factories.createPaidOrder(context, { course, quantity: 10 });
+    return { login: course.leader, path: getPath(course) };
+  };
+}
+
 function pressButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
-async function selectMenuItem(page, name) {
-  await pressButton(page, 'Course options');
-  await pressButton(page, name);
+async function selectMenuItem({ page, t }, labelKey) {
+  await pressButton(page, t('hosting:course.menu'));
+  await pressButton(page, t(labelKey));
 }
 
 export default [
@@ -55,22 +66,26 @@ export default [
   {
     name: 'course-menu',
     arrange: arrangeBookedCourse,
-    steps: ({ page }) => pressButton(page, 'Course options'),
+    steps: ({ page, t }) => pressButton(page, t('hosting:course.menu')),
   },
   {
     name: 'cancel-session',
     arrange: arrangeBookedCourse,
-    steps: ({ page }) => pressButton(page, /^Cancel \w{3} \d/),
+    steps: ({ page, t }) =>
+      pressButton(page, new RegExp(t('hosting:sessions.cancel', { date: '.*\\d.*' }))),
   },
   {
     name: 'cancel-course',
     arrange: arrangeBookedCourse,
-    steps: ({ page }) => selectMenuItem(page, 'Cancel course'),
+    steps: (tools) => selectMenuItem(tools, 'hosting:course.cancel'),
   },
   { name: 'draft', arrange: arrangeDraft },
   {
     name: 'delete-draft',
     arrange: arrangeDraft,
-    steps: ({ page }) => selectMenuItem(page, 'Delete draft'),
+    steps: (tools) => selectMenuItem(tools, 'hosting:course.delete'),
   },
+  { name: 'home-long-text', arrange: arrangeLongCourse(() => '/hosting') },
+  { name: 'course-long-text', arrange: arrangeLongCourse(({ id }) => `/my-courses/${id}`) },
+  { name: 'revenue-long-text', arrange: arrangeLongCourse(() => '/finance'), height: 1100 },
 ];

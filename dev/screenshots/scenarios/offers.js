@@ -35,19 +35,19 @@ export default [
     name: 'pass-course',
     path: '/offers/pass',
     login: 'leader',
-    steps: ({ page }) => pressButton(page, 'Course'),
+    steps: ({ page, t }) => pressButton(page, t('offers:passes.course')),
   },
   {
     name: 'pass-edit',
     path: '/offers',
     arrange: arrangeOffers,
-    steps: ({ page }) => pressButton(page, /10 visits/),
+    steps: ({ page }) => pressButton(page, /\b10\b/),
   },
   {
     name: 'code-invalid',
     path: '/offers/code',
     login: 'leader',
-    steps: ({ page }) => pressButton(page, 'Save code'),
+    steps: ({ page, t }) => pressButton(page, t('offers:codes.save')),
   },
   {
     name: 'code-edit',

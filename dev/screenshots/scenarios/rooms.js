@@ -1,4 +1,5 @@
 import { addDaysToDate, toLocalDate } from '../../../src/domain/dates.js';
+import { LONG_TITLE, UNBROKEN_NAME } from '../longHostingText.js';
 
 const STATES = ['loading', 'error', 'offline'];
 
@@ -15,12 +16,15 @@ async function arrangeStudio({ context, factories }) {
   return { login: studio.provider, path: `/room-editor?studioId=${studio.id}` };
 }
 
-async function advanceEditor(page, stepCount) {
-  await page.getByLabel('Room name').fill('Large hall');
-  await page.getByLabel('Capacity').fill('24');
+async function advanceEditor({ page, t }, stepCount) {
+  await page.getByLabel(t('rooms:editor.title')).fill('Large hall');
+  await page.getByLabel(t('rooms:editor.capacity')).fill('24');
   for (let step = 2; step <= stepCount + 1; step += 1) {
-    await clickButton(page, 'Continue');
-    await page.getByText(`Step ${step} of 4`).first().waitFor();
+    await clickButton(page, t('common:actions.continue'));
+    await page
+      .getByText(t('common:step', { step, stepCount: 4 }))
+      .first()
+      .waitFor();
   }
 }
 
@@ -32,6 +36,21 @@ function createBookingArrangement({ role, bookingMode, answer }) {
       await factories.callOperation(context, room.provider, answer, { orderId: order.id });
     const login = role === 'renter' ? order.buyer : room.provider;
     return { login, path: `/room-booking/${order.id}` };
+  };
+}
+
+function arrangeLongRequest(getPath) {
+  return async ({ context, factories }) => {
+    const studio = await factories.createStudio(context, { name: UNBROKEN_NAME });
+    const room = await factories.createRoom(context, {
+      studio,
+      title: LONG_TITLE,
+      capacity: 500,
+      hourlyPriceCents: 99_999,
+      bookingMode: 'request',
+    });
+    const order = await factories.createRoomOrder(context, { room, schedule: { weekCount: 3 } });
+    return { login: room.provider, path: getPath(order) };
   };
 }
 
@@ -51,22 +70,23 @@ export default [
   { name: 'my-rooms-empty', path: '/my-rooms', arrange: arrangeEmptyProvider },
   { name: 'studio-editor', path: '/studio-editor', arrange: arrangeEmptyProvider },
   { name: 'editor-basics', arrange: arrangeStudio },
-  { name: 'editor-amenities', arrange: arrangeStudio, steps: ({ page }) => advanceEditor(page, 1) },
+  { name: 'editor-amenities', arrange: arrangeStudio, steps: (tools) => advanceEditor(tools, 1) },
   {
     name: 'editor-hours-overlap',
     arrange: arrangeStudio,
-    async steps({ page }) {
-      await advanceEditor(page, 2);
-      for (let count = 0; count < 2; count += 1) await clickButton(page, 'Add hours on Monday');
-      await clickButton(page, 'Continue');
+    async steps({ page, t }) {
+      await advanceEditor({ page, t }, 2);
+      const addHoursLabel = new RegExp(t('rooms:hours.add', { day: 'Mon\\w+' }));
+      for (let count = 0; count < 2; count += 1) await clickButton(page, addHoursLabel);
+      await clickButton(page, t('common:actions.continue'));
     },
   },
   {
     name: 'editor-price',
     arrange: arrangeStudio,
-    async steps({ page }) {
-      await advanceEditor(page, 3);
-      await page.getByLabel('Price per hour').fill('28');
+    async steps({ page, t }) {
+      await advanceEditor({ page, t }, 3);
+      await page.getByLabel(t('rooms:editor.hourlyPrice')).fill('28');
     },
   },
   { name: 'editor-existing', login: 'provider', path: '/room-editor?roomId=room-1' },
@@ -76,9 +96,14 @@ export default [
     name: 'calendar-week',
     ...requestDay,
     height: 1200,
-    steps: ({ page }) => page.getByRole('tab', { name: 'Week' }).click(),
+    steps: ({ page, t }) =>
+      page.getByRole('tab', { name: t('roomBookings:calendar.week') }).click(),
   },
-  { name: 'calendar-block', ...calendar, steps: ({ page }) => clickButton(page, 'Block hours') },
+  {
+    name: 'calendar-block',
+    ...calendar,
+    steps: ({ page, t }) => clickButton(page, t('roomBookings:block.title')),
+  },
   { name: 'calendar-empty', path: '/room-calendar', arrange: arrangeEmptyProvider },
   {
     name: 'booking-request',
@@ -99,7 +124,7 @@ export default [
   {
     name: 'booking-cancel',
     arrange: createBookingArrangement({ role: 'provider', bookingMode: 'instant' }),
-    steps: ({ page }) => clickButton(page, 'Cancel all 3 upcoming dates'),
+    steps: ({ page, t }) => clickButton(page, t('roomBookings:detail.cancelAll', { dateCount: 3 })),
   },
   ...createStateScenarios('my-bookings', { login: 'leader', path: '/my-bookings' }),
   {
@@ -109,4 +134,10 @@ export default [
       login: await factories.createVerifiedLeader(context),
     }),
   },
+  { name: 'my-rooms-long-text', arrange: arrangeLongRequest(() => '/my-rooms') },
+  {
+    name: 'calendar-long-text',
+    arrange: arrangeLongRequest(({ course }) => `/room-calendar?date=${course.schedule.startDate}`),
+  },
+  { name: 'booking-long-text', arrange: arrangeLongRequest(({ id }) => `/room-booking/${id}`) },
 ];
