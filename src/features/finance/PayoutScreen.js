@@ -12,10 +12,12 @@ import {
   QueryContent,
   Screen,
   ScreenTitle,
+  Skeleton,
+  SkeletonGroup,
   Text,
 } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { spacing } from '../../theme/index.js';
+import { radii, spacing } from '../../theme/index.js';
 import { RequireAccount } from '../auth/index.js';
 import { AmountBreakdown } from './AmountBreakdown.js';
 import { describePayoutFailure, PAYOUT_TONES } from './payoutStatus.js';
@@ -67,6 +69,17 @@ function PayoutHeader({ query }) {
   );
 }
 
+function PayoutSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="20%" height={12} />
+      <Skeleton width="70%" height={32} />
+      <Skeleton width="55%" height={16} />
+      <Skeleton height={168} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
 function PayoutContent() {
   const { payoutId } = useLocalSearchParams();
   const payoutQuery = usePayout(payoutId);
@@ -87,7 +100,9 @@ function PayoutContent() {
 
   return (
     <Screen scroll={false} fallbackHref="/finance">
-      <QueryContent query={payoutQuery}>{renderPayout}</QueryContent>
+      <QueryContent query={payoutQuery} skeleton={<PayoutSkeleton />}>
+        {renderPayout}
+      </QueryContent>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { colors, radii, spacing } from '../../theme/index.js';
 const MAX_BAR_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
 const CHART_HEIGHT = 156;
+const VALUE_WIDTH = 88;
 const SKELETON_BAR_HEIGHTS = [44, 76, 92, 84, 112, 60];
 
 function Bar({ month, netCents, maxCents, isSelected, onSelect }) {
@@ -89,7 +90,8 @@ const styles = StyleSheet.create({
   chart: { minHeight: CHART_HEIGHT, flexDirection: 'row', gap: 0, marginHorizontal: -spacing.xs },
   emptyChart: { minHeight: 0 },
   column: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs, paddingHorizontal: spacing.xs },
-  value: { marginHorizontal: -spacing.lg },
+  // Wider than its bar, and centred on it.
+  value: { width: VALUE_WIDTH, maxWidth: VALUE_WIDTH, alignSelf: 'center' },
   bar: { borderRadius: radii.badge, backgroundColor: colors.primarySoft },
   selectedBar: { backgroundColor: colors.primary },
 });

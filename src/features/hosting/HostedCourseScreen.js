@@ -12,7 +12,6 @@ import {
   Panel,
   QueryContent,
   Screen,
-  SkeletonRows,
 } from '../../components/index.js';
 import { RequireSeller, VerificationNotice } from '../verification/index.js';
 import { CancelCourseSheet } from './cancellationSheets.js';
@@ -20,6 +19,7 @@ import { CourseHeader } from './CourseHeader.js';
 import { CourseMenu } from './CourseMenu.js';
 import { DeleteDraftSheet } from './DeleteDraftSheet.js';
 import { SessionList } from './SessionList.js';
+import { CourseHeaderSkeleton } from './skeletons.js';
 
 function HostedCourse({ course }) {
   const { t } = useTranslation('hosting');
@@ -64,7 +64,7 @@ function HostedCourseLoader() {
   if (course.data?.leaderId === userId) return <HostedCourse course={course.data} />;
   return (
     <Screen fallbackHref="/my-courses">
-      <QueryContent query={course} skeleton={<SkeletonRows leading="cover" />}>
+      <QueryContent query={course} skeleton={<CourseHeaderSkeleton />}>
         {() => <ErrorState error={{ code: 'not-found' }} />}
       </QueryContent>
     </Screen>

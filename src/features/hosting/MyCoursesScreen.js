@@ -34,7 +34,7 @@ const CourseRow = memo(function CourseRow({ course }) {
       return describeSchedule(format, course.schedule);
     const day = format.formatRelativeDay(nextSession.start, course.timeZone);
     const time = format.formatTime(nextSession.start, course.timeZone);
-    return `${day}, ${time} · ${describeSeats(t, course, nextSession)}`;
+    return `${day}, ${time}\n${describeSeats(t, course, nextSession)}`;
   }
 
   return (

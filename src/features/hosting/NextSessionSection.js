@@ -2,24 +2,16 @@ import { useFocusEffect, useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useCourse } from '../../api/courses.js';
 import { useNextSessions } from '../../api/hosting.js';
-import {
-  Button,
-  ErrorBanner,
-  ListRow,
-  Panel,
-  Section,
-  Skeleton,
-  SkeletonGroup,
-} from '../../components/index.js';
+import { Button, ErrorBanner, ListRow, Panel, Section } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { radii } from '../../theme/index.js';
+import { spacing } from '../../theme/index.js';
 import { describeSeats } from './describeSeats.js';
 import { NextSessionCard } from './NextSessionCard.js';
-
-const CARD_HEIGHT = 220;
+import { NextSessionSkeleton } from './skeletons.js';
 
 /** A tab stays mounted for days, so the time is read again whenever it is opened. */
 function useFocusTime() {
@@ -51,7 +43,12 @@ function NoSessionsPanel() {
   const { t } = useTranslation('hosting');
   const router = useRouter();
   return (
-    <Panel icon={CalendarPlus} title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+    <Panel
+      icon={CalendarPlus}
+      title={t('home.emptyTitle')}
+      message={t('home.emptyMessage')}
+      style={styles.emptyPanel}
+    >
       <Button compact label={t('courses.create')} onPress={() => router.push('/course-editor')} />
     </Panel>
   );
@@ -63,11 +60,7 @@ function SectionFallback({ query }) {
     const action = { label: t('actions.retry'), onPress: () => query.refetch() };
     return <ErrorBanner error={query.error} action={action} />;
   }
-  return (
-    <SkeletonGroup>
-      <Skeleton height={CARD_HEIGHT} radius={radii.card} />
-    </SkeletonGroup>
-  );
+  return <NextSessionSkeleton />;
 }
 
 export function NextSessionSection() {
@@ -86,3 +79,5 @@ export function NextSessionSection() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ emptyPanel: { gap: spacing.lg } });

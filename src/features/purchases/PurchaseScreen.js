@@ -10,10 +10,13 @@ import {
   QueryContent,
   Screen,
   ScreenTitle,
+  Skeleton,
+  SkeletonGroup,
   TextButton,
 } from '../../components/index.js';
 import { getPurchaseStatus } from '../../domain/purchases.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { radii } from '../../theme/index.js';
 import { RequireAccount } from '../auth/index.js';
 import { PurchaseBadge } from './PurchaseBadge.js';
 import { PurchaseItems } from './PurchaseItems.js';
@@ -49,6 +52,18 @@ function PurchaseDetails({ order, refundsQuery }) {
   );
 }
 
+function PurchaseSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="45%" height={12} />
+      <Skeleton width="80%" height={32} />
+      <Skeleton width={64} height={24} />
+      <Skeleton width="60%" height={16} />
+      <Skeleton height={72} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
 function PurchaseContent() {
   const { orderId } = useLocalSearchParams();
   const orderQuery = usePurchase(orderId);
@@ -56,7 +71,7 @@ function PurchaseContent() {
 
   return (
     <Screen fallbackHref="/purchases" banner={<ConnectionBanner query={orderQuery} />}>
-      <QueryContent query={orderQuery}>
+      <QueryContent query={orderQuery} skeleton={<PurchaseSkeleton />}>
         {(order) =>
           order ? (
             <PurchaseDetails order={order} refundsQuery={refundsQuery} />

@@ -29,7 +29,7 @@ const PurchaseRow = memo(function PurchaseRow({ order }) {
   return (
     <ListRow
       title={order.title}
-      subtitle={`${contents} · ${formatFullDate(order.createdAt)}`}
+      subtitle={`${contents}\n${formatFullDate(order.createdAt)}`}
       amount={order.passPurchaseId ? null : formatMoney(order.totalCents)}
       value={order.passPurchaseId ? t('purchases.withPass') : null}
       numberOfLines={2}

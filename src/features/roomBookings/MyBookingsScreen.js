@@ -34,6 +34,7 @@ const OrderRow = memo(function OrderRow({ order }) {
       title={`${order.title} · ${order.studioName}`}
       subtitle={describeSeries(order, { t, format })}
       amount={isCharged ? format.formatPrice(order.totalCents - order.refundedCents) : undefined}
+      numberOfLines={3}
       onPress={() => router.push(`/room-booking/${order.id}`)}
     >
       <StatusBadge order={order} role="renter" style={styles.badge} />

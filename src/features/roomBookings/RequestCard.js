@@ -23,7 +23,7 @@ export const RequestCard = memo(function RequestCard({ order }) {
           <StatusBadge order={order} role="provider" />
           <Text variant="numeral">{format.formatPrice(order.totalCents)}</Text>
         </View>
-        <Text variant="rowTitle">{`${order.buyerName} · ${order.title}`}</Text>
+        <Text variant="rowTitle" numberOfLines={2}>{`${order.buyerName} · ${order.title}`}</Text>
         <Text variant="supporting" color="textMuted">
           {describeSeries(order, { t, format })}
         </Text>
@@ -38,9 +38,10 @@ const styles = StyleSheet.create({
   summary: { gap: 2 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginBottom: spacing.xs,
   },
 });

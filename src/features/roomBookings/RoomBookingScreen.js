@@ -26,6 +26,7 @@ import { BookingLinks, RentPanel, StatusNotice } from './BookingSummary.js';
 import { CancelBookingsSheet, WithdrawSheet } from './cancellationSheets.js';
 import { describeSeries } from './describeSeries.js';
 import { RequestActions } from './RequestActions.js';
+import { BookingSkeleton } from './skeletons.js';
 import { StatusBadge } from './StatusBadge.js';
 
 function BookingDetail({ order, query }) {
@@ -112,7 +113,7 @@ export function RoomBookingScreen() {
   if (query.data?.type === 'room') return <BookingDetail order={query.data} query={query} />;
   return (
     <Screen title={t('detail.title')} fallbackHref="/hosting">
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<BookingSkeleton />}>
         {() => <ErrorState error={{ code: 'not-found' }} />}
       </QueryContent>
     </Screen>

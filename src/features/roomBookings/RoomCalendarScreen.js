@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -19,32 +19,32 @@ import {
 import { addDaysToDate } from '../../domain/dates.js';
 import { dateSchema } from '../../domain/fields.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
 import { BlockHoursSheet, UnblockSheet } from './blockSheets.js';
 import { DayView, RequestCards, RoomFilter, WeekEarnings } from './calendarSections.js';
+import { CalendarSkeleton } from './skeletons.js';
 import { useCalendar } from './useCalendar.js';
 import { WeekAgenda } from './WeekAgenda.js';
 
 const VIEWS = ['day', 'week'];
 
-function WeekNavigation({ date, today, onChange }) {
+function WeekNavigation({ date, onChange }) {
   const { t } = useTranslation('roomBookings');
   return (
-    <>
+    <View style={styles.weekNavigation}>
       <IconButton
         icon={ChevronLeft}
         color="primary"
         label={t('calendar.previousWeek')}
         onPress={() => onChange(addDaysToDate(date, -7))}
-        style={styles.previousButton}
       />
-      <TextButton label={t('calendar.today')} onPress={() => onChange(today)} />
       <IconButton
         icon={ChevronRight}
         color="primary"
         label={t('calendar.nextWeek')}
         onPress={() => onChange(addDaysToDate(date, 7))}
       />
-    </>
+    </View>
   );
 }
 
@@ -92,14 +92,17 @@ export function RoomCalendarScreen() {
     <Screen
       eyebrow={`${format.formatDateRange(dates[0], dates[6])} ${dates[6].slice(0, 4)}`}
       title={format.formatMonth(date)}
-      titleTrailing={
-        <SegmentedControl
-          options={VIEWS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+      titleTrailing={<WeekNavigation date={date} onChange={setDate} />}
+      actions={
+        <View style={styles.barActions}>
+          <TextButton label={t('calendar.today')} onPress={() => setDate(today)} />
+          <SegmentedControl
+            options={VIEWS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </View>
       }
-      actions={<WeekNavigation date={date} today={today} onChange={setDate} />}
       fallbackHref="/hosting"
       banner={<ConnectionBanner query={query} />}
       onRefresh={query.refetch}
@@ -123,7 +126,7 @@ export function RoomCalendarScreen() {
       ) : null}
       <RoomFilter rooms={allRooms} roomId={roomId} onChange={calendar.setRoomId} />
       <RequestCards orders={calendar.requests} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CalendarSkeleton />}>
         {() => (
           <>
             {view === 'day' ? (
@@ -153,6 +156,6 @@ export function RoomCalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  // Resets the negative margin of a header icon, which would overlap the Today button.
-  previousButton: { marginRight: 0 },
+  barActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  weekNavigation: { flexDirection: 'row', marginRight: -spacing.md },
 });

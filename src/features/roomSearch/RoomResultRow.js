@@ -17,6 +17,7 @@ export const RoomResultRow = memo(function RoomResultRow({ quote, isChosen, onPr
     <ListRow
       title={room.title}
       subtitle={`${room.studioName} · ${formatDistance(quote.distanceKm)}`}
+      numberOfLines={2}
       onPress={() => onPress(quote)}
       leading={<RoomCover room={room} style={styles.cover} />}
     >

@@ -23,6 +23,7 @@ const RoomRow = memo(function RoomRow({ room, isVerified }) {
     <ListRow
       title={room.title}
       subtitle={t('list.roomSummary', { count: room.capacity, priceCents: room.hourlyPriceCents })}
+      numberOfLines={2}
       leading={<RoomCover room={room} style={styles.cover} />}
       onPress={() => router.push({ pathname: '/room-editor', params: { roomId: room.id } })}
     >
@@ -64,7 +65,7 @@ export function StudioSection({ studio, rooms, isVerified }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { width: 84, height: 84 },
+  cover: { width: 76, height: 76 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
   addButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -17,7 +17,7 @@ export default {
     name: 'Details',
     title: 'Was bietest du an?',
     titleLabel: 'Titel',
-    titlePlaceholder: 'Töpfern für Einsteiger',
+    titlePlaceholder: 'z. B. Töpfern für Einsteiger',
     category: 'Kategorie',
     description: 'Beschreibung',
     descriptionHint: 'Sag, für wen der Kurs ist, was man lernt und was mitzubringen ist.',

@@ -37,7 +37,7 @@ export default {
       price: 'Preis und Buchung',
     },
     title: 'Name des Raums',
-    titlePlaceholder: 'Großer Saal',
+    titlePlaceholder: 'z. B. Großer Saal',
     capacity: 'Kapazität',
     capacityHint: 'So viele Teilnehmende darf ein Kurs hier höchstens haben.',
     photos: 'Fotos',

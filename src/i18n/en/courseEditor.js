@@ -17,7 +17,7 @@ export default {
     name: 'Details',
     title: 'What will you teach?',
     titleLabel: 'Title',
-    titlePlaceholder: 'Wheel throwing for beginners',
+    titlePlaceholder: 'e.g. Wheel throwing for beginners',
     category: 'Category',
     description: 'Description',
     descriptionHint: 'Say who it is for, what people learn and what to bring.',

@@ -37,7 +37,7 @@ export default {
       price: 'Price and booking',
     },
     title: 'Room name',
-    titlePlaceholder: 'Large hall',
+    titlePlaceholder: 'e.g. Large hall',
     capacity: 'Capacity',
     capacityHint: 'The most participants a course can have here.',
     photos: 'Photos',
