@@ -24,6 +24,7 @@ export function Screen({
   titleTrailing,
   barTitle,
   barLeading,
+  barDivider = false,
   actions,
   progress,
   banner,
@@ -42,17 +43,18 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [isBarOpaque, setIsBarOpaque] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isPlum = tone === 'plum';
-  const hasDarkTop = isPlum || (edgeToEdge && !isBarOpaque);
+  const hasDarkTop = isPlum || (edgeToEdge && !isScrolled);
   const Body = scroll ? ScrollingBody : FixedBody;
   // The tab bar already covers the bottom inset.
   const bottomInset = tab ? 0 : insets.bottom;
   const hasBar = Boolean(back || barLeading || barTitle || (actions && !title));
   const marginStyle = padded ? null : styles.margins;
 
-  function updateBarOpacity(event) {
-    setIsBarOpaque(event.nativeEvent.contentOffset.y > OPAQUE_BAR_SCROLL_OFFSET);
+  function updateIsScrolled(event) {
+    const thresholdOffset = edgeToEdge ? OPAQUE_BAR_SCROLL_OFFSET : spacing.xs;
+    setIsScrolled(event.nativeEvent.contentOffset.y > thresholdOffset);
   }
 
   const backButton = back ? (
@@ -89,6 +91,7 @@ export function Screen({
           title={barTitle}
           actions={actions}
           onDark={isPlum}
+          hasDivider={barDivider || (isScrolled && !isPlum && !progress)}
         />
       ) : null}
       {progress ? <View style={styles.progress}>{progress}</View> : null}
@@ -96,7 +99,7 @@ export function Screen({
         footer={footerView}
         bottomInset={bottomInset}
         onRefresh={onRefresh}
-        onScroll={edgeToEdge ? updateBarOpacity : undefined}
+        onScroll={updateIsScrolled}
         scrollRef={scrollRef}
         contentStyle={[padded && styles.margins, contentStyle]}
       >
@@ -115,7 +118,7 @@ export function Screen({
       </Body>
       {edgeToEdge ? (
         <FloatingBar
-          isOpaque={isBarOpaque}
+          isOpaque={isScrolled}
           leading={<BackButton onPress={onBack} fallbackHref={fallbackHref} variant="overlay" />}
           actions={actions}
         />

@@ -57,7 +57,7 @@ function SheetContent({ title, message, onClose, footer, children }) {
           <View style={styles.header}>
             <GestureDetector gesture={swipe.gesture}>
               <View collapsable={false} style={styles.title}>
-                <Text variant="section" role="heading">
+                <Text variant="section" role="heading" numberOfLines={3}>
                   {title}
                 </Text>
               </View>

@@ -1,4 +1,5 @@
 export { Artwork } from './artwork/Artwork.js';
+export { AdaptiveTitle } from './AdaptiveTitle.js';
 export { Avatar } from './Avatar.js';
 export { BackButton } from './BackButton.js';
 export { Badge } from './Badge.js';
@@ -57,6 +58,7 @@ export { useAnnouncement } from './useAnnouncement.js';
 export { useCurrentTime } from './useCurrentTime.js';
 export { useDiscardGuard } from './useDiscardGuard.js';
 export { useHardwareBack } from './useHardwareBack.js';
+export { useIsLargeText } from './useIsLargeText.js';
 export { useIsOffline } from './useIsOffline.js';
 export { useLeaveScreen } from './useLeaveScreen.js';
 export { useReducedMotion } from './useReducedMotion.js';

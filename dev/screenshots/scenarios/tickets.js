@@ -65,6 +65,11 @@ export default [
   },
   { name: 'guest', path: '/tickets' },
   { name: 'ticket', arrange: createTicketArranger({ quantity: 2 }) },
+  {
+    name: 'ticket-next',
+    ...list,
+    steps: ({ page, t }) => page.getByText(t('tickets:showTickets', { count: 2 })).click(),
+  },
   { name: 'ticket-checked-in', arrange: createTicketArranger({ changeTicket: checkIn }) },
   { name: 'ticket-cancelled', arrange: createTicketArranger({ changeTicket: refundTicket }) },
   { name: 'ticket-attended', arrange: createTicketArranger({ daysAgo: 5, changeTicket: checkIn }) },

@@ -17,6 +17,7 @@ import {
   Screen,
   Text,
 } from '../../components/index.js';
+import { spacing } from '../../theme/index.js';
 import { ChatHeader } from './ChatHeader.js';
 import { ChatOptionsSheet } from './ChatOptionsSheet.js';
 import { ChatSkeleton } from './ChatSkeleton.js';
@@ -94,6 +95,7 @@ export function Conversation({ entry }) {
     <Screen
       scroll={false}
       barLeading={<ChatHeader entry={entry} />}
+      barDivider
       actions={
         <>
           {entry.leaderId === userId ? (
@@ -110,7 +112,13 @@ export function Conversation({ entry }) {
           />
         </>
       }
-      banner={<ConnectionBanner query={recentQuery} offlineMessage={t('chat.offline')} />}
+      banner={
+        <ConnectionBanner
+          query={recentQuery}
+          offlineMessage={t('chat.offline')}
+          style={styles.banner}
+        />
+      }
       footer={<ChatFooter entry={entry} isPeerBlocked={isPeerBlocked} onSend={sendMessage} />}
     >
       {rows.length > 0 || history.hasEarlierMessages ? (
@@ -134,4 +142,7 @@ export function Conversation({ entry }) {
   );
 }
 
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  banner: { marginTop: spacing.sm },
+  emptyContent: { flexGrow: 1 },
+});

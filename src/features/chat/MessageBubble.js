@@ -48,7 +48,7 @@ export function MessageBubble({ variant, authorText, body, timeText, status, onO
       {broadcastText ? (
         <View style={styles.heading}>
           <Icon icon={Megaphone} size={16} color="primary" />
-          <Text variant="label" color="primary" style={styles.text}>
+          <Text variant="label" color="primary" numberOfLines={2} style={styles.text}>
             {broadcastText} · {authorText}
           </Text>
         </View>

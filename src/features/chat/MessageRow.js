@@ -53,7 +53,11 @@ export const MessageRow = memo(function MessageRow(props) {
           ) : null}
           <View style={[styles.column, isOwn && styles.ownColumn]}>
             {hasAvatarColumn && isGroupStart ? (
-              <Text variant="caption" color={isFromLeader ? 'primary' : 'textMuted'}>
+              <Text
+                variant="caption"
+                color={isFromLeader ? 'primary' : 'textMuted'}
+                numberOfLines={2}
+              >
                 {isFromLeader ? `${authorText} · ${t('message.leader')}` : authorText}
               </Text>
             ) : null}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '../../components/index.js';
+import { Button, Text, useIsLargeText } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 
@@ -9,6 +9,8 @@ import { spacing } from '../../theme/index.js';
 export function BookingBar({ course, selection: { bookableIds, selectedIds }, onBook }) {
   const { t } = useTranslation('course');
   const { formatPrice } = useFormat();
+  const isLargeText = useIsLargeText();
+  const columnStyle = isLargeText ? null : styles.column;
   const count = selectedIds.length;
   const isSoldOut = bookableIds.length === 0;
   const totalCents = course.priceCents * Math.max(count, 1);
@@ -19,9 +21,9 @@ export function BookingBar({ course, selection: { bookableIds, selectedIds }, on
   }
 
   return (
-    <View style={styles.bar}>
-      <View accessible aria-live="polite" style={styles.price}>
-        <Text variant="numeral">
+    <View style={isLargeText ? styles.stack : styles.bar}>
+      <View accessible aria-live="polite" style={columnStyle}>
+        <Text variant="numeral" maxFontSizeMultiplier={1.5}>
           {totalCents === 0 ? t('common:free') : formatPrice(totalCents)}
         </Text>
         <Text variant="supporting" color="textMuted">
@@ -32,7 +34,7 @@ export function BookingBar({ course, selection: { bookableIds, selectedIds }, on
         label={isSoldOut ? t('common:soldOut') : t('book')}
         disabled={count === 0}
         onPress={onBook}
-        style={styles.button}
+        style={columnStyle}
       />
     </View>
   );
@@ -40,6 +42,6 @@ export function BookingBar({ course, selection: { bookableIds, selectedIds }, on
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  price: { flex: 1 },
-  button: { flex: 1 },
+  stack: { gap: spacing.sm },
+  column: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, PhotoCarousel, Text } from '../../components/index.js';
+import { AdaptiveTitle, Icon, PhotoCarousel, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 
@@ -32,9 +32,7 @@ export function CourseHeader({ course, nextSession }) {
       <Text variant="label" color="textMuted">
         {facts.join(' · ')}
       </Text>
-      <Text variant="title" role="heading">
-        {course.title}
-      </Text>
+      <AdaptiveTitle title={course.title} />
       <View style={styles.rating}>
         <Icon icon={Star} size={16} color="textMuted" />
         <Text variant="supporting" color="textMuted" style={styles.ratingText}>

@@ -2,22 +2,24 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Icon, ListRow, Text } from '../../components/index.js';
+import { Avatar, Icon, ListRow, Text, useIsLargeText } from '../../components/index.js';
 import { colors, sizes, spacing } from '../../theme/index.js';
 
 /** `leader` is a public profile. `action` is beside the row, where a screen reader can reach it. */
 export function LeaderCard({ leader, action, onPress }) {
   const { t } = useTranslation('course');
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, !isLargeText && styles.inline]}>
       <ListRow
         leading={<Avatar name={leader.displayName} photoUrl={leader.photoUrl} />}
         title={leader.displayName}
         onPress={onPress}
         chevron={Boolean(onPress) && !action}
         divider={false}
-        style={styles.row}
+        numberOfLines={2}
+        style={[styles.row, !isLargeText && styles.inlineRow]}
       >
         <View style={styles.role}>
           {leader.isVerified ? <Icon icon={BadgeCheck} size={16} color="textMuted" /> : null}
@@ -33,14 +35,14 @@ export function LeaderCard({ leader, action, onPress }) {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingBottom: spacing.lg,
     borderBottomWidth: sizes.hairline,
     borderBottomColor: colors.border,
   },
-  row: { flex: 1, paddingVertical: 0 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  row: { paddingVertical: 0 },
+  inlineRow: { flex: 1 },
   role: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   roleText: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import {
   FormTextField,
   SegmentedControl,
   Sheet,
+  useIsLargeText,
   useZodForm,
 } from '../../components/index.js';
 import {
@@ -80,10 +81,11 @@ function DateRangeFields({ form, timeZone }) {
 }
 
 function FieldPair({ children: [firstField, secondField] }) {
+  const columnStyle = useIsLargeText() ? styles.fullWidth : styles.column;
   return (
     <View style={styles.row}>
-      <View style={styles.column}>{firstField}</View>
-      <View style={styles.column}>{secondField}</View>
+      <View style={columnStyle}>{firstField}</View>
+      <View style={columnStyle}>{secondField}</View>
     </View>
   );
 }
@@ -140,5 +142,6 @@ export function FilterSheet({ search, onApply, onClose }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  column: { flexGrow: 1, flexBasis: 140 },
+  column: { flexGrow: 1, flexBasis: 132 },
+  fullWidth: { width: '100%' },
 });

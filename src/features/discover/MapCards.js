@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Touchable } from '../../components/index.js';
+import { Touchable, useIsLargeText } from '../../components/index.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
 import { ListingCover } from './CourseCard.js';
 import { ListingSummary } from './ListingSummary.js';
@@ -8,9 +8,10 @@ import { useCourseLink } from './useCourseLink.js';
 
 function MapCard({ listing, origin, width }) {
   const linkProps = useCourseLink(listing);
+  const isLargeText = useIsLargeText();
   return (
     <Touchable style={[styles.card, { width }]} {...linkProps}>
-      <ListingCover listing={listing} size="small" style={styles.cover} />
+      {isLargeText ? null : <ListingCover listing={listing} size="small" style={styles.cover} />}
       <ListingSummary listing={listing} origin={origin} />
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Badge, Banner, ConnectionBanner, useIsOffline } from '../../components/index.js';
 import { describeError } from '../../i18n/describeError.js';
-import { colors, radii, spacing } from '../../theme/index.js';
+import { colors, radii, sizes, spacing } from '../../theme/index.js';
 
 /** Says why the map shows no pins, old pins or only some. `onClearFilters` is optional. */
 export function MapStatus({ query, onClearFilters }) {
@@ -12,9 +12,10 @@ export function MapStatus({ query, onClearFilters }) {
   const isOffline = useIsOffline();
 
   if (isOffline || (query.isError && !query.isFetching)) {
-    if (query.data) return <ConnectionBanner query={query} />;
+    if (query.data) return <ConnectionBanner query={query} style={styles.banner} />;
     return (
       <Banner
+        style={styles.banner}
         message={describeError(i18n, isOffline ? { code: 'offline' } : query.error)}
         action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
       />
@@ -23,7 +24,7 @@ export function MapStatus({ query, onClearFilters }) {
   if (query.isFetching) {
     return (
       <>
-        <ConnectionBanner query={query} />
+        <ConnectionBanner query={query} style={styles.banner} />
         <ActivityIndicator
           color={colors.primary}
           aria-label={t('common:loading')}
@@ -47,6 +48,8 @@ export function MapStatus({ query, onClearFilters }) {
 }
 
 const styles = StyleSheet.create({
+  // The warning tint is close to the map's ground colour.
+  banner: { borderWidth: sizes.hairline, borderColor: colors.ochre },
   hint: { alignSelf: 'center' },
   spinner: {
     alignSelf: 'center',

@@ -22,7 +22,9 @@ export const ReviewRow = memo(function ReviewRow({ review, numberOfLines }) {
       <View style={styles.header}>
         <Avatar name={review.userName} size={40} />
         <View style={styles.author}>
-          <Text variant="bodyMedium">{isOwn ? t('you', { name }) : name}</Text>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {isOwn ? t('you', { name }) : name}
+          </Text>
           <View style={styles.details}>
             <Stars value={review.stars} size={14} />
             <Text variant="caption" color="textMuted">

@@ -14,6 +14,7 @@ import {
   QueryContent,
   Screen,
   SkeletonRows,
+  useIsLargeText,
 } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
@@ -24,6 +25,7 @@ const LeaderRow = memo(function LeaderRow({ leader }) {
   const { t } = useTranslation('social');
   const { formatRating } = useFormat();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { displayName, photoUrl, city, ratingAvg, ratingCount } = leader;
   const subtitle =
     ratingCount > 0
@@ -32,7 +34,7 @@ const LeaderRow = memo(function LeaderRow({ leader }) {
 
   // The button is beside the row, because a screen reader cannot reach a nested control.
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <ListRow
         leading={<Avatar name={displayName} photoUrl={photoUrl} />}
         title={displayName}
@@ -40,7 +42,7 @@ const LeaderRow = memo(function LeaderRow({ leader }) {
         numberOfLines={2}
         chevron={false}
         onPress={() => router.push(`/leader/${leader.id}`)}
-        style={styles.leader}
+        style={!isLargeText && styles.leader}
       />
       <FollowToggle leader={leader} isFollowing />
     </View>
@@ -92,5 +94,6 @@ export function FollowingScreen() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { paddingBottom: spacing.md },
   leader: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Icon, Text } from '../../components/index.js';
+import { AdaptiveTitle, Avatar, Icon, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 
@@ -28,9 +28,7 @@ export function LeaderHeader({ leader }) {
     <View style={styles.header}>
       <Avatar name={displayName} photoUrl={photoUrl} size={88} />
       <View style={styles.text}>
-        <Text variant="title" role="heading">
-          {displayName}
-        </Text>
+        <AdaptiveTitle title={displayName} />
         {isVerified ? <Fact icon={BadgeCheck} text={t('leader.verified')} /> : null}
         {ratingCount > 0 ? (
           <Fact

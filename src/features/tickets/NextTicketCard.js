@@ -3,7 +3,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../components/index.js';
+import { Icon, Text, Touchable, useIsLargeText } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
 import { TicketCover } from './TicketCover.js';
@@ -14,6 +14,7 @@ export function NextTicketCard({ tickets, now }) {
   const { t } = useTranslation('tickets');
   const { formatTime } = useFormat();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const [ticket] = tickets;
   const dayLabel = useDayLabel(ticket, now);
 
@@ -34,7 +35,7 @@ export function NextTicketCard({ tickets, now }) {
             {ticket.venueName || ticket.address}
           </Text>
         </View>
-        <TicketCover item={ticket} style={styles.cover} />
+        {isLargeText ? null : <TicketCover item={ticket} style={styles.cover} />}
       </View>
       <View style={styles.action}>
         <Icon icon={QrCode} color="onPrimary" />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/index.js';
-import { colors, radii, spacing } from '../../theme/index.js';
+import { colors, radii, sizes, spacing } from '../../theme/index.js';
 import { TicketCard } from './TicketCard.js';
 
 /** Shows one seat at a time, so that a scanner never sees two codes. */
@@ -84,6 +84,12 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
   },
   dots: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.primaryRaised },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    borderWidth: sizes.hairline,
+    borderColor: colors.onPrimary,
+  },
   activeDot: { backgroundColor: colors.onPrimary },
 });

@@ -99,10 +99,10 @@ export function TicketCard({ ticket, now, width }) {
           {dayLabel}
         </Text>
         <Text variant="hero">{formatTime(ticket.start, ticket.timeZone)}</Text>
-        <Text variant="section" role="heading">
+        <Text variant="section" role="heading" numberOfLines={2}>
           {ticket.title}
         </Text>
-        <Text variant="supporting" color="textMuted">
+        <Text variant="supporting" color="textMuted" numberOfLines={3}>
           {formatVenue(ticket)}
         </Text>
       </View>

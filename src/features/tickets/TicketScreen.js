@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,21 +7,20 @@ import { StyleSheet } from 'react-native';
 import { useTicket, useUpcomingTickets } from '../../api/tickets.js';
 import {
   Button,
-  ErrorState,
+  EmptyState,
   QueryContent,
   Screen,
-  Skeleton,
-  SkeletonGroup,
   useCurrentTime,
   useIsOffline,
 } from '../../components/index.js';
 import { canRateAfterTicket, listSeats } from '../../domain/tickets.js';
 import { useFullBrightness } from '../../services/useFullBrightness.js';
-import { radii, spacing } from '../../theme/index.js';
+import { spacing } from '../../theme/index.js';
 import { RequireAccount } from '../auth/index.js';
 import { ReminderPrompt } from './ReminderPrompt.js';
 import { SeatPager } from './SeatPager.js';
 import { TicketActions } from './TicketActions.js';
+import { TicketSkeleton } from './TicketSkeleton.js';
 
 function LoadedTicket({ ticket, onSelectTicket }) {
   const { t } = useTranslation('tickets');
@@ -73,6 +73,20 @@ function LoadedTicket({ ticket, onSelectTicket }) {
   );
 }
 
+function UnknownTicket() {
+  const { t } = useTranslation('tickets');
+  const router = useRouter();
+
+  return (
+    <EmptyState
+      icon={TicketX}
+      title={t('unknown.title')}
+      message={t('unknown.message')}
+      action={{ label: t('unknown.action'), onPress: () => router.dismissTo('/tickets') }}
+    />
+  );
+}
+
 function TicketLoader({ initialTicketId }) {
   const { t } = useTranslation('tickets');
   const [ticketId, setTicketId] = useState(initialTicketId);
@@ -83,15 +97,8 @@ function TicketLoader({ initialTicketId }) {
   const isLoading = query.data === undefined && query.isFetching && !isOffline;
   return (
     <Screen tone={isLoading ? 'plum' : 'light'} barTitle={t('ticket')} fallbackHref="/tickets">
-      <QueryContent
-        query={query}
-        skeleton={
-          <SkeletonGroup>
-            <Skeleton height={500} radius={radii.sheet} />
-          </SkeletonGroup>
-        }
-      >
-        {() => <ErrorState error={{ code: 'not-found' }} />}
+      <QueryContent query={query} skeleton={<TicketSkeleton />}>
+        {() => <UnknownTicket />}
       </QueryContent>
     </Screen>
   );

@@ -67,6 +67,6 @@ export default {
   },
   errors: {
     'date-range-reversed': 'Wähle ein Datum ab dem ersten Tag.',
-    'price-range-reversed': 'Gib mindestens den Mindestpreis ein.',
+    'price-range-reversed': 'Der Höchstpreis darf nicht unter dem Mindestpreis liegen.',
   },
 };

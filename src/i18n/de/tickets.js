@@ -20,6 +20,11 @@ export default {
       message: 'Hier erscheinen die Kurse, die du besucht hast.',
     },
   },
+  unknown: {
+    title: 'Wir finden dieses Ticket nicht',
+    message: 'Vielleicht gehört es zu einem anderen Konto, oder der Link ist veraltet.',
+    action: 'Zu meinen Tickets',
+  },
   seatCount_one: '{{count}} Ticket',
   seatCount_other: '{{count}} Tickets',
   showTickets_one: 'Ticket anzeigen',

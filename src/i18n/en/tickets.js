@@ -16,6 +16,11 @@ export default {
     },
     past: { title: 'No past tickets', message: 'Courses you have been to appear here.' },
   },
+  unknown: {
+    title: "We couldn't find this ticket",
+    message: 'It may belong to another account, or the link may be out of date.',
+    action: 'Go to my tickets',
+  },
   seatCount_one: '{{count}} ticket',
   seatCount_other: '{{count}} tickets',
   showTickets_one: 'Show ticket',
