@@ -11,7 +11,7 @@ function isPush(notification) {
 }
 
 /** No push vendor is configured, so there is no token. A vendor adapter returns its token here. */
-async function register() {
+async function registerDevice() {
   await requestNotificationPermission();
   return null;
 }
@@ -24,7 +24,7 @@ function onReceive(handler) {
 }
 
 export const pushGateway = {
-  register,
+  register: registerDevice,
   onReceive,
   onOpen: (handler) => subscribeToOpenedNotifications(isPush, handler),
 };

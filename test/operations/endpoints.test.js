@@ -5,8 +5,8 @@ import { collectFromAreas } from '../../functions/areas.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { handlePaymentWebhook } from '../../functions/gateways/handlePaymentWebhook.js';
 import { OperationError } from '../../src/domain/errors.js';
+import { createIdToken } from '../support/createIdToken.js';
 import { createTestContext, listDocuments } from '../support/createTestContext.js';
-import { createIdToken } from './createIdToken.js';
 import { createInvalidInputs, createUnusualInputs } from './inputVariants.js';
 import { ACTORS } from './operationTable.js';
 

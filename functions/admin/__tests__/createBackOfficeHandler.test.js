@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { createResponseRecorder } from '../../../test/support/createResponseRecorder.js';
 import { createBackOfficeHandler } from '../createBackOfficeHandler.js';
 
 const CONTEXT = { config: { functionsUrl: 'https://functions.example' } };
@@ -19,25 +20,11 @@ beforeAll(() => {
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
-/** Calls the handler with the subset of Express that it uses, and returns the response. */
 async function requestFile(requestPath, method = 'GET') {
-  const result = { statusCode: 200, headers: {} };
-  const response = {
-    set(headers) {
-      Object.assign(result.headers, headers);
-      return response;
-    },
-    type(extension) {
-      result.extension = extension;
-      return response;
-    },
-    send: (content) => Object.assign(result, { body: content.toString() }),
-    sendStatus: (statusCode) => Object.assign(result, { statusCode }),
-    redirect: (location) => Object.assign(result, { statusCode: 302, location }),
-  };
+  const { response, result } = createResponseRecorder();
   const serveBackOffice = createBackOfficeHandler(pathToFileURL(`${directory}/backOffice/`));
   await serveBackOffice(CONTEXT, { method, path: requestPath }, response);
-  return result;
+  return { ...result, body: result.body?.toString() };
 }
 
 test.each(['/', '/backOffice', '/backOffice/'])('redirects %s to index.html', async (rootPath) => {

@@ -4,7 +4,7 @@ import {
   createPublishedCourse,
   createUser,
 } from '../../../dev/factories/index.js';
-import { createIdToken } from '../../../test/operations/createIdToken.js';
+import { createIdToken } from '../../../test/support/createIdToken.js';
 import { createResponseRecorder } from '../../../test/support/createResponseRecorder.js';
 import { createTestContext } from '../../../test/support/createTestContext.js';
 import { getInvoicePdf } from '../getInvoicePdf.js';

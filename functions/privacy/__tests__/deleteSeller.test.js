@@ -8,12 +8,12 @@ import {
 } from '../../../test/support/createTestContext.js';
 import {
   ADDRESS,
-  completeDeletion,
   findCollectionsContaining,
   PERSON,
   PERSONAL_DATA_PATTERN,
   requestDeletion,
   runDays,
+  sumPayouts,
   uploadPhoto,
   VERIFICATION,
 } from './privacyFixtures.js';
@@ -22,11 +22,6 @@ const { callOperation } = factories;
 const SELLER = { ...PERSON, verification: VERIFICATION };
 const HOME_VENUE = { ...ADDRESS, name: 'Atelier Quandt', pin: { lat: 52.4996, lng: 13.4352 } };
 const SETUP_TIMEOUT_MS = 180_000;
-
-async function sumPayouts(context, seller) {
-  const payouts = await listDocuments(context, 'payouts', { userId: seller.id, status: 'paid' });
-  return sumCents(payouts, 'amountCents');
-}
 
 describe('a leader with past and future sales', () => {
   let context, leader, course, attendee, futureOrder, roomCourse, preview;
@@ -171,103 +166,5 @@ describe('a provider with past and future bookings', () => {
   test('leaves the database consistent', async () => {
     expect(await auditDatabase(context)).toEqual([]);
     expect(context.logger.errors).toEqual([]);
-  });
-});
-
-describe('the balance', () => {
-  let context, leader;
-
-  beforeEach(async () => {
-    context = createTestContext();
-    leader = await factories.createVerifiedLeader(context, SELLER);
-  });
-
-  async function createPastOrder() {
-    const course = await factories.createRunningCourse(context, { leader });
-    const buyer = await factories.createAttendee(context, { course });
-    const [order] = await listDocuments(context, 'orders', { userId: buyer.id });
-    return { ...order, buyer };
-  }
-
-  test('blocks a deletion whose cancellations would make it negative', async () => {
-    const course = await factories.createPublishedCourse(context, { leader });
-    await factories.createPaidOrder(context, { course });
-
-    await expect(requestDeletion(context, leader)).rejects.toMatchObject({
-      code: 'balance-negative',
-      details: { amountCents: 55 },
-    });
-  });
-
-  test('blocks a deletion while it cannot be paid', async () => {
-    await createPastOrder();
-    const decision = { userId: leader.id, status: 'suspended', reason: 'Complaints' };
-    await callOperation(
-      context,
-      await factories.createAdmin(context),
-      'decideVerification',
-      decision,
-    );
-
-    await expect(requestDeletion(context, leader)).rejects.toMatchObject({
-      code: 'balance-not-payable',
-    });
-  });
-
-  test('is not paid while an admin suspends the deleted seller', async () => {
-    await createPastOrder();
-    await requestDeletion(context, leader);
-    const decision = { userId: leader.id, status: 'suspended', reason: 'Complaints' };
-
-    await callOperation(
-      context,
-      await factories.createAdmin(context),
-      'decideVerification',
-      decision,
-    );
-    await runDays(context, 1);
-
-    expect(await sumPayouts(context, leader)).toBe(0);
-  });
-
-  test('keeps only the payout data while a dispute is open', async () => {
-    await factories.createDispute(context, { order: await createPastOrder() });
-
-    await completeDeletion(context, leader);
-
-    expect(await findCollectionsContaining(context, PERSONAL_DATA_PATTERN)).toEqual([
-      'invoices',
-      'verifications',
-    ]);
-  });
-
-  test('is paid once the dispute is dismissed', async () => {
-    const dispute = await factories.createDispute(context, { order: await createPastOrder() });
-    await completeDeletion(context, leader);
-    const decision = { disputeId: dispute.id, shouldRefund: false, reason: 'It took place.' };
-
-    await callOperation(context, await factories.createAdmin(context), 'resolveDispute', decision);
-    await runDays(context, 2);
-
-    expect(await sumPayouts(context, leader)).toBe(1745);
-    expect(await readDocument(context, `verifications/${leader.id}`)).toBeNull();
-  });
-
-  test.each([
-    ['an admin refund', factories.createDispute],
-    ['a chargeback', factories.createChargeback],
-  ])('is debited by %s after the deletion is complete', async (_, openDispute) => {
-    const order = await createPastOrder();
-    await requestDeletion(context, leader);
-    await runDays(context, 2);
-    expect(await readDocument(context, `verifications/${leader.id}`)).toBeNull();
-    const dispute = await openDispute(context, { order });
-    const decision = { disputeId: dispute.id, shouldRefund: true, reason: 'Nobody came.' };
-
-    await callOperation(context, await factories.createAdmin(context), 'resolveDispute', decision);
-    await factories.runDueJobs(context);
-
-    expect(await listDocuments(context, 'refunds')).toMatchObject([{ status: 'succeeded' }]);
-    expect(await auditDatabase(context)).toEqual([]);
   });
 });

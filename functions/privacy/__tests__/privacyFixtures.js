@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 
 import * as factories from '../../../dev/factories/index.js';
+import { sumCents } from '../../../src/domain/money.js';
+import { listDocuments } from '../../../test/support/createTestContext.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -48,4 +50,9 @@ export async function findCollectionsContaining({ db }, pattern) {
     }
   }
   return names;
+}
+
+export async function sumPayouts(context, seller) {
+  const payouts = await listDocuments(context, 'payouts', { userId: seller.id, status: 'paid' });
+  return sumCents(payouts, 'amountCents');
 }

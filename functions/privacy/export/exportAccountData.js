@@ -5,7 +5,7 @@ import { readDocuments, readPage } from '../../firestore/documents.js';
 import { selectDocuments } from '../selectDocuments.js';
 import { EXPORT_SECTIONS } from './exportSections.js';
 
-export const EXPORT_PAGE_SIZE = 100;
+const EXPORT_PAGE_SIZE = 100;
 const SECTION_NAMES = Object.keys(EXPORT_SECTIONS);
 const FIRST_CURSOR = { sectionName: SECTION_NAMES[0], documentId: null };
 
