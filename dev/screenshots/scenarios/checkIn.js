@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { LONG_NAME, LONG_TITLE, UNBROKEN_NAME } from '../longHostingText.js';
+import { LONG_NAME, LONG_TITLE, UNBROKEN_TEXT } from '../longText.js';
 
 const QUANTITIES_BY_NAME = { 'Aylin Becker': 1, 'Jonas Neumann': 2, 'Tomás Ortega': 1 };
 
@@ -74,7 +74,7 @@ export default [
     name: 'attendees-long-text',
     arrange: createSessionArranger('attendees', {
       title: LONG_TITLE,
-      quantitiesByName: { [UNBROKEN_NAME]: 1, [LONG_NAME]: 2 },
+      quantitiesByName: { [UNBROKEN_TEXT]: 1, [LONG_NAME]: 2 },
     }),
   },
 ];

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { LONG_TITLE } from '../longHostingText.js';
+import { LONG_TITLE } from '../longText.js';
 
 const WEEKLY = { weekCount: 5, startsInDays: 40, startTime: '10:00' };
 

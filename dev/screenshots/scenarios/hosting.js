@@ -1,4 +1,4 @@
-import { LONG_TITLE } from '../longHostingText.js';
+import { LONG_TITLE } from '../longText.js';
 
 async function arrangeNewLeader({ context, factories }) {
   return { login: await factories.createUser(context, { roles: ['leader'] }) };

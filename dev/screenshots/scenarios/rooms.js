@@ -1,5 +1,5 @@
 import { addDaysToDate, toLocalDate } from '../../../src/domain/dates.js';
-import { LONG_TITLE, UNBROKEN_NAME } from '../longHostingText.js';
+import { LONG_TITLE, UNBROKEN_TEXT } from '../longText.js';
 
 const STATES = ['loading', 'error', 'offline'];
 
@@ -41,7 +41,7 @@ function createBookingArrangement({ role, bookingMode, answer }) {
 
 function arrangeLongRequest(getPath) {
   return async ({ context, factories }) => {
-    const studio = await factories.createStudio(context, { name: UNBROKEN_NAME });
+    const studio = await factories.createStudio(context, { name: UNBROKEN_TEXT });
     const room = await factories.createRoom(context, {
       studio,
       title: LONG_TITLE,
