@@ -18,11 +18,11 @@ export function NextSessionCard({ course, session, now }) {
 
   return (
     <Panel style={styles.card}>
+      <Text variant="label" color="primary">
+        {session.start <= now ? t('home.inProgress') : t('home.next', { day })}
+      </Text>
       <View style={styles.summary}>
         <View style={styles.text}>
-          <Text variant="label" color="primary">
-            {session.start <= now ? t('home.inProgress') : t('home.next', { day })}
-          </Text>
           <Text variant="section" role="heading" numberOfLines={3}>
             {course.title}
           </Text>
@@ -58,7 +58,7 @@ export function NextSessionCard({ course, session, now }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   seats: { gap: spacing.sm },

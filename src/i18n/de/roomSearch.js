@@ -47,8 +47,8 @@ export default {
     capacity_other: 'Bis zu {{count}} Personen',
     directions: 'Route anzeigen',
     amenities: 'Ausstattung',
-    houseRules: 'Hausordnung',
-    noHouseRules: 'Für diesen Raum gibt es keine Hausordnung.',
+    houseRules: 'Hausregeln',
+    noHouseRules: 'Für diesen Raum gibt es keine Hausregeln.',
     hours: 'Öffnungszeiten',
     closed: 'Geschlossen',
     message: 'Nachricht an das Studio',
@@ -67,7 +67,7 @@ export default {
     requestTerms:
       'Das Studio hat bis zu {{hours}} Stunden Zeit zu antworten. Wir reservieren den Betrag jetzt und buchen ihn nur bei einer Zusage ab.',
     cancellationTerms:
-      'Bis {{hours}} Stunden vorher kannst du einen Termin mit voller Erstattung stornieren. Mit der Buchung akzeptierst du die Hausordnung.',
+      'Bis {{hours}} Stunden vorher kannst du einen Termin mit voller Erstattung stornieren. Mit der Buchung akzeptierst du die Hausregeln.',
     backToCourse: 'Zurück zu deinem Kurs',
   },
 };
