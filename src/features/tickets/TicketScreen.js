@@ -94,12 +94,18 @@ function TicketLoader({ initialTicketId }) {
   const isOffline = useIsOffline();
 
   if (query.data) return <LoadedTicket ticket={query.data} onSelectTicket={setTicketId} />;
-  const isLoading = query.data === undefined && query.isFetching && !isOffline;
+  // The rules refuse another user's ticket.
+  const isForbidden = query.error?.code === 'forbidden';
+  const isLoading = !isForbidden && query.data === undefined && query.isFetching && !isOffline;
   return (
     <Screen tone={isLoading ? 'plum' : 'light'} barTitle={t('ticket')} fallbackHref="/tickets">
-      <QueryContent query={query} skeleton={<TicketSkeleton />}>
-        {() => <UnknownTicket />}
-      </QueryContent>
+      {isForbidden ? (
+        <UnknownTicket />
+      ) : (
+        <QueryContent query={query} skeleton={<TicketSkeleton />}>
+          {() => <UnknownTicket />}
+        </QueryContent>
+      )}
     </Screen>
   );
 }
