@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
@@ -15,7 +16,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { createTestContext } from '../support/createTestContext.js';
+import { createEmulatorContext } from '../../dev/createEmulatorContext.js';
 import { ACCESS_TABLE, ACTORS, SUPPORTING_DOCUMENTS } from './accessTable.js';
 
 const RULES = readFileSync('firestore.rules', 'utf8');
@@ -26,7 +27,8 @@ let clientDbs;
 
 beforeAll(async () => {
   setLogLevel('silent');
-  serverDb = createTestContext().db;
+  // Not createTestContext: the index check must not see the sample queries.
+  serverDb = createEmulatorContext({ projectId: `demo-rules-${randomUUID().slice(0, 8)}` }).db;
   environment = await initializeTestEnvironment({
     projectId: serverDb.projectId,
     firestore: { rules: RULES },
@@ -40,7 +42,7 @@ beforeAll(async () => {
     await serverDb.doc(path).set(data);
 });
 
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all([environment.cleanup(), serverDb.terminate()]));
 
 function getCollectionName(sampleName) {
   return sampleName.split(' ')[0];

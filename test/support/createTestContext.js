@@ -50,12 +50,17 @@ export function createTestContext({ now = '2027-03-01T11:00:00Z' } = {}) {
   return { ...context, pushGateway: recordUntranslatedPushes(context.pushGateway) };
 }
 
-/** Returns the documents of a collection whose fields equal `filters`. */
-export function listDocuments({ db }, collectionName, filters = {}) {
-  return readQuery(
-    Object.entries(filters).reduce(
-      (query, [field, value]) => query.where(field, '==', value),
-      db.collection(collectionName),
-    ),
+/**
+ * Returns the documents of a collection whose fields equal `filters`. Only the first filter is part
+ * of the query, or the index check would ask for a composite index that only a test needs.
+ */
+export async function listDocuments({ db }, collectionName, filters = {}) {
+  const [firstFilter, ...otherFilters] = Object.entries(filters);
+  const collection = db.collection(collectionName);
+  const documents = await readQuery(
+    firstFilter ? collection.where(firstFilter[0], '==', firstFilter[1]) : collection,
+  );
+  return documents.filter((document) =>
+    otherFilters.every(([field, value]) => document[field] === value),
   );
 }

@@ -111,7 +111,7 @@ test("blocking hides a sender's messages until they are unblocked", async () => 
   await pressButton('Block Jonas Neumann');
   await pressButton('Block');
   await screen.findByText('Jonas Neumann is blocked');
-  await waitFor(() => expect(screen.queryByText('Buy my watches')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Buy my watches')).not.toBeOnTheScreen());
 
   await pressButton('Back');
   await pressButton('Blocked people');

@@ -69,11 +69,9 @@ test('opens My courses with at most 60 reads for 30 courses with 120 sessions', 
 
   const launchReadCount = await countFirestoreReads(async () => {
     await renderApp({ path: '/my-courses', user: leader });
-    await waitFor(() =>
-      expect(screen.getAllByText(/0 of 10 booked/)).toHaveLength(
-        screen.getAllByText('Published').length,
-      ),
-    );
+    const countRows = (text) => screen.queryAllByText(text).length;
+    await screen.findAllByText('Published');
+    await waitUntil(() => countRows(/0 of 10 booked/) === countRows('Published'));
   });
 
   // Every launch also reads a full inbox page, whichever screen opens.

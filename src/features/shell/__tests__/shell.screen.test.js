@@ -40,7 +40,7 @@ describe('a render error', () => {
 
     await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
-    await waitFor(() => expect(screen.queryByText('Something went wrong')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen());
     expect(await screen.findAllByRole('button')).not.toHaveLength(0);
   });
 });
