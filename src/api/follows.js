@@ -20,7 +20,7 @@ import { useDropExtraPages } from './useDropExtraPages.js';
 import { useFirebase } from './useFirebase.js';
 
 // A row costs two reads: the follow and the leader's profile.
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 15;
 
 function getFollowReference(db, { userId, leaderId }) {
   return doc(db, 'follows', `${userId}_${leaderId}`);
