@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, ListRow, Section, TextButton } from '../../components/index.js';
+import { Badge, Button, ListRow, Section, Text, TextButton } from '../../components/index.js';
 import { getRentRefundDeadline } from '../../domain/roomBookings.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
@@ -35,12 +35,19 @@ function DateRow({ order, item, role, now, onCancel }) {
     );
   }
 
+  const terms = describeTerms();
   return (
     <ListRow
-      title={`${date} · ${formatTimeRange(item.start, item.end, timeZone)}`}
-      subtitle={describeTerms()}
+      title={date}
+      subtitle={formatTimeRange(item.start, item.end, timeZone)}
       trailing={renderTrailing()}
-    />
+    >
+      {terms ? (
+        <Text variant="supporting" color="textMuted">
+          {terms}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }
 

@@ -85,7 +85,7 @@ export default {
     refunded: 'Erstattet',
     total: 'Gesamt',
     net: 'Du erhältst',
-    netBeforeProcessing: 'Vor Zahlungsabwicklung',
+    netBeforeProcessing: 'Vor Abwicklung',
     dates_one: 'Termin',
     dates_other: 'Termine',
     showAllDates: 'Alle {{dateCount}} Termine anzeigen',
