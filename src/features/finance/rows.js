@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useRefund } from '../../api/refunds.js';
 import { Badge, ListRow, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
@@ -74,21 +75,21 @@ export const InvoiceRow = memo(function InvoiceRow({ item: invoice }) {
   );
 });
 
-/** A ledger entry inside a payout. It opens its invoice, its credit note or the failed payout. */
-export const EntryRow = memo(function EntryRow({ item: entry }) {
+/** Without `path`, the row is not a button. */
+function LedgerRow({ entry, path }) {
   const { t } = useTranslation('finance');
   const { formatMoney, formatShortDayMonth } = useFormat();
   const router = useRouter();
-  const { type, orderType, orderId, refundId, reversedPayoutId } = entry;
+  const { type, orderType, orderId } = entry;
   const typeLabel = t(`payouts.entryTypes.${type === 'sale' ? orderType : type}`);
-  const path = orderId ? `/invoice/${refundId ?? orderId}` : `/finance/payouts/${reversedPayoutId}`;
   return (
     <ListRow
       title={orderId ? entry.title : t('amounts.returned')}
       subtitle={`${typeLabel} · ${formatShortDayMonth(entry.createdAt)}`}
       amount={formatMoney(entry.netCents)}
       numberOfLines={2}
-      onPress={() => router.push(path)}
+      accessible
+      onPress={path ? () => router.push(path) : undefined}
     >
       {orderId ? (
         <Text variant="caption" color="textMuted">
@@ -101,6 +102,22 @@ export const EntryRow = memo(function EntryRow({ item: entry }) {
       ) : null}
     </ListRow>
   );
+}
+
+/** The credit note is issued only once the gateway has sent the refund. */
+function RefundLedgerRow({ entry }) {
+  const { data: refund } = useRefund(entry.refundId);
+  return (
+    <LedgerRow entry={entry} path={refund?.creditNoteNumber ? `/invoice/${refund.id}` : null} />
+  );
+}
+
+/** A ledger entry inside a payout. It opens its invoice, its credit note or the failed payout. */
+export const EntryRow = memo(function EntryRow({ item: entry }) {
+  const { orderId, refundId, reversedPayoutId } = entry;
+  if (refundId) return <RefundLedgerRow entry={entry} />;
+  const path = orderId ? `/invoice/${orderId}` : `/finance/payouts/${reversedPayoutId}`;
+  return <LedgerRow entry={entry} path={path} />;
 });
 
 const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

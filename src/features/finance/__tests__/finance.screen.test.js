@@ -22,6 +22,18 @@ async function createSales() {
   return { leader: course.leader, dueOrder, laterOrder };
 }
 
+/** A payout of two tickets, one of which was cancelled. The gateway answers `refundStatus`. */
+async function renderPayoutWithRefund(refundStatus) {
+  await backend.callPaymentGateway('setOutcome', 'refund', refundStatus);
+  backend.clock.setTime(subDays(new Date(), 10));
+  const course = await backend.createPublishedCourse();
+  const { buyer, items } = await backend.createPaidOrder({ course, quantity: 2 });
+  await backend.callOperation(buyer, 'cancelTicket', { ticketId: items[0].id });
+  backend.clock.setTime(null);
+  const payout = await backend.runWeeklyPayout(course.leader);
+  await renderApp({ path: `/finance/payouts/${payout.id}`, user: course.leader });
+}
+
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
@@ -94,6 +106,24 @@ describe('Finance', () => {
     await pressButton('Check bank details');
 
     expect(await screen.findByRole('button', { name: 'Update details' })).toBeOnTheScreen();
+  });
+
+  test("opens the credit note of a payout's refund", async () => {
+    await renderPayoutWithRefund('succeeded');
+
+    await pressButton(/Refund · /);
+
+    await screen.findByTestId('pdf-viewer');
+    const [refund] = await backend.listDocuments('refunds', { status: 'succeeded' });
+    expect(screen).toHavePathname(`/invoice/${refund.id}`);
+  });
+
+  test("does not link a payout's refund that has no credit note yet", async () => {
+    await renderPayoutWithRefund('pending');
+
+    await screen.findByText(/^Refund · /);
+
+    expect(screen.queryByRole('button', { name: /Refund · / })).toBeNull();
   });
 
   test("lists the platform's fee invoice", async () => {
