@@ -14,7 +14,7 @@ function ToastMessage({ icon, text1, text2, onPress, isVisible }) {
     <Pressable role="alert" aria-hidden={!isVisible} onPress={onPress} style={styles.toast}>
       <Icon icon={icon} color="onPrimary" />
       <View style={styles.text}>
-        <Text variant="supportingMedium" color="onPrimary">
+        <Text variant="supportingMedium" color="onPrimary" numberOfLines={text2 ? 2 : undefined}>
           {text1}
         </Text>
         {text2 ? (

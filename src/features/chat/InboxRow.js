@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
   mutedDot: { backgroundColor: colors.inputBorder },
 });

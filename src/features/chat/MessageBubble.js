@@ -48,7 +48,7 @@ export function MessageBubble({ variant, authorText, body, timeText, status, onO
       {broadcastText ? (
         <View style={styles.heading}>
           <Icon icon={Megaphone} size={16} color="primary" />
-          <Text variant="label" color="primary" numberOfLines={2} style={styles.text}>
+          <Text variant="label" color="primary" numberOfLines={2} style={styles.author}>
             {broadcastText} · {authorText}
           </Text>
         </View>
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.xs,
   },
+  author: { flex: 1 },
   // The time shares the line of a short text, and wraps below a long one.
   content: {
     flexDirection: 'row',

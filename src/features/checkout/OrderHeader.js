@@ -9,9 +9,11 @@ export function OrderHeader({ course, lines }) {
     <View style={styles.header}>
       <CourseCover course={course} style={styles.cover} />
       <View style={styles.text}>
-        <Text variant="rowTitle">{course.title}</Text>
+        <Text variant="rowTitle" numberOfLines={3}>
+          {course.title}
+        </Text>
         {lines.filter(Boolean).map((line) => (
-          <Text key={line} variant="supporting" color="textMuted">
+          <Text key={line} variant="supporting" color="textMuted" numberOfLines={2}>
             {line}
           </Text>
         ))}

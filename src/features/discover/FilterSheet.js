@@ -116,7 +116,12 @@ export function FilterSheet({ search, onApply, onClose }) {
       onClose={onClose}
       footer={
         <View style={styles.row}>
-          <Button variant="secondary" label={t('filters.reset')} onPress={resetForm} />
+          <Button
+            variant="secondary"
+            label={t('filters.reset')}
+            onPress={resetForm}
+            style={styles.reset}
+          />
           <Button label={t('filters.apply')} onPress={form.submit} style={styles.column} />
         </View>
       }
@@ -142,6 +147,7 @@ export function FilterSheet({ search, onApply, onClose }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  column: { flexGrow: 1, flexBasis: 132 },
+  column: { flexGrow: 1, flexBasis: 140 },
+  reset: { flexGrow: 1 },
   fullWidth: { width: '100%' },
 });

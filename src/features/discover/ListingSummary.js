@@ -21,7 +21,7 @@ function Rating({ ratingAvg, ratingCount }) {
   const { t } = useTranslation('discover');
   const rating = useFormat().formatRating(ratingAvg);
   return (
-    <>
+    <View style={styles.rating}>
       <Icon icon={Star} size={14} color="textMuted" />
       <Text
         variant="supporting"
@@ -30,7 +30,7 @@ function Rating({ ratingAvg, ratingCount }) {
       >
         {`${rating} (${ratingCount})`}
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -66,7 +66,7 @@ export function ListingSummary({ listing, origin, notice }) {
       </View>
       <View style={styles.details}>
         <Text variant="supporting" color="textMuted" numberOfLines={2} style={styles.venue}>
-          {ratingCount > 0 ? `${venueText} ·` : venueText}
+          {ratingCount > 0 ? `${venueText}\u00A0·` : venueText}
         </Text>
         {ratingCount > 0 ? (
           <Rating ratingAvg={listing.ratingAvg} ratingCount={ratingCount} />
@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   title: { flex: 1, paddingTop: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   venue: { flexShrink: 1 },
 });

@@ -34,7 +34,9 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
         <Icon icon={selectNotificationIcon(type)} color={isRead ? 'textMuted' : 'primary'} />
       </View>
       <View style={styles.text}>
-        <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
+        <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={3}>
+          {title}
+        </Text>
         <Text variant="supporting" color={isRead ? 'textMuted' : 'text'}>
           {body}
         </Text>

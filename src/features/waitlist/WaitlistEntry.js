@@ -39,6 +39,7 @@ export function WaitlistEntry({ entry }) {
   return (
     <>
       <ListRow
+        numberOfLines={3}
         leading={<SummaryCover summary={entry} style={styles.cover} />}
         title={entry.title}
         subtitle={formatDateTimeRange(entry.start, entry.end, timeZone)}
