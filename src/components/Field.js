@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   errorRow: { flexDirection: 'row', gap: spacing.xs },
-  errorIcon: { marginTop: 2 },
+  errorIcon: { marginTop: 2, flexShrink: 0 },
   text: { flexShrink: 1 },
 });

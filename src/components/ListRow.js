@@ -38,7 +38,7 @@ export function ListRow({
       {icon ? <Icon icon={icon} size={22} color={destructive ? 'error' : 'textMuted'} /> : leading}
       <View style={styles.text}>
         {eyebrow ? (
-          <Text variant="label" color="primary">
+          <Text variant="label" color="primary" numberOfLines={2}>
             {eyebrow}
           </Text>
         ) : null}

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
   divider: { borderBottomColor: colors.border },
   leading: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
   side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget, flexDirection: 'row' },
-  wideSide: { minWidth: sizes.touchTarget * 2 },
+  wideSide: { minWidth: sizes.touchTarget * 1.5 },
   title: { flexShrink: 1 },
 });

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/index.js';
 import { Text } from './Text.js';
 
+const LONG_TITLE_LENGTH = 48;
+
 export function ScreenTitle({ eyebrow, title, subtitle, trailing, onDark = false, style }) {
   const mutedColor = onDark ? 'onPrimaryMuted' : 'textMuted';
 
@@ -14,7 +16,12 @@ export function ScreenTitle({ eyebrow, title, subtitle, trailing, onDark = false
         </Text>
       ) : null}
       <View style={styles.row}>
-        <Text variant="title" role="heading" color={onDark ? 'cream' : 'text'} style={styles.title}>
+        <Text
+          variant={title?.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          role="heading"
+          color={onDark ? 'cream' : 'text'}
+          style={styles.title}
+        >
           {title}
         </Text>
         {trailing}

@@ -30,7 +30,8 @@ export function SummaryRow({ label, amount, variant = 'regular', amountColor, st
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
-  amount: { maxWidth: '70%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  // The basis lets a label wrap beside its amount, and moves only a very wide amount below it.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  amount: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -45,7 +45,13 @@ export { SegmentedControl } from './SegmentedControl.js';
 export { SelectField } from './SelectField.js';
 export { CheckboxRow, RadioRow, SwitchRow } from './selectionRows.js';
 export { Sheet } from './Sheet.js';
-export { Skeleton, SkeletonGroup, SkeletonRows, SkeletonCards } from './skeletons.js';
+export {
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+  SkeletonFields,
+  SkeletonCards,
+} from './skeletons.js';
 export { Stars } from './Stars.js';
 export { Stepper } from './Stepper.js';
 export { SummaryRow } from './SummaryRow.js';

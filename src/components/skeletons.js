@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../theme/index.js';
+import { colors, radii, sizes, spacing } from '../theme/index.js';
 import { useReducedMotion } from './useReducedMotion.js';
 
 const PULSE_DURATION_MS = 1600;
@@ -51,6 +51,19 @@ export function SkeletonRows({ count = 5, leading = 'none', style }) {
             <Skeleton width={index % 2 === 0 ? '70%' : '55%'} height={16} />
             <Skeleton width="40%" height={12} />
           </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function SkeletonFields({ count = 3 }) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={styles.card}>
+          <Skeleton width="30%" />
+          <Skeleton height={sizes.control} radius={radii.control} />
         </View>
       ))}
     </SkeletonGroup>

@@ -9,7 +9,7 @@ import {
   ErrorState,
   QueryContent,
   Screen,
-  SkeletonRows,
+  SkeletonFields,
 } from '../../components/index.js';
 import { RequireAccount } from '../auth/index.js';
 import { CourseEditor } from './CourseEditor.js';
@@ -39,7 +39,7 @@ function StoredCourseEditor({ courseId, isDuplicate, ...editorProps }) {
   return (
     <Screen barTitle={t(isDuplicate ? 'newCourse' : 'editCourse')} fallbackHref="/my-courses">
       <QueryContent query={courseQuery}>
-        {() => (isSettled ? <ErrorState error={{ code: getRefusalCode() }} /> : <SkeletonRows />)}
+        {() => (isSettled ? <ErrorState error={{ code: getRefusalCode() }} /> : <SkeletonFields />)}
       </QueryContent>
     </Screen>
   );

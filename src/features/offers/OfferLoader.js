@@ -1,5 +1,5 @@
 import { useOwnOffer } from '../../api/offers.js';
-import { ErrorState, QueryContent, Screen } from '../../components/index.js';
+import { ErrorState, QueryContent, Screen, SkeletonFields } from '../../components/index.js';
 
 /** Renders `children(offer)`, a screen, once the pass or code is loaded. */
 export function OfferLoader({ collectionName, offerId, title, children }) {
@@ -8,7 +8,7 @@ export function OfferLoader({ collectionName, offerId, title, children }) {
   if (offer.data) return children(offer.data);
   return (
     <Screen title={title} fallbackHref="/offers">
-      <QueryContent query={offer}>
+      <QueryContent query={offer} skeleton={<SkeletonFields />}>
         {() => <ErrorState error={{ code: 'not-found' }} />}
       </QueryContent>
     </Screen>

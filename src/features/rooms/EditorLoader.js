@@ -1,4 +1,4 @@
-import { ErrorState, QueryContent, Screen } from '../../components/index.js';
+import { ErrorState, QueryContent, Screen, SkeletonFields } from '../../components/index.js';
 
 /** Renders `children(document)`, a screen, once `query` has loaded the list with `documentId`. */
 export function EditorLoader({ query, documentId, title, children }) {
@@ -6,7 +6,7 @@ export function EditorLoader({ query, documentId, title, children }) {
   if (document) return children(document);
   return (
     <Screen title={title} fallbackHref="/my-rooms">
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SkeletonFields />}>
         {() => <ErrorState error={{ code: 'not-found' }} />}
       </QueryContent>
     </Screen>
