@@ -38,7 +38,7 @@ function StoredCourseEditor({ courseId, isDuplicate, ...editorProps }) {
   }
   return (
     <Screen barTitle={t(isDuplicate ? 'newCourse' : 'editCourse')} fallbackHref="/my-courses">
-      <QueryContent query={courseQuery}>
+      <QueryContent query={courseQuery} skeleton={<SkeletonFields />}>
         {() => (isSettled ? <ErrorState error={{ code: getRefusalCode() }} /> : <SkeletonFields />)}
       </QueryContent>
     </Screen>
