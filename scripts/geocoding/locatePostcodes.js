@@ -1,8 +1,5 @@
-import {
-  calculateDistanceKm,
-  findMinimum,
-  findNearest,
-} from '../../functions/geocoding/distance.js';
+import { findMinimum, findNearest } from '../../functions/geocoding/distance.js';
+import { calculateDistanceKm } from '../../src/domain/geography.js';
 import { createPlaceKey, shortenPlaceName } from '../../functions/geocoding/normalize.js';
 import { groupItems } from './groupItems.js';
 import { VIENNA_DISTRICT_NAMES } from './placeNames.js';
