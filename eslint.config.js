@@ -45,6 +45,7 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/named': 'error',
       'prefer-const': 'error',
     },
   },
