@@ -10,7 +10,7 @@ const RECOVERY_INTERVAL_MS = 5000;
  * A slow or stalled connection recovers without a NetInfo event, so the query polls until it
  * succeeds. A failed next page is left to its list, because a refetch would reload every page.
  */
-function getRecoveryInterval({ state }) {
+export function getRecoveryInterval({ state }) {
   const shouldPoll =
     isConnectionError(state.error) && onlineManager.isOnline() && !state.fetchMeta?.fetchMore;
   return shouldPoll ? RECOVERY_INTERVAL_MS : false;

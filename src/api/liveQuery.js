@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { onSnapshot } from 'firebase/firestore';
 
+import { getRecoveryInterval } from './createQueryClient.js';
 import { convertSnapshot } from './documents.js';
 import { runRequest } from './runRequest.js';
+
+const MAX_BACKOFF_FACTOR = 12;
 
 // One Firestore listener for each cache entry, shared by all components that observe the entry.
 const stopFunctionsByQuery = new WeakMap();
@@ -43,7 +46,7 @@ function startListener({ client, cachedQuery, source, onData, onError }) {
 
 /**
  * The first server snapshot settles the fetch, and later ones update the cache. After a timeout
- * the listener stays open, so that the query recovers without a retry.
+ * the listener stays open, so that a late snapshot still arrives.
  */
 async function fetchAndListen({ client, queryKey, signal }, source) {
   const cachedQuery = client.getQueryCache().find({ queryKey });
@@ -71,12 +74,19 @@ async function fetchAndListen({ client, queryKey, signal }, source) {
   }
 }
 
+/** A listener that never answers is replaced, ever more rarely so that a slow download can finish. */
+function getListenerRestartInterval(cachedQuery) {
+  const intervalMs = getRecoveryInterval(cachedQuery);
+  const backoffFactor = Math.min(cachedQuery.state.errorUpdateCount, MAX_BACKOFF_FACTOR);
+  return intervalMs && intervalMs * backoffFactor;
+}
+
 /** Options for useQuery or useQueries. `createSource()` returns a document reference or a query. */
 export function createLiveQueryOptions({ createSource, ...options }) {
   return {
     queryFn: (context) => fetchAndListen(context, createSource()),
     staleTime: 0,
-    refetchInterval: false,
+    refetchInterval: getListenerRestartInterval,
     refetchOnMount: hasNoListener,
     refetchOnWindowFocus: hasNoListener,
     ...options,
