@@ -3,6 +3,7 @@ import { OperationError } from '../../src/domain/errors.js';
 import { MAX_ROOMS } from '../../src/domain/rooms.js';
 import { assertOwner, assertVerified } from '../access.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueRemovedPhotoDeletion } from '../media/enqueueRemovedPhotoDeletion.js';
 import { readOwnedPhotos } from '../media/readOwnedPhotos.js';
 import { summarizeStudio } from './saveStudio.js';
 
@@ -51,6 +52,8 @@ export async function saveRoom(context, { roomId, photoIds, ...fields }) {
       blockedDates: [...new Set(fields.blockedDates)].filter((date) => date >= today).sort(),
       updatedAt: now,
     });
+    const previousPhotoIds = previousRoom?.photos ?? [];
+    enqueueRemovedPhotoDeletion(context, transaction, { previousPhotoIds, photoIds });
   });
   return { roomId };
 }
