@@ -9,7 +9,7 @@ import { offerFreeSeats } from '../../waitlist/offerFreeSeats.js';
 import { assertSeatsLeft, holdSeats, releaseHeldSeats } from '../seats.js';
 import { requirePublishedCourse } from './passProduct.js';
 import { redeemPassVisits } from './passVisits.js';
-import { issueTickets, revokeTicket } from './tickets.js';
+import { createAddressDigest, issueTickets, revokeTicket } from './tickets.js';
 
 /** Points to the user's one pending ticket order for a course. */
 export function getPendingOrderPath(userId, courseId) {
@@ -71,6 +71,7 @@ async function priceOrder(context, transaction, request) {
     title: course.title,
     courseId,
     timeZone: course.timeZone,
+    addressDigest: createAddressDigest(course),
     items,
     sessionIds,
     quantity,

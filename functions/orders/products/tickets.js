@@ -1,11 +1,11 @@
-import { isEqual } from 'date-fns/isEqual';
-
 import { getCancellationDeadline } from '../../../src/domain/deadlines.js';
 import { OperationError } from '../../../src/domain/errors.js';
 import { summarizeCourse } from '../../courses/listings.js';
+import { deriveId } from '../../firestore/ids.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { createQrToken } from '../qrTokens.js';
 import { freeTicketSeat } from '../seats.js';
+import { enqueueTicketChange, hasNewTime } from '../sessionChanges.js';
 import { returnPassVisit } from './passVisits.js';
 
 /** The ticket fields that depend on the session. */
@@ -19,40 +19,59 @@ export function createSessionFields(context, ticketId, session) {
   };
 }
 
+/** Orders outlive the leader's account, so they store a digest of the address, which can be a home. */
+export function createAddressDigest({ address }) {
+  return deriveId('address', address);
+}
+
+function hasNewAddress({ addressDigest }, course) {
+  return addressDigest !== undefined && addressDigest !== createAddressDigest(course);
+}
+
+function enqueueMembershipSync(context, transaction, { courseId, userId }) {
+  enqueueJob(context, transaction, 'syncCourseMembership', { courseId, userId });
+}
+
+function createTicket(context, { order, item, course, session }) {
+  return {
+    ...summarizeCourse(course),
+    ...createSessionFields(context, item.id, session),
+    orderId: order.id,
+    holderId: order.userId,
+    holderName: order.buyerName,
+    seatNumber: item.seatNumber,
+    seatCount: order.quantity,
+    status: 'valid',
+    cancellationReason: null,
+    paidCents: item.paidCents,
+    passPurchaseId: order.passPurchaseId,
+    checkIn: 'none',
+    checkedInAt: null,
+    createdAt: order.paidAt,
+  };
+}
+
 /** Writes one ticket for each item, and returns the items with their session's current times. */
 export async function issueTickets(context, transaction, order) {
   const course = await transaction.require(`courses/${order.courseId}`);
+  const hasAddressChanged = hasNewAddress(order, course);
   const items = [];
   for (const item of order.items) {
     const session = await transaction.require(`sessions/${item.sessionId}`);
     if (session.status === 'cancelled') {
       throw new OperationError('session-cancelled', `sessionId ${session.id} is cancelled`);
     }
-    // A time that changed during the payment gives the same right as one that changes afterwards.
-    const hasTimeChanged = !isEqual(item.start, session.start) || !isEqual(item.end, session.end);
-    transaction.set(`tickets/${item.id}`, {
-      ...summarizeCourse(course),
-      ...createSessionFields(context, item.id, session),
-      ...(hasTimeChanged && { cancellableUntil: session.start }),
-      orderId: order.id,
-      holderId: order.userId,
-      holderName: order.buyerName,
-      seatNumber: item.seatNumber,
-      seatCount: order.quantity,
-      status: 'valid',
-      cancellationReason: null,
-      paidCents: item.paidCents,
-      passPurchaseId: order.passPurchaseId,
-      checkIn: 'none',
-      checkedInAt: null,
-      createdAt: order.paidAt,
-    });
+    const ticket = createTicket(context, { order, item, course, session });
+    // A change while the order was pending gives the same right as one after the payment.
+    if (hasAddressChanged || hasNewTime(item, session)) {
+      ticket.cancellableUntil = session.start;
+      if (item.seatNumber === 1)
+        enqueueTicketChange(context, transaction, { id: item.id, ...ticket });
+    }
+    transaction.set(`tickets/${item.id}`, ticket);
     items.push({ ...item, start: session.start, end: session.end });
   }
-  enqueueJob(context, transaction, 'syncCourseMembership', {
-    courseId: order.courseId,
-    userId: order.userId,
-  });
+  enqueueMembershipSync(context, transaction, order);
   return items;
 }
 
@@ -63,9 +82,6 @@ export async function revokeTicket(context, transaction, order, item, reason) {
   transaction.update(path, { status: 'cancelled', cancellationReason: reason });
   await freeTicketSeat(context, transaction, ticket.sessionId);
   if (ticket.passPurchaseId) await returnPassVisit(context, transaction, ticket.passPurchaseId);
-  enqueueJob(context, transaction, 'syncCourseMembership', {
-    courseId: order.courseId,
-    userId: order.userId,
-  });
+  enqueueMembershipSync(context, transaction, order);
   return item.paidCents;
 }

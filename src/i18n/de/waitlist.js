@@ -69,6 +69,10 @@ export default {
       body_other:
         '{{count}} Plätze in {{title}} am {{start, date}} sind bis {{expiresAt, time}} für dich reserviert.',
     },
+    'waitlist-session-changed': {
+      title: 'Dein Wartelisten-Termin hat sich geändert',
+      body: '{{title}} findet jetzt am {{start, dateTime}} statt, Adresse: {{address}}. Du behältst deine Position.',
+    },
     'waitlist-session-cancelled': {
       title: 'Dein Wartelisten-Termin ist abgesagt',
       body: '{{title}} am {{start, date}} findet nicht statt.',

@@ -67,6 +67,10 @@ export default {
       body_other:
         '{{count}} spots in {{title}} on {{start, date}} are held for you until {{expiresAt, time}}.',
     },
+    'waitlist-session-changed': {
+      title: "The date you're waiting for has changed",
+      body: '{{title}} now takes place on {{start, dateTime}} at {{address}}. You keep your position.',
+    },
     'waitlist-session-cancelled': {
       title: 'The date you waited for is cancelled',
       body: '{{title}} on {{start, date}} will not take place.',
