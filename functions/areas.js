@@ -7,6 +7,7 @@ import * as courses from './courses/index.js';
 import * as geocoding from './geocoding/index.js';
 import * as hosting from './hosting/index.js';
 import * as media from './media/index.js';
+import * as migrations from './migrations/index.js';
 import * as moderation from './moderation/index.js';
 import * as notifications from './notifications/index.js';
 import * as offers from './offers/index.js';
@@ -28,6 +29,7 @@ const AREAS = [
   geocoding,
   hosting,
   media,
+  migrations,
   moderation,
   notifications,
   offers,

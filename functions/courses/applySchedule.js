@@ -44,7 +44,6 @@ function deleteSession(transaction, course, session) {
     );
   }
   transaction.delete(`sessions/${session.id}`);
-  transaction.delete(`sessionListings/${session.id}`);
 }
 
 /** Creates, moves and deletes the upcoming sessions of a published course at its own address. */

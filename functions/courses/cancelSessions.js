@@ -29,7 +29,7 @@ export async function applySessionCancellation(
     }
   }
   const updatedSessions = await transaction.getAll(sessions.map(({ id }) => `sessions/${id}`));
-  await writeListings(transaction, course, updatedSessions);
+  await writeListings(context, transaction, course, updatedSessions);
 }
 
 /** Cancels the course and its future sessions, and queues the refund of unused pass visits. */

@@ -5,11 +5,11 @@ import { idSchema } from '../../src/domain/fields.js';
 import { cancelCourse, cancelSession } from './cancelSessions.js';
 import { completeEndedSessions } from './completeEndedSessions.js';
 import { deleteDraft } from './deleteDraft.js';
-import { syncCourseListings, syncLeaderListings } from './listings.js';
 import { publishCourse } from './publishCourse.js';
 import { refreshTickets } from './refreshTickets.js';
 import { refundCoursePasses, refundSessionTickets } from './refundCancellations.js';
 import { saveCourse } from './saveCourse.js';
+import { syncAllListings, syncCourseListings, syncLeaderListings } from './syncListings.js';
 
 const courseIdSchema = z.object({ courseId: idSchema });
 
@@ -28,6 +28,7 @@ export const operations = {
 export const jobs = {
   syncCourseListings,
   syncLeaderListings,
+  syncAllListings,
   refreshTickets,
   refundSessionTickets,
   refundCoursePasses,

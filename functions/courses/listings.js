@@ -1,12 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { countSeatsLeft } from '../../src/domain/course.js';
-import { createKeywords, getGeoCellId, MAX_LISTED_SEATS } from '../../src/domain/listings.js';
+import { createKeywords } from '../../src/domain/keywords.js';
+import { getGeoCellId, MAX_LISTED_SEATS } from '../../src/domain/listings.js';
 import { LANGUAGES } from '../../src/domain/profile.js';
-import { readPage } from '../firestore/documents.js';
-import { runSellerTransaction } from '../firestore/transactions.js';
 import { getI18n } from '../i18n.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 
 // Range filters skip null, so a course's first session stores the epoch.
 const NO_PREVIOUS_SESSION = new Date(0);
+
+// A transaction's 10 MiB include index entries, of which a written or removed keyword has about 400 bytes.
+const MAX_KEYWORDS_PER_TRANSACTION = 10_000;
 
 export function countListedSeats(course, session) {
   return Math.min(MAX_LISTED_SEATS, countSeatsLeft(course, session));
@@ -51,48 +56,59 @@ export function readScheduledSessions({ db }, transaction, courseId) {
   );
 }
 
-/** Rewrites the listing of each of `sessions`, which must include all scheduled ones of `course`. */
-export async function writeListings(transaction, course, sessions) {
-  const leader = await transaction.get(`publicProfiles/${course.leaderId}`);
-  const isListed = course.status === 'published' && leader?.isVerified;
+function createListings(course, sessions) {
   const courseFields = createCourseFields(course);
-  let previousSessionStart = NO_PREVIOUS_SESSION;
-
-  for (const session of [...sessions].sort((a, b) => a.start - b.start)) {
-    const path = `sessionListings/${session.id}`;
-    if (!isListed || session.status !== 'scheduled') {
-      transaction.delete(path);
-      continue;
-    }
-    transaction.set(path, {
-      ...courseFields,
-      start: session.start,
-      end: session.end,
-      previousSessionStart,
-      seatsLeft: countListedSeats(course, session),
-    });
-    previousSessionStart = session.start;
-  }
+  const scheduledSessions = sessions
+    .filter(({ status }) => status === 'scheduled')
+    .sort((a, b) => a.start - b.start);
+  return scheduledSessions.map((session, index) => ({
+    ...courseFields,
+    id: session.id,
+    start: session.start,
+    end: session.end,
+    previousSessionStart: scheduledSessions[index - 1]?.start ?? NO_PREVIOUS_SESSION,
+    seatsLeft: countListedSeats(course, session),
+  }));
 }
 
-export function syncCourseListings(context, { courseId, leaderId }) {
-  return runSellerTransaction(context, leaderId, async (transaction) => {
-    const course = await transaction.require(`courses/${courseId}`);
-    const sessions = await readScheduledSessions(context, transaction, courseId);
-    await writeListings(transaction, course, sessions);
-  });
+/** Returns `{ id, stored, expected }` for each listing that differs, deletions first. */
+function listChanges(storedListings, expectedListings) {
+  const findById = (listings, id) => listings.find((listing) => listing.id === id);
+  const deletions = storedListings
+    .filter(({ id }) => !findById(expectedListings, id))
+    .sort((a, b) => a.start - b.start)
+    .map((stored) => ({ id: stored.id, stored, expected: undefined }));
+  const writes = expectedListings
+    .map((expected) => ({
+      id: expected.id,
+      stored: findById(storedListings, expected.id),
+      expected,
+    }))
+    .filter(({ stored, expected }) => !isDeepStrictEqual(stored, expected));
+  return [...deletions, ...writes];
 }
 
-export async function syncLeaderListings(context, { leaderId, cursor = null }) {
-  const { documents: courses, nextCursor } = await readPage(
-    context.db
-      .collection('courses')
-      .where('leaderId', '==', leaderId)
-      .where('status', '==', 'published'),
-    { cursor, pageSize: 20 },
+/**
+ * Makes the listings of `course` match `sessions`, which must include all of its scheduled ones.
+ * What exceeds one transaction, the later dates of a long series, is left to a job.
+ */
+export async function writeListings(context, transaction, course, sessions) {
+  const { id: courseId, leaderId } = course;
+  const leader = await transaction.get(`publicProfiles/${leaderId}`);
+  const isListed = course.status === 'published' && leader?.isVerified;
+  const storedListings = await transaction.query(
+    context.db.collection('sessionListings').where('courseId', '==', courseId),
   );
-  for (const course of courses) {
-    await syncCourseListings(context, { courseId: course.id, leaderId });
+  const changes = listChanges(storedListings, isListed ? createListings(course, sessions) : []);
+
+  let keywordCount = 0;
+  for (const { id, stored, expected } of changes) {
+    keywordCount += (stored?.keywords.length ?? 0) + (expected?.keywords.length ?? 0);
+    if (keywordCount > MAX_KEYWORDS_PER_TRANSACTION) {
+      enqueueJob(context, transaction, 'syncCourseListings', { courseId, leaderId });
+      return;
+    }
+    if (expected) transaction.set(`sessionListings/${id}`, expected);
+    else transaction.delete(`sessionListings/${id}`);
   }
-  return nextCursor && { payload: { leaderId, cursor: nextCursor } };
 }

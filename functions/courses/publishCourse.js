@@ -36,7 +36,7 @@ export async function publishCourse(context, { courseId }) {
     const slots = await readSlots(context, transaction, course);
     const sessions = slots.map((slot) => createSession(transaction, course, slot));
     transaction.set(path, course);
-    await writeListings(transaction, course, sessions);
+    await writeListings(context, transaction, course, sessions);
     enqueueJob(context, transaction, 'syncCourseMembership', { courseId, userId });
     enqueueJob(context, transaction, 'alertFollowers', { courseId });
   });

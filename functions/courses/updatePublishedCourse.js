@@ -38,7 +38,7 @@ export async function updatePublishedCourse(context, transaction, { course, prev
     isSessionOnSale(session, context.clock.now()),
   );
   assertCapacityCoversSeats(course, upcomingSessions);
-  await writeListings(transaction, course, sessions);
+  await writeListings(context, transaction, course, sessions);
 
   const affectsTickets = !isDeepStrictEqual(
     [summarizeCourse(course), course.schedule],

@@ -11,7 +11,7 @@ async function addSessions(context, transaction, course, items) {
   const newSessions = items.map(({ id, start, end }) =>
     createSession(transaction, course, { start, end, roomBookingId: id }),
   );
-  await writeListings(transaction, course, [...scheduledSessions, ...newSessions]);
+  await writeListings(context, transaction, course, [...scheduledSessions, ...newSessions]);
 }
 
 /** Confirms the bookings of a paid order, and gives its course the location and new sessions. */

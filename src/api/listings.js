@@ -7,12 +7,8 @@ import {
   matchesText,
 } from '../domain/courseSearch.js';
 import { createBounds, getCircleBounds } from '../domain/geography.js';
-import {
-  CELL_HEIGHT_DEGREES,
-  CELL_WIDTH_DEGREES,
-  listGeoCellIds,
-  toSearchWords,
-} from '../domain/listings.js';
+import { selectKeyword } from '../domain/keywords.js';
+import { CELL_HEIGHT_DEGREES, CELL_WIDTH_DEGREES, listGeoCellIds } from '../domain/listings.js';
 import { fetchPage } from './pagedQuery.js';
 
 const BATCH_SIZE = 30;
@@ -30,8 +26,7 @@ const ORDER = ['start', 'lat', 'lng', 'previousSessionStart', 'priceCents'].map(
 /** Every range is always present, so that all searches share four indexes. */
 function createListingQuery(db, { search, bounds, timeRange }) {
   const { minCents, maxCents } = getPriceRange(search);
-  // A query allows one `array-contains`; the longest word is the most selective.
-  const [keyword] = toSearchWords(search.text).sort((a, b) => b.length - a.length);
+  const keyword = selectKeyword(search.text);
   return query(
     collection(db, 'sessionListings'),
     where('geoCellId', 'in', listGeoCellIds(bounds).slice(0, MAX_CELL_COUNT)),

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { addDaysToDate, getWeekStart, toInstant } from './dates.js';
 import { dateSchema } from './fields.js';
 import { calculateDistanceKm } from './geography.js';
+import { toSearchWords } from './keywords.js';
 import { MAX_PRICE_CENTS, MAX_RADIUS_KM } from './limits.js';
-import { toSearchWords } from './listings.js';
 import { parseMoneyInput } from './money.js';
 
 // A "search" is the fields of NO_FILTERS plus `center` ({ lat, lng }), `radiusKm` and `timeZone`.

@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
-import { createKeywords, getGeoCellId } from '../../domain/listings.js';
+import { createKeywords } from '../../domain/keywords.js';
+import { getGeoCellId } from '../../domain/listings.js';
 
 const HOUR_MS = 3_600_000;
 

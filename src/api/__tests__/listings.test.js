@@ -100,8 +100,14 @@ describe('with a random catalogue over four cells', () => {
     expect(page.readCount).toBeLessThanOrEqual(60);
   });
 
+  test('reads no listing that has only one of two words', async () => {
+    const search = { ...SEARCH, radiusKm: 50, text: 'morning pasta' };
+
+    expect((await fetchListingPage(db, { search, now: NOW })).readCount).toBe(0);
+  });
+
   test('returns an empty page only with an exhausted cursor', async () => {
-    const search = { ...SEARCH, radiusKm: 50, text: 'evening salsa' };
+    const search = { ...SEARCH, radiusKm: 50, text: 'evening flow jam' };
     expect(await fetchListingPage(db, { search, now: NOW })).toMatchObject({
       items: [],
       nextCursor: null,

@@ -1,0 +1,58 @@
+import {
+  callOperation,
+  createPublishedCourse,
+  editCourse,
+  runDueJobs,
+} from '../../../dev/factories/index.js';
+import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
+
+// With its venue and category, a listing of this title has 308 keywords, so 32 fit.
+const LONG_TITLE =
+  'Bowls cups jugs plates vases tiles lamps mugs pots dishes urns beads hooks rings from wet dark clay';
+
+let context;
+let course;
+
+function readListings() {
+  return listDocuments(context, 'sessionListings');
+}
+
+describe('a series whose keywords exceed one transaction', () => {
+  beforeEach(async () => {
+    context = createTestContext();
+    course = await createPublishedCourse(context, {
+      title: LONG_TITLE,
+      schedule: { weekCount: 40 },
+    });
+  });
+
+  test('lists its earliest sessions on publication', async () => {
+    const listingIds = (await readListings()).map(({ id }) => id);
+
+    const earliestIds = course.sessions.slice(0, 32).map(({ id }) => id);
+    expect(listingIds.sort()).toEqual(earliestIds.sort());
+  });
+
+  test('lists the other sessions in a job', async () => {
+    await runDueJobs(context);
+
+    expect(await readListings()).toHaveLength(40);
+  });
+
+  test('applies an edit that precedes the job to every listing', async () => {
+    await editCourse(context, course, { priceCents: 2500 });
+    await runDueJobs(context);
+
+    const prices = (await readListings()).map(({ priceCents }) => priceCents);
+    expect(prices).toEqual(Array(40).fill(2500));
+  });
+
+  test('deletes every listing after its cancellation', async () => {
+    await runDueJobs(context);
+
+    await callOperation(context, course.leader, 'cancelCourse', { courseId: course.id });
+    await runDueJobs(context);
+
+    expect(await readListings()).toEqual([]);
+  });
+});

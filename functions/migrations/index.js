@@ -1,0 +1,3 @@
+import { startMigrations } from './startMigrations.js';
+
+export const scheduledTasks = { startMigrations };
