@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
 import { problemReportSchema, reasonSchema } from '../../src/domain/disputes.js';
-import { createIdListSchema, idSchema } from '../../src/domain/fields.js';
+import { createIdListSchema, createIntegerSchema, idSchema } from '../../src/domain/fields.js';
 import { MAX_TICKETS_PER_ORDER } from '../../src/domain/limits.js';
 import { createBackOfficeHandler } from './createBackOfficeHandler.js';
 import { decideVerification } from './decideVerification.js';
 import { recordChargeback, reportProblem, resolveDispute } from './disputes.js';
 import { refundOrder } from './refundOrder.js';
 import { retryJob, retryPayout, retryRefund } from './retries.js';
+import { previewBalanceSettlement, settleBalance } from './settleBalance.js';
+
+const MAX_DEBT_CENTS = 1_000_000_000;
 
 function defineAdminOperation(fields, handler) {
   return { inputSchema: z.object(fields), access: 'admin', handler };
@@ -30,6 +33,17 @@ export const operations = {
   resolveDispute: defineAdminOperation(
     { disputeId: idSchema, shouldRefund: z.boolean(), reason: reasonSchema },
     resolveDispute,
+  ),
+  previewBalanceSettlement: defineAdminOperation({ sellerId: idSchema }, previewBalanceSettlement),
+  settleBalance: defineAdminOperation(
+    {
+      sellerId: idSchema,
+      type: z.enum(['repayment', 'write-off']),
+      amountCents: createIntegerSchema(1, MAX_DEBT_CENTS),
+      expectedDueCents: createIntegerSchema(-MAX_DEBT_CENTS, -1),
+      reason: reasonSchema,
+    },
+    settleBalance,
   ),
   retryJob: defineAdminOperation({ jobId: idSchema }, retryJob),
   retryRefund: defineAdminOperation({ refundId: idSchema }, retryRefund),

@@ -60,6 +60,9 @@ async function createBackOfficeWork(context, { actors, sales }) {
   await context.db.doc('refunds/failed-refund').set(failure);
   await context.db.doc('payouts/failed-payout').set(failure);
   await context.db.doc('jobs/failed-job').set({ ...failure, name: 'sendRefund', payload: {} });
+  await context.db
+    .doc('ledgerEntries/debit')
+    .set({ sellerId: 'debtor', netCents: -55, payoutId: null, availableAt: context.clock.now() });
   const reporter = actors.counterparty;
   return {
     dispute: await factories.createDispute(context, {

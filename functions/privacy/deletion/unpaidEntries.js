@@ -14,12 +14,13 @@ export function readUnpaidEntries(context, sellerId) {
   return readQuery(selectUnpaidEntries(context, sellerId));
 }
 
-function groupByItem(entries) {
+/** Returns one array of entries for each item whose refunds leave the seller nothing. */
+export function groupRefundedItems(entries) {
   const groups = new Map();
   for (const entry of entries) {
     groups.set(entry.itemId, [...(groups.get(entry.itemId) ?? []), entry]);
   }
-  return [...groups.values()];
+  return [...groups.values()].filter((itemEntries) => sumCents(itemEntries, 'netCents') <= 0);
 }
 
 /**
@@ -31,9 +32,7 @@ export async function offsetCancelledSales(context, sellerId) {
   const entries = await readQuery(
     selectUnpaidEntries(context, sellerId).where('availableAt', '>', now),
   );
-  const refundedItems = groupByItem(entries).filter(
-    (itemEntries) => sumCents(itemEntries, 'netCents') <= 0,
-  );
+  const refundedItems = groupRefundedItems(entries);
   // An item's entries move together, so that a payout never takes a sale without its refund.
   for (let index = 0; index < refundedItems.length; index += ITEMS_PER_TRANSACTION) {
     const pageEntries = refundedItems.slice(index, index + ITEMS_PER_TRANSACTION).flat();

@@ -162,12 +162,22 @@ export default {
       },
     },
   },
+  notificationTypes: {
+    'balance-repayment': {
+      title: 'Deine Rückzahlung ist angekommen',
+      body: 'Wir haben dir {{amountCents, money}} gutgeschrieben.',
+    },
+    'balance-write-off': {
+      title: 'Wir haben dein Guthaben angepasst',
+      body: 'Wir erlassen dir {{amountCents, money}}. Du musst den Betrag nicht zurückzahlen.',
+    },
+  },
   errors: {
     'account-deleted': 'Dieses Konto wurde gelöscht. Melde dich ab, um ein neues zu erstellen.',
     'apple-confirmation-failed':
       'Die Bestätigung mit Apple hat nicht geklappt. Es wurde nichts gelöscht.',
     'balance-negative':
-      'Nach Erstattungen und deren Zahlungskosten wäre dein Guthaben {{amountCents, money}} im Minus. Einnahmen aus Terminen oder Vermietungen, die stattfinden, gleichen das aus. Steht nichts mehr an, schreib dem Support, um den Betrag zu klären.',
+      'Nach Erstattungen und deren Zahlungskosten wäre dein Guthaben {{amountCents, money}} im Minus. Warte, bis neue Einnahmen das ausgleichen, oder sag ab, was noch gebucht ist, und kläre den Betrag mit dem Support.',
     'balance-not-payable':
       'Dir stehen noch {{amountCents, money}} zu. Auszahlen können wir nur, solange du verifiziert bist.',
     'order-not-paid': 'Diese Bestellung wurde nicht bezahlt, daher gibt es nichts zu melden.',

@@ -160,11 +160,21 @@ export default {
       },
     },
   },
+  notificationTypes: {
+    'balance-repayment': {
+      title: 'We received your repayment',
+      body: '{{amountCents, money}} is credited to your balance.',
+    },
+    'balance-write-off': {
+      title: 'We adjusted your balance',
+      body: "We wrote off {{amountCents, money}}. You don't need to repay it.",
+    },
+  },
   errors: {
     'account-deleted': 'This account was deleted. Sign out to create a new one.',
     'apple-confirmation-failed': "Confirming with Apple didn't work. Nothing was deleted.",
     'balance-negative':
-      'After refunds and their processing costs, your balance would be {{amountCents, money}} short. Earnings from sessions or rentals that take place make up for it. If none are coming, write to support to settle the amount.',
+      'After refunds and their processing costs, your balance would be {{amountCents, money}} short. Wait until new earnings make up for it, or cancel what is still booked and ask support to settle the amount.',
     'balance-not-payable':
       'We still owe you {{amountCents, money}}, and can pay it only while you are verified.',
     'order-not-paid': "This order wasn't paid, so there is nothing to report.",
