@@ -7,6 +7,9 @@ import { TicketBackgroundTasks } from '../features/tickets/index.js';
 
 export { CrashScreen as ErrorBoundary } from '../features/shell/index.js';
 
+// After a launch by link, the system's back button and gesture lead to the tabs.
+export const unstable_settings = { anchor: '(tabs)' };
+
 /** Tasks that run for as long as the app does, whichever screen is open. */
 function BackgroundTasks() {
   useProfileSetupRedirect();

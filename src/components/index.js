@@ -28,10 +28,12 @@ export {
 } from './forms/formFields.js';
 export { MoneyField } from './forms/MoneyField.js';
 export { useZodForm } from './forms/useZodForm.js';
+export { HasOpenedTabsContext } from './HasOpenedTabsContext.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';
 export { List } from './List.js';
 export { ListRow } from './ListRow.js';
+export { ListScreen } from './ListScreen.js';
 export { Panel } from './Panel.js';
 export { Photo } from './Photo.js';
 export { PhotoCarousel } from './PhotoCarousel.js';

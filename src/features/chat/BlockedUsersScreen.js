@@ -4,16 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePublicProfile } from '../../api/publicProfiles.js';
 import { useUserBlocks } from '../../api/userBlocks.js';
-import {
-  Avatar,
-  ConnectionBanner,
-  EmptyState,
-  List,
-  ListRow,
-  QueryContent,
-  Screen,
-  SkeletonRows,
-} from '../../components/index.js';
+import { Avatar, EmptyState, ListRow, ListScreen, SkeletonRows } from '../../components/index.js';
 import { UnblockButton } from './UnblockButton.js';
 
 const BlockedUserRow = memo(function BlockedUserRow({ userId }) {
@@ -30,34 +21,29 @@ const BlockedUserRow = memo(function BlockedUserRow({ userId }) {
   );
 });
 
+function renderBlock({ item }) {
+  return <BlockedUserRow userId={item.blockedUserId} />;
+}
+
 export function BlockedUsersScreen() {
   const { t } = useTranslation('chat');
   const query = useUserBlocks();
 
   return (
-    <Screen
-      scroll={false}
-      fallbackHref="/inbox"
+    <ListScreen
       title={t('blocking.title')}
       subtitle={t('blocking.subtitle')}
-      banner={<ConnectionBanner query={query} />}
-    >
-      <QueryContent query={query} skeleton={<SkeletonRows count={3} leading="avatar" />}>
-        {(blocks) =>
-          blocks.length === 0 ? (
-            <EmptyState
-              icon={UserX}
-              title={t('blocking.emptyTitle')}
-              message={t('blocking.emptyMessage')}
-            />
-          ) : (
-            <List
-              data={blocks}
-              renderItem={({ item }) => <BlockedUserRow userId={item.blockedUserId} />}
-            />
-          )
-        }
-      </QueryContent>
-    </Screen>
+      fallbackHref="/inbox"
+      query={query}
+      renderItem={renderBlock}
+      skeleton={<SkeletonRows count={3} leading="avatar" />}
+      empty={
+        <EmptyState
+          icon={UserX}
+          title={t('blocking.emptyTitle')}
+          message={t('blocking.emptyMessage')}
+        />
+      }
+    />
   );
 }

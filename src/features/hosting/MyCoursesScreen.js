@@ -5,16 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useNextCourseSession, useOwnCourses } from '../../api/hosting.js';
-import {
-  Button,
-  ConnectionBanner,
-  EmptyState,
-  List,
-  ListRow,
-  QueryContent,
-  Screen,
-  SkeletonRows,
-} from '../../components/index.js';
+import { Button, EmptyState, ListRow, ListScreen, SkeletonRows } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { RequireSeller } from '../verification/index.js';
@@ -60,11 +51,13 @@ function CourseList() {
   const courses = useOwnCourses();
 
   return (
-    <Screen
-      scroll={false}
+    <ListScreen
       title={t('courses.title')}
       fallbackHref="/hosting"
-      banner={<ConnectionBanner query={courses} />}
+      query={courses}
+      renderItem={renderCourse}
+      skeleton={<SkeletonRows leading="cover" />}
+      empty={<EmptyState title={t('courses.emptyTitle')} message={t('courses.emptyMessage')} />}
       footer={
         <Button
           icon={Plus}
@@ -72,17 +65,7 @@ function CourseList() {
           onPress={() => router.push('/course-editor')}
         />
       }
-    >
-      <QueryContent query={courses} skeleton={<SkeletonRows leading="cover" />}>
-        {(items) =>
-          items.length > 0 ? (
-            <List query={courses} data={items} renderItem={renderCourse} />
-          ) : (
-            <EmptyState title={t('courses.emptyTitle')} message={t('courses.emptyMessage')} />
-          )
-        }
-      </QueryContent>
-    </Screen>
+    />
   );
 }
 

@@ -5,14 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePurchases } from '../../api/purchases.js';
 import { useFilteredPages } from '../../api/useFilteredPages.js';
-import {
-  ConnectionBanner,
-  EmptyState,
-  List,
-  ListRow,
-  QueryContent,
-  Screen,
-} from '../../components/index.js';
+import { EmptyState, ListRow, ListScreen } from '../../components/index.js';
 import { getPurchaseStatus, isPurchase } from '../../domain/purchases.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
@@ -53,25 +46,21 @@ function PurchaseList() {
   const query = usePurchases();
   const purchases = useFilteredPages(query, isPurchase);
 
-  const empty = query.hasNextPage ? null : (
-    <EmptyState
-      title={t('purchases.emptyTitle')}
-      message={t('purchases.emptyMessage')}
-      action={{ label: t('purchases.discover'), onPress: () => router.navigate('/') }}
-    />
-  );
-
   return (
-    <Screen
-      scroll={false}
+    <ListScreen
       title={t('purchases.title')}
       fallbackHref="/profile"
-      banner={<ConnectionBanner query={query} />}
-    >
-      <QueryContent query={query}>
-        {() => <List query={query} data={purchases} renderItem={renderPurchase} empty={empty} />}
-      </QueryContent>
-    </Screen>
+      query={query}
+      items={purchases}
+      renderItem={renderPurchase}
+      empty={
+        <EmptyState
+          title={t('purchases.emptyTitle')}
+          message={t('purchases.emptyMessage')}
+          action={{ label: t('purchases.discover'), onPress: () => router.dismissTo('/') }}
+        />
+      }
+    />
   );
 }
 

@@ -5,14 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRentedOrders } from '../../api/roomBookings.js';
 import { useFilteredPages } from '../../api/useFilteredPages.js';
-import {
-  ConnectionBanner,
-  EmptyState,
-  List,
-  ListRow,
-  QueryContent,
-  Screen,
-} from '../../components/index.js';
+import { EmptyState, ListRow, ListScreen } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { describeSeries } from './describeSeries.js';
@@ -50,26 +43,22 @@ export function MyBookingsScreen() {
   const query = useRentedOrders();
   const orders = useFilteredPages(query, isBookingOrRequest);
 
-  const empty = query.hasNextPage ? null : (
-    <EmptyState
-      artwork="room"
-      title={t('mine.emptyTitle')}
-      message={t('mine.emptyMessage')}
-      action={{ label: t('mine.createCourse'), onPress: () => router.push('/course-editor') }}
-    />
-  );
-
   return (
-    <Screen
+    <ListScreen
       title={t('mine.title')}
       fallbackHref="/hosting"
-      scroll={false}
-      banner={<ConnectionBanner query={query} />}
-    >
-      <QueryContent query={query}>
-        {() => <List query={query} data={orders} renderItem={renderOrder} empty={empty} />}
-      </QueryContent>
-    </Screen>
+      query={query}
+      items={orders}
+      renderItem={renderOrder}
+      empty={
+        <EmptyState
+          artwork="room"
+          title={t('mine.emptyTitle')}
+          message={t('mine.emptyMessage')}
+          action={{ label: t('mine.createCourse'), onPress: () => router.push('/course-editor') }}
+        />
+      }
+    />
   );
 }
 

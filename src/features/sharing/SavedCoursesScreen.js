@@ -6,12 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../api/index.js';
 import {
-  ConnectionBanner,
   EmptyState,
-  List,
   ListRow,
-  QueryContent,
-  Screen,
+  ListScreen,
   SkeletonCards,
   TextButton,
 } from '../../components/index.js';
@@ -55,26 +52,21 @@ function SavedCourseList() {
   const savedCourses = useSavedCourses();
 
   return (
-    <Screen
-      scroll={false}
+    <ListScreen
       title={t('saved.title')}
-      banner={<ConnectionBanner query={savedCourses} />}
-    >
-      <QueryContent query={savedCourses} skeleton={<SkeletonCards />}>
-        {(entries) =>
-          entries.length > 0 ? (
-            <List query={savedCourses} data={entries} renderItem={renderEntry} separator="space" />
-          ) : (
-            <EmptyState
-              icon={Heart}
-              title={t('saved.emptyTitle')}
-              message={t('saved.emptyMessage')}
-              action={{ label: t('saved.emptyAction'), onPress: () => router.dismissTo('/') }}
-            />
-          )
-        }
-      </QueryContent>
-    </Screen>
+      query={savedCourses}
+      renderItem={renderEntry}
+      separator="space"
+      skeleton={<SkeletonCards />}
+      empty={
+        <EmptyState
+          icon={Heart}
+          title={t('saved.emptyTitle')}
+          message={t('saved.emptyMessage')}
+          action={{ label: t('saved.emptyAction'), onPress: () => router.dismissTo('/') }}
+        />
+      }
+    />
   );
 }
 

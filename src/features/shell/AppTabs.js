@@ -4,12 +4,13 @@ import Compass from 'lucide-react-native/icons/compass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Ticket from 'lucide-react-native/icons/ticket';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '../../api/index.js';
-import { Icon } from '../../components/index.js';
+import { HasOpenedTabsContext, Icon } from '../../components/index.js';
 import { hasSellerRole } from '../../domain/profile.js';
 import { colors, fonts, sizes, typography } from '../../theme/index.js';
 
@@ -40,11 +41,14 @@ function TabIcon({ icon, isFocused }) {
 export function AppTabs({ badgeCounts = {} }) {
   const { t } = useTranslation('auth');
   const { profile } = useSession();
+  const hasOpenedTabs = useContext(HasOpenedTabsContext);
   const insets = useSafeAreaInsets();
   const isSeller = profile !== null && hasSellerRole(profile);
   const tabCount = TABS.filter(({ isForSellers }) => isSeller || !isForSellers).length;
   const isNarrow = useWindowDimensions().width / tabCount < MIN_TAB_WIDTH_FOR_CAPTION;
 
+  // Below a linked screen, Discover would ask for the location and load courses unseen.
+  if (!hasOpenedTabs) return null;
   return (
     <Tabs
       screenOptions={{

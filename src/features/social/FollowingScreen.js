@@ -7,12 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFollowedLeaders } from '../../api/follows.js';
 import {
   Avatar,
-  ConnectionBanner,
   EmptyState,
-  List,
   ListRow,
-  QueryContent,
-  Screen,
+  ListScreen,
   SkeletonRows,
   useIsLargeText,
 } from '../../components/index.js';
@@ -59,27 +56,21 @@ function FollowingList() {
   const leadersQuery = useFollowedLeaders();
 
   return (
-    <Screen
-      scroll={false}
+    <ListScreen
       title={t('list.title')}
       subtitle={leadersQuery.data?.length === 0 ? null : t('list.subtitle')}
-      banner={<ConnectionBanner query={leadersQuery} />}
-    >
-      <QueryContent query={leadersQuery} skeleton={<SkeletonRows leading="avatar" />}>
-        {(leaders) =>
-          leaders.length > 0 ? (
-            <List query={leadersQuery} data={leaders} renderItem={renderLeader} />
-          ) : (
-            <EmptyState
-              icon={Users}
-              title={t('list.emptyTitle')}
-              message={t('list.emptyMessage')}
-              action={{ label: t('findCourses'), onPress: () => router.dismissTo('/') }}
-            />
-          )
-        }
-      </QueryContent>
-    </Screen>
+      query={leadersQuery}
+      renderItem={renderLeader}
+      skeleton={<SkeletonRows leading="avatar" />}
+      empty={
+        <EmptyState
+          icon={Users}
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={{ label: t('findCourses'), onPress: () => router.dismissTo('/') }}
+        />
+      }
+    />
   );
 }
 

@@ -1,4 +1,12 @@
-import { renderApp, screen, userEvent, waitFor } from '../../../../test/support/screen/index.js';
+import { createFakeLocation } from '../../../../dev/fakes/device/createFakeLocation.js';
+import {
+  backend,
+  pressHardwareBack,
+  renderApp,
+  screen,
+  userEvent,
+  waitFor,
+} from '../../../../test/support/screen/index.js';
 
 const RENDER_ERROR = new Error('Button failed to render');
 
@@ -15,10 +23,63 @@ async function renderCrashingApp() {
   return { app, repairButton: () => (isBroken = false) };
 }
 
+async function pressBackArrow() {
+  await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+}
+
 test('leads from an unknown link to Discover', async () => {
   await renderApp({ path: '/unknown-page' });
 
   await userEvent.press(await screen.findByRole('button', { name: 'Go to Discover' }));
+
+  await waitFor(() => expect(screen).toHavePathname('/'));
+});
+
+describe('after a launch by link', () => {
+  test("Android's back button opens Discover", async () => {
+    await renderApp({ path: '/profile/credits' });
+    await screen.findByRole('button', { name: 'Back' });
+
+    await pressHardwareBack();
+
+    expect(await screen.findByRole('heading', { name: 'Discover' })).toBeOnTheScreen();
+  });
+
+  test('the back arrow opens the tab that the screen belongs to', async () => {
+    await renderApp({ path: '/profile/credits' });
+
+    await pressBackArrow();
+
+    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+  });
+
+  test('the back arrow climbs through the parent screens', async () => {
+    await renderApp({ path: '/purchases/unknown', user: await backend.createUser() });
+    await screen.findByText('No longer available');
+    await pressBackArrow();
+    await screen.findByRole('heading', { name: 'Purchases' });
+
+    await pressBackArrow();
+
+    await waitFor(() => expect(screen).toHavePathname('/profile'));
+  });
+
+  test('Discover does not ask for the location from below the screen', async () => {
+    const location = createFakeLocation('undetermined');
+    await renderApp({ path: '/course/unknown', services: { location } });
+
+    await screen.findByRole('button', { name: 'Find other courses' });
+
+    expect(await location.getPermission()).toBe('undetermined');
+  });
+});
+
+test("after a launch by notification, Android's back button opens Discover", async () => {
+  const app = await renderApp();
+  app.services.pushGateway.emitOpen({ path: '/profile/credits' });
+  await screen.findByRole('button', { name: 'Back' });
+
+  await pressHardwareBack();
 
   await waitFor(() => expect(screen).toHavePathname('/'));
 });
