@@ -7,5 +7,6 @@ if (isDesktopWindow()) {
   showPhoneFrame();
 } else {
   drawSystemBars();
-  registerDevApp(createBrowserServices(globalThis.studioloPreview ?? {}));
+  const settings = globalThis.studioloPreview ?? {};
+  registerDevApp(createBrowserServices(settings), settings);
 }

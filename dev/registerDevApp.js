@@ -4,11 +4,11 @@ import { createFakePaymentSheet } from './fakes/device/createFakePaymentSheet.js
 import { createFakePushGateway } from './fakes/device/createFakePushGateway.js';
 
 /** Starts the app with `deviceServices` and the fake payment and push gateways. */
-export function registerDevApp(deviceServices) {
+export function registerDevApp(deviceServices, { shouldReceivePushes = true } = {}) {
   const paymentSheet = createFakePaymentSheet(deviceServices.firebase);
   const pushGateway = createFakePushGateway(deviceServices.firebase);
   const services = { ...deviceServices, paymentSheet, pushGateway };
-  pushGateway.startPolling();
+  if (shouldReceivePushes) pushGateway.startPolling();
 
   registerRootComponent(function DevRoot() {
     return (

@@ -25,13 +25,6 @@ export async function setProfileLanguage({ auth, db }, { email }, language) {
     await profile.ref.update({ language });
 }
 
-// The preview shows a push as a toast, which would cover the picture.
-async function discardPendingPushes({ context, factories }, { email }) {
-  const { uid } = await context.auth.getUserByEmail(email);
-  await factories.runDueJobs(context);
-  await context.pushGateway.takeMessages(uid);
-}
-
 async function navigateInState(page, controls, { path = '/', state, user }) {
   if (state === 'loading' || state === 'error') {
     if (user) {
@@ -54,10 +47,12 @@ export async function captureScenario(definition, run) {
     const user = TEST_LOGINS[scenario.login] ?? scenario.login;
     if (user) {
       await setProfileLanguage(server.context, user, language);
-      await discardPendingPushes(server, user);
+      await server.factories.runDueJobs(server.context);
     }
 
-    page = await openPreviewPage(browser, { ...run, ...scenario, user });
+    // A push is shown as a toast, which would cover the picture.
+    const pageOptions = { ...run, ...scenario, user, shouldReceivePushes: false };
+    page = await openPreviewPage(browser, pageOptions);
     collectPageErrors(page, pageErrors);
     await page.route(/\/index\.bundle\?/, (route) => route.continue({ url: bundleUrl }));
     const controls = createPageControls(page);

@@ -11,10 +11,9 @@ function isServerUrl({ port, pathname }) {
   return [PORTS.firestore, PORTS.functions].includes(Number(port)) && !isPhoto;
 }
 
-// Firestore's listen stream and the push poll never end.
-function isBackgroundRequest(request) {
-  const isListenStream = request.method() === 'GET' && request.url().includes('/channel?');
-  return isListenStream || Boolean(request.postData()?.includes('takePushMessages'));
+// Firestore's listen stream never ends.
+function isListenStream(request) {
+  return request.method() === 'GET' && request.url().includes('/channel?');
 }
 
 function readPageState() {
@@ -35,7 +34,7 @@ function readPageState() {
 export function createPageControls(page) {
   const pendingRequests = new Set();
   let isStalled = false;
-  page.on('request', (request) => isBackgroundRequest(request) || pendingRequests.add(request));
+  page.on('request', (request) => isListenStream(request) || pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
   page.on('domcontentloaded', () => pendingRequests.clear());
