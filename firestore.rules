@@ -234,12 +234,22 @@ service cloud.firestore {
         && acceptsMessages(getConversation(request.resource.data.conversationId));
     }
 
+    // A late write must not clear isUnread for a newer message. An entry can lack the field.
+    function hasValidUnreadFlag(data) {
+      let wasUnread = resource.data.get('isUnread', false);
+      let isUnread = data.get('isUnread', false);
+      return isUnread == wasUnread
+        || (isUnread == false && data.lastReadAt >= resource.data.lastMessage.sentAt);
+    }
+
     match /inboxEntries/{entryId} {
       allow list: if isUser(resource.data.userId);
       allow get: if hasOwnId(entryId);
       // The minute covers the clock skew between Cloud Functions and Firestore.
       allow update: if isUser(resource.data.userId)
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['lastReadAt', 'isMuted'])
+        && request.resource.data.diff(resource.data).affectedKeys()
+          .hasOnly(['lastReadAt', 'isMuted', 'isUnread'])
+        && hasValidUnreadFlag(request.resource.data)
         && request.resource.data.isMuted is bool
         && request.resource.data.lastReadAt is timestamp
         && request.resource.data.lastReadAt >= resource.data.lastReadAt

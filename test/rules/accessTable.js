@@ -93,6 +93,7 @@ export const ACCESS_TABLE = {
     timeField: 'sentAt',
     allowed: { get: PARTIES_AND_ADMIN, list: ['owner', 'counterparty'], create: OWNER },
   },
+  migrations: SERVER_ONLY,
   monthlyTotals: { ...describeOwned('sellerId'), id: 'owner_2027-03' },
   notifications: { data: { userId: 'owner' }, allowed: allowReads(OWNER) },
   orders: describeShared('userId', 'sellerId'),

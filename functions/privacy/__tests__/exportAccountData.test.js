@@ -9,7 +9,7 @@ const ACCOUNT_COLLECTIONS = ['users', 'publicProfiles', 'verifications', 'balanc
 // prettier-ignore
 const DERIVED_COLLECTIONS = [
   'accountDeletions', 'billingRuns', 'conversations', 'courseBookings', 'files', 'invoiceCounters',
-  'jobs', 'pendingOrders', 'roomOccupancy', 'sessionListings', 'waitlists',
+  'jobs', 'migrations', 'pendingOrders', 'roomOccupancy', 'sessionListings', 'waitlists',
 ];
 
 let context;
