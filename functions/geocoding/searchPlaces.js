@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../src/domain/profile.js';
 import {
   createCandidate,
   createPlaceMatch,
@@ -21,10 +22,19 @@ export async function searchPlaces(text) {
   const matches = postcodePrefix
     ? searchPostcodes(placeIndex, postcodePrefix, cityPrefix)
     : searchNames(placeIndex, text);
-  const candidates = matches.slice(0, MAX_CANDIDATES).map(createCandidate);
+  const candidates = matches.slice(0, MAX_CANDIDATES).map(createSuggestion);
   return candidates.filter(
     (candidate, index) => candidates.findIndex(({ label }) => label === candidate.label) === index,
   );
+}
+
+/** Hermes has no `Intl.DisplayNames`, so the server names the country in each language. */
+function createSuggestion(match) {
+  const countryNames = LANGUAGES.map((language) => [
+    language,
+    new Intl.DisplayNames(language, { type: 'region' }).of(match.place.country),
+  ]);
+  return { ...createCandidate(match), countryNames: Object.fromEntries(countryNames) };
 }
 
 function searchPostcodes(placeIndex, postcodePrefix, cityPrefix) {

@@ -15,6 +15,11 @@ describe('searchPlaces', () => {
     expect(candidate.label).toBe(expectedLabel);
   });
 
+  test('names the country in each language', async () => {
+    const [candidate] = await searchPlaces('Wien');
+    expect(candidate.countryNames).toEqual({ en: 'Austria', de: 'Österreich' });
+  });
+
   test('returns at most 8 suggestions', async () => {
     expect(await searchPlaces('b')).toHaveLength(8);
   });

@@ -34,6 +34,7 @@ export function PlaceSuggestions({ text, onSelect, maxCount = 5 }) {
           key={candidate.label}
           icon={MapPin}
           title={candidate.label}
+          subtitle={candidate.countryNames[i18n.language]}
           chevron={false}
           onPress={() => onSelect(candidate)}
         />

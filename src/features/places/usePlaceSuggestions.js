@@ -8,7 +8,8 @@ const DEBOUNCE_MS = 250;
 
 /**
  * Returns `{ candidates, isLoading, isEmpty, error }` for the typed `text`. A candidate is
- * `{ label, city, lat, lng, timeZone, precision }`; `isEmpty` means that the search found none.
+ * `{ label, city, lat, lng, timeZone, precision, countryNames }`; `isEmpty` means that the search
+ * found none.
  */
 export function usePlaceSuggestions(text) {
   const { functions } = useFirebase();
