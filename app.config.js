@@ -1,8 +1,22 @@
 import englishLocale from './locales/en.json' with { type: 'json' };
+import { COURSE_PAGE_PATH } from './src/domain/courseLinks.js';
+import { DEFAULT_APP_IDENTIFIER, isHostName } from './src/domain/deployment.js';
 
 const PRIMARY_COLOR = '#5E2750';
 const permissionTexts = englishLocale.ios;
-const appIdentifier = process.env.APP_IDENTIFIER || 'app.studiolo';
+const appIdentifier = process.env.APP_IDENTIFIER || DEFAULT_APP_IDENTIFIER;
+const linkDomain = process.env.EXPO_PUBLIC_LINK_DOMAIN;
+
+if (linkDomain && !isHostName(linkDomain)) {
+  throw new Error(`EXPO_PUBLIC_LINK_DOMAIN ${linkDomain} is not a host name`);
+}
+
+const courseLinkFilter = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host: linkDomain, pathPrefix: COURSE_PAGE_PATH }],
+};
 
 // Libraries and Expo's template declare these, and the app uses none of them.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -28,12 +42,14 @@ export default {
     bundleIdentifier: appIdentifier,
     buildNumber: '1',
     usesAppleSignIn: true,
+    associatedDomains: linkDomain ? [`applinks:${linkDomain}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: appIdentifier,
     versionCode: 1,
+    intentFilters: linkDomain ? [courseLinkFilter] : undefined,
     // The app's storage holds the session and the tickets' QR tokens.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY_COLOR },

@@ -6,8 +6,9 @@ import os from 'node:os';
 import path from 'node:path';
 
 const ROOT_DIRECTORY = path.dirname(import.meta.dirname);
-const PROJECT_FILES = ['package.json', 'app.config.js', 'assets', 'locales'];
+const PROJECT_FILES = ['package.json', 'app.config.js', 'assets', 'locales', 'src/domain'];
 const MAPS_API_KEY = 'test-maps-api-key';
+const LINK_DOMAIN = 'links.example';
 
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCalendarsUsageDescription',
@@ -43,6 +44,7 @@ function generateNativeProjects(projectDirectory) {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       ANDROID_MAPS_API_KEY: MAPS_API_KEY,
+      EXPO_PUBLIC_LINK_DOMAIN: LINK_DOMAIN,
     },
   });
 }
@@ -62,7 +64,10 @@ function checkIosProject(appDirectory) {
   assert.deepEqual(permissions, EXPECTED_IOS_PERMISSIONS);
   assert.doesNotMatch(infoPlist, /Allow \$\(PRODUCT_NAME\)/, 'Info.plist has a default text');
   assert.match(infoPlist, /<string>studiolo<\/string>/, 'Info.plist lacks the URL scheme');
-  assert.match(readFile('Studiolo.entitlements'), /com\.apple\.developer\.applesignin/);
+
+  const entitlements = readFile('Studiolo.entitlements');
+  assert.match(entitlements, /com\.apple\.developer\.applesignin/);
+  assert.deepEqual(findMatches(entitlements, /applinks:([\w.]+)/g), [LINK_DOMAIN]);
 
   for (const language of ['en', 'de']) {
     const translations = readFile(`Supporting/${language}.lproj/InfoPlist.strings`);
@@ -79,6 +84,9 @@ function checkAndroidProject(manifestPath) {
   assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
   assert.ok(manifest.includes(MAPS_API_KEY), 'AndroidManifest.xml lacks ANDROID_MAPS_API_KEY');
   assert.match(manifest, /android:scheme="studiolo"/, 'AndroidManifest.xml lacks the URL scheme');
+  assert.deepEqual(findMatches(manifest, /android:autoVerify="true"[^]*?<data ([^>]+)\/>/g), [
+    `android:scheme="https" android:host="${LINK_DOMAIN}" android:pathPrefix="/getCoursePage/"`,
+  ]);
 }
 
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'studiolo-prebuild-'));
@@ -86,7 +94,7 @@ try {
   generateNativeProjects(projectDirectory);
   checkIosProject(path.join(projectDirectory, 'ios/Studiolo'));
   checkAndroidProject(path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'));
-  console.log('The native projects declare the expected permissions, texts, scheme and map key.');
+  console.log('The native projects declare the expected permissions, texts, links and map key.');
 } finally {
   fs.rmSync(projectDirectory, { recursive: true, force: true });
 }

@@ -68,6 +68,9 @@ test('fails to load with the name of a missing environment variable', async () =
 
 test.each([
   ['FUNCTIONS_URL', 'functions.example'],
+  ['LINK_DOMAIN', 'https://links.example'],
+  ['APPLE_TEAM_ID', 'Studiolo GmbH'],
+  ['ANDROID_CERTIFICATE_FINGERPRINTS', 'AB:CD'],
   ['OPERATOR_VAT_PERCENT', '19%'],
   ['OPERATOR_TIME_ZONE', 'Berlin'],
 ])('rejects %s=%s', (name, value) => {
@@ -80,4 +83,14 @@ test('removes a trailing slash from FUNCTIONS_URL', () => {
   const variables = { ...PRODUCTION_VARIABLES, FUNCTIONS_URL: 'https://functions.example/' };
 
   expect(readConfig(variables).functionsUrl).toBe('https://functions.example');
+});
+
+test('splits ANDROID_CERTIFICATE_FINGERPRINTS at commas', () => {
+  const fingerprints = ['AB', '01'].map((byte) => Array(32).fill(byte).join(':'));
+  const variables = {
+    ...PRODUCTION_VARIABLES,
+    ANDROID_CERTIFICATE_FINGERPRINTS: fingerprints.join(', '),
+  };
+
+  expect(readConfig(variables).androidFingerprints).toEqual(fingerprints);
 });

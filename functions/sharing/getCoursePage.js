@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { idSchema } from '../../src/domain/fields.js';
 import { LANGUAGES } from '../../src/domain/profile.js';
 import { readDocument, readQuery } from '../firestore/documents.js';
+import { findAssociationFile } from './associationFiles.js';
 import { STYLESHEET } from './pageAssets.js';
 import { MAX_LISTED_DATES, renderCoursePage, renderUnavailablePage } from './renderCoursePage.js';
 
@@ -47,14 +48,19 @@ async function createPage(context, { courseId, language }) {
     return { statusCode: 404, body: renderUnavailablePage({ language, reason: 'unknown' }) };
   }
   const sessions = await readUpcomingSessions(context, courseId);
-  const { functionsUrl } = context.config;
-  return { statusCode: 200, body: renderCoursePage({ language, functionsUrl, course, sessions }) };
+  const { config } = context;
+  return { statusCode: 200, body: renderCoursePage({ language, config, course, sessions }) };
 }
 
-/** Serves `GET …/{courseId}`, the public page behind a shared link. */
+/** Serves `GET …/{courseId}`, the public page behind a shared link, and its domain's association files. */
 export async function getCoursePage(context, request, response) {
   if (request.method !== 'GET' && request.method !== 'HEAD') {
     response.set('Allow', 'GET, HEAD').status(405).end();
+    return;
+  }
+  const associationFile = findAssociationFile(context.config, request.path);
+  if (associationFile) {
+    response.set('Content-Type', 'application/json').send(JSON.stringify(associationFile));
     return;
   }
   const courseId = request.path.split('/').findLast(Boolean);

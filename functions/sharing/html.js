@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-/** Text that `markup` inserts without escaping. */
+/** Text that `renderHtml` inserts without escaping. */
 export class TrustedHtml {
   constructor(text) {
     this.text = text;
@@ -15,6 +15,6 @@ function serializeValue(value) {
 }
 
 /** A template tag that escapes every value except nested templates. Null and false are omitted. */
-export function markup(strings, ...values) {
+export function renderHtml(strings, ...values) {
   return new TrustedHtml(String.raw({ raw: strings }, ...values.map(serializeValue)));
 }

@@ -1,4 +1,4 @@
-import { markup } from './html.js';
+import { renderHtml } from './html.js';
 
 export const STYLESHEET = `
 *{box-sizing:border-box;margin:0;padding:0}
@@ -20,7 +20,7 @@ li{display:flex;justify-content:space-between;gap:16px;padding:12px 0;border-bot
 @media (min-width:600px){main{min-height:0;margin:32px auto;padding:0 32px 32px;border-radius:16px}}
 `;
 
-export const FALLBACK_COVER = markup`<svg class="cover" viewBox="0 0 600 400" aria-hidden="true">
+export const FALLBACK_COVER = renderHtml`<svg class="cover" viewBox="0 0 600 400" aria-hidden="true">
 <rect width="600" height="400" fill="#F6DCCF"/>
 <path d="M70 340V230a65 65 0 0 1 130 0v110z" fill="#2F5D50"/>
 <path d="M400 340V230a65 65 0 0 1 130 0v110z" fill="#C8673C"/>

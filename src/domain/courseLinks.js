@@ -1,9 +1,12 @@
 export const APP_URL = 'studiolo://';
+export const COURSE_PAGE_PATH = '/getCoursePage/';
 
 const COURSE_PAGE_PATTERN = /\/getCoursePage\/([A-Za-z0-9][\w-]{0,199})\/?(?:[?#].*)?$/;
 
-export function getCoursePageUrl(functionsUrl, courseId) {
-  return `${functionsUrl}/getCoursePage/${courseId}`;
+/** Only a URL on `linkDomain` opens the installed app without the page. */
+export function getCoursePageUrl({ linkDomain, functionsUrl }, courseId) {
+  const baseUrl = linkDomain ? `https://${linkDomain}` : functionsUrl;
+  return `${baseUrl}${COURSE_PAGE_PATH}${courseId}`;
 }
 
 export function getCourseAppUrl(courseId) {

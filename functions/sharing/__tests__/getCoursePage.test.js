@@ -128,3 +128,58 @@ test('allows only its own images and stylesheet', async () => {
 test('rejects POST', async () => {
   expect((await requestPage('unknown', { method: 'POST' })).statusCode).toBe(405);
 });
+
+describe('on a link domain', () => {
+  beforeEach(() => {
+    Object.assign(context.config, {
+      linkDomain: 'links.example',
+      appIdentifier: 'app.studiolo',
+      appleTeamId: 'A1B2C3D4E5',
+      androidFingerprints: ['AB:CD'],
+    });
+  });
+
+  test('names the link as the Open Graph URL', async () => {
+    await createPublishedCourse(context, { courseId: 'wheel' });
+
+    expect((await requestPage('getCoursePage/wheel')).body).toContain(
+      '<meta property="og:url" content="https://links.example/getCoursePage/wheel">',
+    );
+  });
+
+  test('associates the course pages with the iOS app', async () => {
+    const { body } = await requestPage('.well-known/apple-app-site-association');
+
+    expect(JSON.parse(body).applinks.details).toEqual([
+      { appIDs: ['A1B2C3D4E5.app.studiolo'], components: [{ '/': '/getCoursePage/*' }] },
+    ]);
+  });
+
+  test('associates the domain with the Android app', async () => {
+    const { body } = await requestPage('.well-known/assetlinks.json');
+
+    expect(JSON.parse(body)).toEqual([
+      {
+        relation: ['delegate_permission/common.handle_all_urls'],
+        target: {
+          namespace: 'android_app',
+          package_name: 'app.studiolo',
+          sha256_cert_fingerprints: ['AB:CD'],
+        },
+      },
+    ]);
+  });
+
+  test('serves an association file as JSON', async () => {
+    const { headers } = await requestPage('.well-known/apple-app-site-association');
+
+    expect(headers['Content-Type']).toBe('application/json');
+  });
+});
+
+test.each(['apple-app-site-association', 'assetlinks.json'])(
+  'has no %s while its platform is not configured',
+  async (fileName) => {
+    expect((await requestPage(`.well-known/${fileName}`)).statusCode).toBe(404);
+  },
+);

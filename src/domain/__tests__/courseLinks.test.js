@@ -1,4 +1,4 @@
-import { resolveIncomingUrl } from '../courseLinks.js';
+import { getCoursePageUrl, resolveIncomingUrl } from '../courseLinks.js';
 
 test.each([
   'https://europe-west3-studiolo.cloudfunctions.net/getCoursePage/c-1',
@@ -14,3 +14,12 @@ test.each(['studiolo://course/c-1', '/tickets', '/getCoursePage/../finance'])(
     expect(resolveIncomingUrl(url)).toBe(url);
   },
 );
+
+test.each([
+  ['links.example', 'https://links.example/getCoursePage/c-1'],
+  [null, 'https://functions.example/getCoursePage/c-1'],
+])('builds the URL for linkDomain %s', (linkDomain, expectedUrl) => {
+  const config = { linkDomain, functionsUrl: 'https://functions.example' };
+
+  expect(getCoursePageUrl(config, 'c-1')).toBe(expectedUrl);
+});

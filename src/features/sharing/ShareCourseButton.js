@@ -13,7 +13,7 @@ export function ShareCourseButton({ course }) {
     try {
       await fileSharing.shareText({
         message: t('share.message', { title: course.title }),
-        url: getCoursePageUrl(config.functionsUrl, course.id),
+        url: getCoursePageUrl(config, course.id),
       });
     } catch (error) {
       crashReporter.captureError(error);
