@@ -16,11 +16,24 @@ export async function applySessionCancellation(
 ) {
   const course = await transaction.require(`courses/${courseId}`);
   const sessions = await readScheduledSessions(context, transaction, courseId);
+  const isSeriesCancelled = course.status === 'cancelled' && sessionIds.length > 1;
   for (const session of sessions) {
     if (session.status !== 'scheduled' || !sessionIds.includes(session.id)) continue;
     transaction.update(`sessions/${session.id}`, { status: 'cancelled' });
-    await cancelWaitlist(context, transaction, session);
-    enqueueJob(context, transaction, 'refundSessionTickets', { sessionId: session.id, reason });
+    // The waitlists of a whole series can exceed one transaction.
+    if (isSeriesCancelled) {
+      enqueueJob(context, transaction, 'cancelSessionWaitlist', {
+        sessionId: session.id,
+        leaderId: course.leaderId,
+      });
+    } else {
+      await cancelWaitlist(context, transaction, session);
+    }
+    enqueueJob(context, transaction, 'refundSessionTickets', {
+      sessionId: session.id,
+      reason,
+      isSeriesCancelled,
+    });
     if (session.roomBookingId) {
       enqueueJob(context, transaction, 'cancelSessionBooking', {
         roomBookingId: session.roomBookingId,
@@ -45,6 +58,13 @@ export async function applyCourseCancellation(context, transaction, { courseId, 
   if (course.venueType === 'room') {
     enqueueJob(context, transaction, 'withdrawCourseRoomOrders', { courseId });
   }
+}
+
+/** Job: closes the waitlist of one session of a cancelled series. */
+export async function cancelSessionWaitlist(context, { sessionId, leaderId }) {
+  await runSellerTransaction(context, leaderId, async (transaction) => {
+    await cancelWaitlist(context, transaction, await transaction.require(`sessions/${sessionId}`));
+  });
 }
 
 export async function cancelSession(context, { sessionId }) {

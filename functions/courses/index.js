@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { courseSchema } from '../../src/domain/course.js';
 import { idSchema } from '../../src/domain/fields.js';
-import { cancelCourse, cancelSession } from './cancelSessions.js';
+import { cancelCourse, cancelSession, cancelSessionWaitlist } from './cancelSessions.js';
 import { completeEndedSessions } from './completeEndedSessions.js';
 import { deleteDraft } from './deleteDraft.js';
 import { publishCourse } from './publishCourse.js';
@@ -30,6 +30,7 @@ export const jobs = {
   syncLeaderListings,
   syncAllListings,
   refreshTickets,
+  cancelSessionWaitlist,
   refundSessionTickets,
   refundCoursePasses,
 };

@@ -1,23 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
 import { moveEarnings } from '../billing/ledger.js';
 import { readDocument } from '../firestore/documents.js';
+import { deriveId } from '../firestore/ids.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
-import { refreshWaitlistEntries } from '../waitlist/waitlist.js';
+import { createChangeParams, hasNewTimeOrAddress } from '../orders/sessionChanges.js';
+import { refreshWaitlist } from '../waitlist/refreshWaitlist.js';
 import { summarizeCourse } from './listings.js';
-
-function hasNewTimeOrAddress(ticket, details) {
-  return (
-    ticket.start.getTime() !== details.start.getTime() ||
-    ticket.end.getTime() !== details.end.getTime() ||
-    ticket.address !== details.address
-  );
-}
 
 /**
  * Copies a session's current details to its tickets. After a new time or address, holders are
  * notified and can cancel until the start.
  */
-export async function refreshTickets(context, { sessionId }) {
+async function refreshSessionTickets(context, { sessionId, editId, notificationType }) {
   const path = `sessions/${sessionId}`;
   const storedSession = await readDocument(context, path);
   if (!storedSession) return;
@@ -35,7 +32,7 @@ export async function refreshTickets(context, { sessionId }) {
         .where('status', '==', 'valid'),
     );
     tickets.forEach((ticket) => transaction.update(`tickets/${ticket.id}`, details));
-    await refreshWaitlistEntries(transaction, session, details);
+    await refreshWaitlist(context, transaction, session, details);
 
     const changedTickets = tickets.filter((ticket) => hasNewTimeOrAddress(ticket, details));
     for (const ticket of changedTickets) {
@@ -48,16 +45,38 @@ export async function refreshTickets(context, { sessionId }) {
     );
     for (const [userId, ticket] of new Map(changedTickets.map((item) => [item.holderId, item]))) {
       enqueueNotification(context, transaction, {
+        id: deriveId('session-changed', editId, userId),
         userId,
-        type: 'session-changed',
-        params: {
-          title: course.title,
-          start: session.start.toISOString(),
-          timeZone: course.timeZone,
-          address: course.address,
-        },
+        type: notificationType,
+        params: createChangeParams(details),
         path: `/ticket/${ticket.id}`,
       });
     }
   });
+}
+
+/**
+ * Job: refreshes one session a run, in date order. The notifications of one `editId` share an id for
+ * each holder, who therefore gets only the one for their earliest changed date.
+ */
+export async function refreshTickets(
+  context,
+  { sessionId, laterSessionIds = [], editId = randomUUID() },
+) {
+  const isLastSession = laterSessionIds.length === 0;
+  const notificationType = isLastSession ? 'session-changed' : 'session-series-changed';
+  await refreshSessionTickets(context, { sessionId, editId, notificationType });
+  if (isLastSession) return null;
+
+  const [nextSessionId, ...remainingSessionIds] = laterSessionIds;
+  return { payload: { sessionId: nextSessionId, laterSessionIds: remainingSessionIds, editId } };
+}
+
+export function enqueueTicketRefresh(context, transaction, sessions) {
+  if (sessions.length === 0) return;
+  const [sessionId, ...laterSessionIds] = [...sessions]
+    .sort((first, second) => first.start - second.start)
+    .map(({ id }) => id);
+  const payload = { sessionId, laterSessionIds, editId: randomUUID() };
+  enqueueJob(context, transaction, 'refreshTickets', payload);
 }

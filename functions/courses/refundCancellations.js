@@ -7,29 +7,39 @@ import { applyRefund, refundOrderItems } from '../orders/refundOrderItems.js';
 
 const PAGE_SIZE = 50;
 
+/** A holder's notifications for the sessions of a cancelled series share an id, so one is sent. */
+function createNotification({ session, ticket, isSeriesCancelled }) {
+  const { holderId, title, timeZone } = ticket;
+  const type = isSeriesCancelled ? 'session-series-cancelled' : 'session-cancelled';
+  return {
+    id: deriveId(type, isSeriesCancelled ? session.courseId : session.id, holderId),
+    userId: holderId,
+    type,
+    params: { title, start: session.start.toISOString(), timeZone },
+    path: `/ticket/${ticket.id}`,
+  };
+}
+
 /** Refunds one order's tickets for the session and notifies their holder, in one transaction. */
-function refundHolder(context, { session, ticket, reason }) {
+function refundHolder(context, { session, ticket, reason, isSeriesCancelled }) {
   return runSellerTransaction(context, session.leaderId, async (transaction) => {
     const order = await transaction.require(`orders/${ticket.orderId}`);
     const tickets = await transaction.requireAll(order.items.map(({ id }) => `tickets/${id}`));
     const itemIds = tickets.filter(({ sessionId }) => sessionId === session.id).map(({ id }) => id);
     await applyRefund(context, transaction, { orderId: order.id, itemIds, reason });
-    enqueueNotification(context, transaction, {
-      id: deriveId('session-cancelled', session.id, ticket.holderId),
-      userId: ticket.holderId,
-      type: 'session-cancelled',
-      params: {
-        title: ticket.title,
-        start: session.start.toISOString(),
-        timeZone: ticket.timeZone,
-      },
-      path: `/ticket/${ticket.id}`,
-    });
+    enqueueNotification(
+      context,
+      transaction,
+      createNotification({ session, ticket, isSeriesCancelled }),
+    );
   });
 }
 
 /** A refunded ticket leaves the query, so the job needs no cursor. */
-export async function refundSessionTickets(context, { sessionId, reason, pageSize = PAGE_SIZE }) {
+export async function refundSessionTickets(
+  context,
+  { sessionId, reason, isSeriesCancelled = false, pageSize = PAGE_SIZE },
+) {
   const session = await requireDocument(context, `sessions/${sessionId}`);
   const tickets = await readQuery(
     context.db
@@ -40,7 +50,7 @@ export async function refundSessionTickets(context, { sessionId, reason, pageSiz
   );
   const ticketsByOrder = new Map(tickets.map((ticket) => [ticket.orderId, ticket]));
   await runEachIndependently([...ticketsByOrder.values()], (ticket) =>
-    refundHolder(context, { session, ticket, reason }),
+    refundHolder(context, { session, ticket, reason, isSeriesCancelled }),
   );
   return tickets.length === pageSize ? {} : null;
 }

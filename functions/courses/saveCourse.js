@@ -2,7 +2,7 @@ import { OperationError } from '../../src/domain/errors.js';
 import { assertOwner } from '../access.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
 import { resolveVenue } from '../geocoding/resolveVenue.js';
-import { enqueueJob } from '../jobs/enqueueJob.js';
+import { enqueueRemovedPhotoDeletion } from '../media/enqueueRemovedPhotoDeletion.js';
 import { readOwnedPhotos } from '../media/readOwnedPhotos.js';
 import { applyRoomRules } from './roomRules.js';
 import { planSlots } from './sessions.js';
@@ -50,11 +50,6 @@ async function locateOwnVenue(venue) {
   };
 }
 
-function enqueueRemovedPhotoDeletion(context, transaction, { course, previousCourse }) {
-  const photoIds = previousCourse.photos.filter((photoId) => !course.photos.includes(photoId));
-  if (photoIds.length > 0) enqueueJob(context, transaction, 'deleteUnusedPhotos', { photoIds });
-}
-
 /** Creates a draft, or updates a draft or a published course. */
 export async function saveCourse(context, { courseId, photoIds, venue, ...fields }) {
   const photoPlaceholders = await readOwnedPhotos(context, photoIds);
@@ -80,7 +75,10 @@ export async function saveCourse(context, { courseId, photoIds, venue, ...fields
     planSlots(context, course, course.timeZone ?? 'UTC');
     if (previousCourse) {
       await applyRoomRules(context, transaction, { course, previousCourse });
-      enqueueRemovedPhotoDeletion(context, transaction, { course, previousCourse });
+      enqueueRemovedPhotoDeletion(context, transaction, {
+        previousPhotoIds: previousCourse.photos,
+        photoIds,
+      });
     }
 
     transaction.set(path, course);

@@ -7,6 +7,7 @@ import { enqueueJob } from '../jobs/enqueueJob.js';
 import { offerFreeSeats } from '../waitlist/offerFreeSeats.js';
 import { applySchedule } from './applySchedule.js';
 import { readScheduledSessions, summarizeCourse, writeListings } from './listings.js';
+import { enqueueTicketRefresh } from './refreshTickets.js';
 import { hasSeatsOrWaitlist } from './sessions.js';
 
 export function assertLocationConfirmed(course) {
@@ -44,10 +45,9 @@ export async function updatePublishedCourse(context, transaction, { course, prev
     [summarizeCourse(course), course.schedule],
     [summarizeCourse(previousCourse), previousCourse.schedule],
   );
-  for (const { id: sessionId } of upcomingSessions.filter(hasSeatsOrWaitlist)) {
-    await offerFreeSeats(context, transaction, sessionId);
-    if (affectsTickets) enqueueJob(context, transaction, 'refreshTickets', { sessionId });
-  }
+  const bookedSessions = upcomingSessions.filter(hasSeatsOrWaitlist);
+  for (const { id } of bookedSessions) await offerFreeSeats(context, transaction, id);
+  if (affectsTickets) enqueueTicketRefresh(context, transaction, bookedSessions);
   if (!isDeepStrictEqual(createCourseHeader(course), createCourseHeader(previousCourse))) {
     enqueueJob(context, transaction, 'refreshCourseChatHeaders', { courseId: course.id });
   }

@@ -2,12 +2,14 @@ import {
   callOperation,
   createPaidOrder,
   createPublishedCourse,
+  createUser,
+  editCourse,
   listSessions,
   runDueJobs,
   runSchedule,
 } from '../../../dev/factories/index.js';
 import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
-import { readLedgerBalance } from '../../../test/support/orderState.js';
+import { listNotificationTypes, readLedgerBalance } from '../../../test/support/orderState.js';
 import { refundSessionTickets } from '../refundCancellations.js';
 
 let context;
@@ -79,4 +81,28 @@ test('keeps past sessions when the course is cancelled', async () => {
     { status: 'done' },
     { status: 'cancelled' },
   ]);
+});
+
+test('notifies a holder of several dates once when the course is cancelled', async () => {
+  const { buyer } = await createPaidOrder(context, { course, sessions: course.sessions });
+
+  await callOperation(context, course.leader, 'cancelCourse', { courseId: course.id });
+  await runDueJobs(context);
+
+  const types = await listNotificationTypes(context, buyer);
+  expect(types.filter((type) => type.endsWith('-cancelled'))).toEqual(['session-series-cancelled']);
+});
+
+test('closes the waitlists of a cancelled series', async () => {
+  const user = await createUser(context);
+  await editCourse(context, course, { capacity: 1 });
+  await createPaidOrder(context, { course, sessions: course.sessions });
+  for (const { id: sessionId } of course.sessions) {
+    await callOperation(context, user, 'joinWaitlist', { sessionId, quantity: 1 });
+  }
+
+  await callOperation(context, course.leader, 'cancelCourse', { courseId: course.id });
+  await runDueJobs(context);
+
+  expect(await listDocuments(context, 'waitlistEntries')).toEqual([]);
 });

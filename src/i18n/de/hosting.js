@@ -109,6 +109,16 @@ export default {
     keep: 'Entwurf behalten',
     done: 'Entwurf gelöscht',
   },
+  notificationTypes: {
+    'session-series-changed': {
+      title: '{{title}} hat sich geändert',
+      body: 'Der Kurs findet jetzt am {{start, dateTime}} statt, Adresse: {{address}}. Hast du spätere Termine gebucht, prüfe auch diese Tickets. Geänderte Termine kannst du bis zum Beginn kostenlos stornieren.',
+    },
+    'session-series-cancelled': {
+      title: '{{title}} fällt aus',
+      body: 'Alle anstehenden Termine sind abgesagt. Deine Tickets werden vollständig erstattet.',
+    },
+  },
   errors: {
     'session-ended': 'Dieser Termin ist schon vorbei.',
     'draft-has-bookings':

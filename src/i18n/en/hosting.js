@@ -97,6 +97,16 @@ export default {
     keep: 'Keep draft',
     done: 'Draft deleted',
   },
+  notificationTypes: {
+    'session-series-changed': {
+      title: '{{title}} has changed',
+      body: 'It now takes place on {{start, dateTime}} at {{address}}. If you booked later dates, check those tickets too. You can cancel changed dates for free until they start.',
+    },
+    'session-series-cancelled': {
+      title: '{{title}} is cancelled',
+      body: 'None of its upcoming dates will take place. Your tickets are refunded in full.',
+    },
+  },
   errors: {
     'session-ended': 'This session has already ended.',
     'draft-has-bookings': 'This draft has a room booking. Cancel it under Room bookings first.',
