@@ -38,7 +38,7 @@ function groupEntriesByInvoice(entries) {
   return [...groups.values()];
 }
 
-/** One row for each sale, refund, payout and failed payout. */
+/** One row for each invoice and credit note, and for each entry without an order. */
 async function readLedgerRows(context, range) {
   const source = context.db.collection('ledgerEntries').where('sellerId', '==', context.userId);
   const entries = await readInRange(source, 'createdAt', range);

@@ -1,3 +1,4 @@
+import { getAccountDeletionPath } from '../../src/domain/accountDeletion.js';
 import { toLocalDate } from '../../src/domain/dates.js';
 import { sumCents } from '../../src/domain/money.js';
 import { getPayoutRunStart, getPayoutWeek, selectPayoutEntries } from '../../src/domain/payouts.js';
@@ -13,7 +14,7 @@ export const SELLER_PAGE_SIZE = 25;
 // Firestore limits a transaction to 10 MiB, changed index entries included.
 export const MAX_PAYOUT_ENTRIES = 1000;
 
-/** The payout's amount is grossCents - refundCents - feeCents - processingCents + returnedCents. */
+/** The payout's amount is grossCents + returnedCents + settledCents, less the other three. */
 function summarizeEntries(entries) {
   const selectType = (type) => entries.filter((entry) => entry.type === type);
   return {
@@ -22,11 +23,14 @@ function summarizeEntries(entries) {
     feeCents: sumCents(entries, 'feeCents'),
     processingCents: sumCents(entries, 'processingCents'),
     returnedCents: sumCents(selectType('payout-reversal'), 'netCents'),
+    settledCents: sumCents([...selectType('repayment'), ...selectType('write-off')], 'netCents'),
   };
 }
 
 /** Debits the ledger and queues the gateway call. Returns null if there is nothing to pay. */
 async function createPayout(context, transaction, { sellerId, payoutId, dueAt }) {
+  // An account deletion's refunds must be in the ledger before its final payout.
+  if ((await transaction.get(getAccountDeletionPath(sellerId)))?.isPayoutOnHold) return null;
   const verification = await transaction.get(`verifications/${sellerId}`);
   const dueEntries = await readDueEntries(context, transaction, { sellerId, dueAt });
   const dueCents = sumCents(dueEntries, 'netCents');

@@ -18,6 +18,7 @@ export function AmountBreakdown({ totals, totalLabel, totalCents, children }) {
       {renderRow('fee', -totals.feeCents)}
       {renderRow('processing', -totals.processingCents)}
       {totals.returnedCents ? renderRow('returned', totals.returnedCents) : null}
+      {totals.settledCents ? renderRow('settled', totals.settledCents) : null}
       <Divider />
       <SummaryRow
         label={totalLabel}

@@ -84,7 +84,7 @@ function LedgerRow({ entry, path }) {
   const typeLabel = t(`payouts.entryTypes.${type === 'sale' ? orderType : type}`);
   return (
     <ListRow
-      title={orderId ? entry.title : t('amounts.returned')}
+      title={orderId ? entry.title : t(`payouts.entryTitles.${type}`)}
       subtitle={`${typeLabel} · ${formatShortDayMonth(entry.createdAt)}`}
       amount={formatMoney(entry.netCents)}
       numberOfLines={2}
@@ -116,7 +116,8 @@ function RefundLedgerRow({ entry }) {
 export const EntryRow = memo(function EntryRow({ item: entry }) {
   const { orderId, refundId, reversedPayoutId } = entry;
   if (refundId) return <RefundLedgerRow entry={entry} />;
-  const path = orderId ? `/invoice/${orderId}` : `/finance/payouts/${reversedPayoutId}`;
+  if (orderId) return <LedgerRow entry={entry} path={`/invoice/${orderId}`} />;
+  const path = reversedPayoutId ? `/finance/payouts/${reversedPayoutId}` : null;
   return <LedgerRow entry={entry} path={path} />;
 });
 

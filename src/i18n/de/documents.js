@@ -62,6 +62,8 @@ export default {
       refund: 'Erstattung',
       payout: 'Auszahlung',
       'payout-reversal': 'Fehlgeschlagene Auszahlung',
+      repayment: 'Rückzahlung',
+      'write-off': 'Erlass',
       rent: 'Raummiete',
     },
   },

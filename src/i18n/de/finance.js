@@ -24,6 +24,7 @@ export default {
     rent: 'Gezahlte Raummiete',
     afterRent: 'Nach Miete',
     returned: 'Aus fehlgeschlagener Auszahlung',
+    settled: 'Zurückgezahlt oder erlassen',
   },
   revenue: {
     previousMonth: 'Voriger Monat',
@@ -54,6 +55,13 @@ export default {
       room: 'Raummiete',
       refund: 'Erstattung',
       'payout-reversal': 'Zurückgebucht',
+      repayment: 'Rückzahlung',
+      'write-off': 'Erlass',
+    },
+    entryTitles: {
+      'payout-reversal': 'Aus fehlgeschlagener Auszahlung',
+      repayment: 'Du hast ein Minus ausgeglichen',
+      'write-off': 'Studiolo hat ein Minus erlassen',
     },
     entryAmounts:
       '{{grossCents, money}} · Gebühr {{feeCents, money}} · Abwicklung {{processingCents, money}}',

@@ -62,6 +62,8 @@ export default {
       refund: 'Refund',
       payout: 'Payout',
       'payout-reversal': 'Failed payout',
+      repayment: 'Repayment',
+      'write-off': 'Write-off',
       rent: 'Room rent',
     },
   },

@@ -24,6 +24,7 @@ export default {
     rent: 'Room rent you paid',
     afterRent: 'After rent',
     returned: 'From a failed payout',
+    settled: 'Repaid or written off',
   },
   revenue: {
     previousMonth: 'Previous month',
@@ -54,6 +55,13 @@ export default {
       room: 'Room rent',
       refund: 'Refund',
       'payout-reversal': 'Returned',
+      repayment: 'Repayment',
+      'write-off': 'Write-off',
+    },
+    entryTitles: {
+      'payout-reversal': 'From a failed payout',
+      repayment: 'You repaid a negative balance',
+      'write-off': 'Studiolo waived a negative balance',
     },
     entryAmounts:
       '{{grossCents, money}} · fee {{feeCents, money}} · processing {{processingCents, money}}',
