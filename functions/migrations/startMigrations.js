@@ -4,6 +4,7 @@ import { enqueueJob } from '../jobs/enqueueJob.js';
 /** The job that brings stored documents up to date, by migration id. Never reuse an id. */
 const MIGRATION_JOBS = {
   'listing-stem-pairs': 'syncAllListings',
+  'inbox-unread-flags': 'backfillUnreadFlags',
 };
 
 /** Queues each migration once for a database, and records it in `migrations`. */
