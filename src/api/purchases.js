@@ -33,6 +33,22 @@ export function usePurchase(orderId) {
   });
 }
 
+export function usePurchaseTickets(orderId) {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.orders('purchaseTickets', userId, orderId),
+    createSource: () =>
+      query(
+        collection(db, 'tickets'),
+        where('holderId', '==', userId),
+        where('orderId', '==', orderId),
+        limit(MAX_TICKETS_PER_ORDER),
+      ),
+    ...persistenceOptions,
+  });
+}
+
 export function usePurchaseRefunds(orderId) {
   const { db } = useFirebase();
   const { userId } = useSession();

@@ -6,6 +6,10 @@ export function isOfferOpen(waitlistEntry, now) {
   return waitlistEntry?.status === 'offered' && waitlistEntry.offerExpiresAt > now;
 }
 
+export function isWaitingForOffer(waitlistEntry, now) {
+  return waitlistEntry?.status === 'waiting' && waitlistEntry.start > now;
+}
+
 /**
  * The seats that one buyer can order: the free ones, those of the buyer's waitlist offer, and those
  * of the buyer's pending order, which a new order replaces.

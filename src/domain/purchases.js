@@ -14,6 +14,15 @@ export function getPurchaseStatus({ status, totalCents, refundedCents, creditedC
   return totalCents > 0 ? 'paid' : 'booked';
 }
 
+/** An item keeps the times of the purchase; its ticket has those after a later change of date. */
+export function applyTicketTimes(order, tickets) {
+  const items = order.items.map((item) => {
+    const ticket = tickets.find(({ id }) => id === item.id);
+    return ticket ? { ...item, start: ticket.start, end: ticket.end } : item;
+  });
+  return { ...order, items: items.sort((first, second) => first.start - second.start) };
+}
+
 /** Groups an order's items by session or slot. A pass is one group without `start`. */
 export function groupOrderItems({ items, cancellations = {} }) {
   const groups = new Map();

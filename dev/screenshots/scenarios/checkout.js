@@ -1,3 +1,4 @@
+import { QUERY_CACHE_NAME } from '../../../src/api/storage/queryPersistence.js';
 import { createLongTextCourse } from '../longText.js';
 
 const WHEEL_PATH = '/course/ceramics-1';
@@ -20,11 +21,38 @@ async function arrangeBuyer({ context, factories }) {
   return { login: await factories.createUser(context) };
 }
 
+/** The first seeded date is tomorrow, so its free cancellation can have ended. The last has not. */
+async function arrangeCancellableDate({ context, factories }) {
+  const sessions = await factories.listSessions(context, { id: 'ceramics-1' });
+  return { path: `${WHEEL_PATH}?sessionId=${sessions.at(-1).id}` };
+}
+
+async function arrangeDateWithin24Hours(server) {
+  const schedule = { startsInDays: 1, startTime: '00:00' };
+  const course = await server.factories.createPublishedCourse(server.context, { schedule });
+  return { ...(await arrangeBuyer(server)), path: `/course/${course.id}` };
+}
+
+/** Returns steps that restart on Checkout with a cart and no stored queries, after `controlName`. */
+function createColdStartSteps(controlName) {
+  return async (controls) => {
+    const { page, waitForIdle } = controls;
+    await openCheckout(page);
+    await waitForIdle();
+    await controls[controlName]();
+    await page.addInitScript((cacheName) => {
+      const cacheKeys = Object.keys(localStorage).filter((key) => key.endsWith(cacheName));
+      cacheKeys.forEach((key) => localStorage.removeItem(key));
+    }, QUERY_CACHE_NAME);
+    await page.reload();
+  };
+}
+
 export default [
   {
     name: 'tickets',
     login: 'participant',
-    path: WHEEL_PATH,
+    arrange: arrangeCancellableDate,
     async steps({ page }) {
       await openCheckout(page);
       await pressButton(page, /Increase|erhöhen/);
@@ -104,6 +132,23 @@ export default [
       await openCheckout(page);
       await goOffline();
     },
+  },
+  {
+    name: 'not-cancellable',
+    arrange: arrangeDateWithin24Hours,
+    steps: ({ page }) => openCheckout(page),
+  },
+  {
+    name: 'loading',
+    login: 'participant',
+    path: WHEEL_PATH,
+    steps: createColdStartSteps('stallServer'),
+  },
+  {
+    name: 'error',
+    login: 'participant',
+    path: WHEEL_PATH,
+    steps: createColdStartSteps('failServer'),
   },
   { name: 'empty', login: 'participant', path: '/checkout' },
   {

@@ -44,6 +44,18 @@ export default [
       await page.getByLabel(t('discover:place.cityLabel')).fill('Ham');
     },
   },
+  {
+    name: 'no-courses',
+    path: '/',
+    async steps({ page, t }) {
+      await page.getByRole('button', { name: t('discover:place.change', { label: '' }) }).click();
+      await page.getByLabel(t('discover:place.cityLabel')).fill('Bordeaux');
+      await page
+        .getByRole('button', { name: /^Bordeaux/ })
+        .first()
+        .click();
+    },
+  },
   { name: 'location-denied', login: 'participant', path: '/', locationPermission: 'denied' },
   { name: 'map', path: '/', steps: openMap },
   { name: 'map-selected', path: '/', steps: selectMapPin },

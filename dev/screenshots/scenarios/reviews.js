@@ -9,6 +9,11 @@ async function arrangeAttendee({ context, factories }) {
   return { login, path: `/rate/${course.id}` };
 }
 
+async function arrangeUnratedCourse({ context, factories }) {
+  const course = await factories.createPublishedCourse(context, { title: 'Glazing evening' });
+  return { path: `/reviews/${course.id}` };
+}
+
 async function chooseStars({ page, t }) {
   await page.getByRole('radio', { name: t('common:stars.option', { count: 4 }) }).click();
   await page.getByRole('textbox').fill('Smoky, hot and very well organised.');
@@ -30,6 +35,9 @@ export default [
   { name: 'list-loading', path: WHEEL_REVIEWS_PATH, state: 'loading' },
   { name: 'list-error', path: WHEEL_REVIEWS_PATH, state: 'error' },
   { name: 'list-offline', path: WHEEL_REVIEWS_PATH, state: 'offline' },
+  { name: 'list-empty', arrange: arrangeUnratedCourse },
+  { name: 'rate-loading', arrange: arrangeAttendee, state: 'loading' },
+  { name: 'rate-error', arrange: arrangeAttendee, state: 'error' },
   { name: 'rate', arrange: arrangeAttendee, steps: chooseStars },
   {
     name: 'rate-invalid',

@@ -52,11 +52,15 @@ const refundTicket = ({ context, factories, ticket }) =>
 export default [
   { name: 'upcoming', ...list },
   { name: 'upcoming-offline', ...list, state: 'offline' },
+  { name: 'upcoming-loading', ...list, arrange: arrangeNewUser, state: 'loading' },
+  { name: 'upcoming-error', ...list, state: 'error' },
   { name: 'upcoming-empty', ...list, arrange: arrangeNewUser },
   { name: 'past', ...list, path: '/tickets?tab=past' },
+  { name: 'past-empty', path: '/tickets?tab=past', arrange: arrangeNewUser },
   { name: 'past-loading', ...list, path: '/tickets?tab=past', state: 'loading' },
   { name: 'past-error', ...list, path: '/tickets?tab=past', state: 'error' },
   { name: 'passes', ...list, path: '/tickets?tab=passes' },
+  { name: 'passes-empty', path: '/tickets?tab=passes', arrange: arrangeNewUser },
   {
     name: 'return-pass',
     path: '/tickets?tab=passes',
@@ -74,6 +78,8 @@ export default [
   { name: 'ticket-cancelled', arrange: createTicketArranger({ changeTicket: refundTicket }) },
   { name: 'ticket-attended', arrange: createTicketArranger({ daysAgo: 5, changeTicket: checkIn }) },
   { name: 'ticket-loading', ...list, path: '/ticket/unknown', state: 'loading' },
+  { name: 'ticket-error', ...list, path: '/ticket/unknown', state: 'error' },
+  { name: 'ticket-offline', arrange: arrangeTicket, state: 'offline' },
   { name: 'ticket-not-found', ...list, path: '/ticket/unknown' },
   {
     name: 'calendar',
@@ -83,7 +89,7 @@ export default [
   { name: 'more', arrange: arrangeTicket, steps: createButtonSteps('tickets:actions.more') },
   {
     name: 'change-date',
-    arrange: arrangeTicket,
+    arrange: createTicketArranger({ quantity: 2 }),
     steps: createButtonSteps('tickets:actions.more', 'tickets:changeDate.title'),
   },
   {

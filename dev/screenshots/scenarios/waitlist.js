@@ -35,6 +35,18 @@ export default [
     arrange: arrangeOffer,
     steps: ({ page }) => page.getByRole('button', { name: /Decline|ablehnen/ }).click(),
   },
+  {
+    name: 'offer-in-tickets',
+    async arrange(server) {
+      const { login } = await arrangeOffer(server);
+      const course = await server.factories.createPublishedCourse(server.context, {
+        title: 'Sunrise vinyasa',
+        categoryId: 'yoga',
+      });
+      await server.factories.createPaidOrder(server.context, { course, buyer: login });
+      return { login, path: '/tickets' };
+    },
+  },
   { name: 'gone', login: 'participant', path: '/waitlist/unknown' },
   { name: 'loading', login: 'participant', path: '/waitlist/unknown', state: 'loading' },
   { name: 'error', login: 'participant', path: '/waitlist/unknown', state: 'error' },

@@ -50,11 +50,11 @@ async function runAllPages(jobContext, course) {
 }
 
 function createContextWithFailingPush(failingUser) {
-  async function send(userId, payload) {
+  async function sendPush(userId, payload) {
     if (userId === failingUser.id) throw new Error(`push to userId ${userId} failed`);
     await context.pushGateway.send(userId, payload);
   }
-  return { ...context, pushGateway: { send } };
+  return { ...context, pushGateway: { send: sendPush } };
 }
 
 test('the publish call leaves the alerts to a job', async () => {

@@ -1,4 +1,4 @@
-import { getPurchaseStatus, groupOrderItems, isPurchase } from '../purchases.js';
+import { applyTicketTimes, getPurchaseStatus, groupOrderItems, isPurchase } from '../purchases.js';
 
 const PAID_ORDER = { status: 'paid', totalCents: 4000, refundedCents: 0, creditedCents: 0 };
 
@@ -29,5 +29,18 @@ test('counts a room booking that was cancelled without a refund as cancelled', (
 
   expect(groupOrderItems({ items, cancellations: { b1: 'renter' } })).toMatchObject([
     { cancelledCount: 1, totalCents: 4200 },
+  ]);
+});
+
+test("orders the items by their tickets' current times", () => {
+  const items = [
+    { id: 't1', start: new Date('2027-03-04T17:30:00Z') },
+    { id: 't2', start: new Date('2027-03-11T17:30:00Z') },
+  ];
+  const movedTicket = { id: 't1', start: new Date('2027-03-18T17:30:00Z') };
+
+  expect(applyTicketTimes({ items }, [movedTicket]).items).toMatchObject([
+    { id: 't2', start: new Date('2027-03-11T17:30:00Z') },
+    { id: 't1', start: new Date('2027-03-18T17:30:00Z') },
   ]);
 });

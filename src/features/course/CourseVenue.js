@@ -2,30 +2,29 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListRow, Section, showToast } from '../../components/index.js';
+import { Button, ListRow, Section } from '../../components/index.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { radii, spacing } from '../../theme/index.js';
+import { useOpenDirections } from './useOpenDirections.js';
 
 const MAP_SPAN_DEGREES = 0.008;
 
 export function CourseVenue({ course: { venueName, address, lat, lng } }) {
   const { t } = useTranslation('course');
-  const { MapView, externalApps } = useServices();
+  const { MapView } = useServices();
+  const openDirections = useOpenDirections();
   // A draft has no address before its room is booked, and no coordinates before it is saved.
   if (!address) return null;
   const hasCoordinates = Number.isFinite(lat);
   const label = venueName || address;
 
-  async function openDirections() {
-    try {
-      await externalApps.openDirections({ lat, lng, label });
-    } catch {
-      showToast(t('venue.noMapsApp'), { tone: 'error' });
-    }
-  }
-
   const directionsButton = (
-    <Button compact variant="outline" label={t('venue.directions')} onPress={openDirections} />
+    <Button
+      compact
+      variant="outline"
+      label={t('venue.directions')}
+      onPress={() => openDirections({ lat, lng, label })}
+    />
   );
 
   return (

@@ -5,6 +5,18 @@ import { StyleSheet } from 'react-native';
 import { CheckboxRow, ListRow, Text, TextButton } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
+function WaitlistStatus({ entry: { status, position, offerExpiresAt, timeZone } }) {
+  const { t } = useTranslation('waitlist');
+  const isOffered = status === 'offered';
+  return (
+    <Text variant="supportingMedium" color={isOffered ? 'success' : 'primary'}>
+      {isOffered
+        ? t('heldUntil', { expiresAt: offerExpiresAt, timeZone })
+        : t('shortPosition', { position })}
+    </Text>
+  );
+}
+
 /**
  * With `onToggle`, a session with available seats is a checkbox and a sold-out one leads to its
  * waitlist. `waitlistEntry` is the user's entry for this session.
@@ -45,20 +57,12 @@ export const SessionRow = memo(function SessionRow({
   };
 
   if (!onToggle) return <ListRow {...rowProps} />;
+  const waitlistStatus = waitlistEntry ? <WaitlistStatus entry={waitlistEntry} /> : null;
 
   if (!isSoldOut) {
     return (
       <CheckboxRow {...rowProps} checked={isSelected} onChange={() => onToggle(session.id)}>
-        {waitlistEntry?.status === 'offered' ? (
-          <Text variant="supportingMedium" color="success">
-            {t('waitlist:heldUntil', { expiresAt: waitlistEntry.offerExpiresAt, timeZone })}
-          </Text>
-        ) : null}
-        {waitlistEntry?.status === 'waiting' ? (
-          <Text variant="supportingMedium" color="primary">
-            {t('waitlist:shortPosition', { position: waitlistEntry.position })}
-          </Text>
-        ) : null}
+        {waitlistStatus}
       </CheckboxRow>
     );
   }
@@ -66,9 +70,7 @@ export const SessionRow = memo(function SessionRow({
   if (waitlistEntry) {
     return (
       <ListRow {...rowProps} onPress={() => onOpenWaitlist(session.id)}>
-        <Text variant="supportingMedium" color="primary">
-          {t('waitlist:shortPosition', { position: waitlistEntry.position })}
-        </Text>
+        {waitlistStatus}
       </ListRow>
     );
   }

@@ -1,2 +1,3 @@
 export { CourseOverview } from './CourseOverview.js';
 export { CourseScreen } from './CourseScreen.js';
+export { useOpenDirections } from './useOpenDirections.js';

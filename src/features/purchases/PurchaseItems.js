@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePurchaseTickets } from '../../api/purchases.js';
 import { Divider, ListRow, Panel, SummaryRow } from '../../components/index.js';
-import { groupOrderItems } from '../../domain/purchases.js';
+import { applyTicketTimes, groupOrderItems } from '../../domain/purchases.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
 function ItemRow({ order, group, divider }) {
@@ -55,7 +56,8 @@ function TotalPanel({ order }) {
 }
 
 export function PurchaseItems({ order }) {
-  const groups = groupOrderItems(order);
+  const { data: tickets = [] } = usePurchaseTickets(order.id);
+  const groups = groupOrderItems(applyTicketTimes(order, tickets));
   return (
     <View>
       {groups.map((group) => (

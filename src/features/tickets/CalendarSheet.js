@@ -30,7 +30,7 @@ export function CalendarSheet({ ticket, seriesTickets, onClose }) {
   });
 
   return (
-    <Sheet visible title={t('calendar.title')} onClose={onClose}>
+    <Sheet visible title={t('calendar.title')} message={t('calendar.message')} onClose={onClose}>
       {addEvents.data === 'denied' ? (
         <Banner
           message={t('calendar.denied')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWaitlistEntries } from '../../api/booking.js';
 import { useCourse, useScheduledSessions } from '../../api/courses.js';
 import { useOperation } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
@@ -13,7 +14,8 @@ import {
   showToast,
   SkeletonRows,
 } from '../../components/index.js';
-import { countSeatsLeft, isSessionOnSale } from '../../domain/course.js';
+import { countAvailableSeats } from '../../domain/booking.js';
+import { isSessionOnSale } from '../../domain/course.js';
 import { getCancellationDeadline } from '../../domain/deadlines.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
@@ -22,9 +24,15 @@ function SessionOptions({ ticket, course, now, selectedSession, onSelect }) {
   const { formatDateTime } = useFormat();
   const sessionsQuery = useScheduledSessions(ticket.courseId);
   const passPurchase = usePassPurchases().data?.find(({ id }) => id === ticket.passPurchaseId);
+  const { data: waitlistEntries = [] } = useWaitlistEntries();
+
+  // A move can take a seat of the user's waitlist offer, but not one of their pending order.
+  function countSeats(session) {
+    return countAvailableSeats(course, session, { pendingOrder: null, waitlistEntries, now });
+  }
 
   function findUnavailableReason(session) {
-    if (countSeatsLeft(course, session) === 0) return t('common:soldOut');
+    if (countSeats(session) === 0) return t('common:soldOut');
     if (passPurchase && session.start > passPurchase.expiresAt) return t('changeDate.passExpired');
     return null;
   }
@@ -42,10 +50,7 @@ function SessionOptions({ ticket, course, now, selectedSession, onSelect }) {
             <RadioRow
               key={session.id}
               title={formatDateTime(session.start, ticket.timeZone)}
-              subtitle={
-                unavailableReason ??
-                t('common:spotsLeft', { count: countSeatsLeft(course, session) })
-              }
+              subtitle={unavailableReason ?? t('common:spotsLeft', { count: countSeats(session) })}
               disabled={unavailableReason !== null}
               selected={session.id === selectedSession?.id}
               onPress={() => onSelect(session)}
@@ -63,7 +68,7 @@ function SessionOptions({ ticket, course, now, selectedSession, onSelect }) {
   );
 }
 
-export function ChangeDateSheet({ ticket, now, onClose }) {
+export function ChangeDateSheet({ ticket, seatCount, now, onClose }) {
   const { t } = useTranslation('tickets');
   const courseQuery = useCourse(ticket.courseId);
   const [session, setSession] = useState(null);
@@ -88,6 +93,7 @@ export function ChangeDateSheet({ ticket, now, onClose }) {
       onConfirm={() => rescheduleTicket.mutate({ ticketId: ticket.id, sessionId: session.id })}
       onClose={onClose}
     >
+      {seatCount > 1 ? <Panel message={t('changeDate.oneSeatOnly', { seatCount })} /> : null}
       <QueryContent query={courseQuery} skeleton={<SkeletonRows count={3} />}>
         {(course) => (
           <SessionOptions

@@ -9,11 +9,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, showToast, Text, Touchable } from '../../components/index.js';
+import { Icon, Text, Touchable } from '../../components/index.js';
 import { formatVenue } from '../../domain/address.js';
-import { listBookedSessions } from '../../domain/tickets.js';
-import { useServices } from '../../services/ServicesProvider.js';
+import { listBookedSessions, listSeats } from '../../domain/tickets.js';
 import { colors, radii, spacing } from '../../theme/index.js';
+import { useOpenDirections } from '../course/index.js';
 import { CalendarSheet } from './CalendarSheet.js';
 import { CancelTicketSheet } from './CancelTicketSheet.js';
 import { ChangeDateSheet } from './ChangeDateSheet.js';
@@ -34,23 +34,15 @@ function ActionButton({ icon, label, onPress }) {
 
 export function TicketActions({ ticket, upcomingTickets, now, onCancelled }) {
   const { t } = useTranslation('tickets');
-  const { externalApps } = useServices();
+  const openDirections = useOpenDirections();
   const router = useRouter();
   const [openSheet, setOpenSheet] = useState(null);
   const sheetProps = { ticket, now, onClose: () => setOpenSheet(null) };
   const courseTickets = upcomingTickets.filter(({ courseId }) => courseId === ticket.courseId);
-
-  async function openDirections() {
-    try {
-      const { lat, lng } = ticket;
-      await externalApps.openDirections({ lat, lng, label: formatVenue(ticket) });
-    } catch {
-      showToast(t('directionsFailed'), { tone: 'error' });
-    }
-  }
+  const destination = { lat: ticket.lat, lng: ticket.lng, label: formatVenue(ticket) };
 
   const actions = {
-    directions: { icon: Navigation, onPress: openDirections },
+    directions: { icon: Navigation, onPress: () => openDirections(destination) },
     calendar: { icon: CalendarPlus, onPress: () => setOpenSheet('calendar') },
     chat: { icon: MessageCircle, onPress: () => router.push(`/chat/${ticket.courseId}`) },
     more: { icon: Ellipsis, onPress: () => setOpenSheet('more') },
@@ -73,7 +65,9 @@ export function TicketActions({ ticket, upcomingTickets, now, onCancelled }) {
         <CalendarSheet {...sheetProps} seriesTickets={listBookedSessions(courseTickets, now)} />
       ) : null}
       {openSheet === 'more' ? <MoreSheet {...sheetProps} onOpenSheet={setOpenSheet} /> : null}
-      {openSheet === 'changeDate' ? <ChangeDateSheet {...sheetProps} /> : null}
+      {openSheet === 'changeDate' ? (
+        <ChangeDateSheet {...sheetProps} seatCount={listSeats(courseTickets, ticket).length} />
+      ) : null}
       {openSheet === 'cancel' ? (
         <CancelTicketSheet {...sheetProps} onCancelled={onCancelled} />
       ) : null}

@@ -38,7 +38,7 @@ function useScheduledReminders(tickets) {
   }, [tickets, shouldRemind, permission, t, localNotifications, crashReporter]);
 }
 
-/** Downloads tickets and passes for offline use, and keeps the reminders in step with them. */
+/** Downloads tickets and passes for offline use, and reschedules the reminders when they change. */
 export function TicketBackgroundTasks() {
   const { localNotifications } = useServices();
   const router = useRouter();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useUpcomingTickets } from '../../api/tickets.js';
 import {
@@ -9,7 +10,8 @@ import {
   useCurrentTime,
 } from '../../components/index.js';
 import { groupUpcomingTickets } from '../../domain/tickets.js';
-import { WaitlistSection } from '../waitlist/index.js';
+import { spacing } from '../../theme/index.js';
+import { OfferSection, WaitlistSection } from '../waitlist/index.js';
 import { NextTicketCard } from './NextTicketCard.js';
 import { NoTicketsState } from './NoTicketsState.js';
 import { TicketRow } from './TicketRow.js';
@@ -30,7 +32,14 @@ export function UpcomingTicketList() {
           <TicketRow ticket={item.tickets[0]} seatCount={item.tickets.length} />
         )}
         header={
-          nextGroup ? <NextTicketCard tickets={nextGroup.tickets} now={now} /> : <WaitlistSection />
+          <View style={styles.header}>
+            <OfferSection />
+            {nextGroup ? (
+              <NextTicketCard tickets={nextGroup.tickets} now={now} />
+            ) : (
+              <WaitlistSection />
+            )}
+          </View>
         }
         footer={nextGroup ? <WaitlistSection /> : null}
         empty={nextGroup ? null : <NoTicketsState tab="upcoming" />}
@@ -47,3 +56,5 @@ export function UpcomingTicketList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { queryKeys, useSession } from '../../api/index.js';
+import { getNotificationPreferences } from '../../domain/notifications.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { useNotificationPermission } from '../notifications/index.js';
 
@@ -16,6 +17,6 @@ export function useReminderSettings() {
     return status;
   }
 
-  const isEnabled = profile?.notificationPreferences?.reminders !== false;
+  const isEnabled = getNotificationPreferences(profile).reminders;
   return { isEnabled, permission, requestPermission };
 }

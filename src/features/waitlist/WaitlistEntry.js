@@ -13,6 +13,7 @@ import {
   SummaryCover,
   Text,
 } from '../../components/index.js';
+import { formatVenue } from '../../domain/address.js';
 import { WAITLIST_OFFER_HOURS } from '../../domain/deadlines.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { radii, spacing } from '../../theme/index.js';
@@ -45,7 +46,11 @@ export function WaitlistEntry({ entry }) {
         subtitle={formatDateTimeRange(entry.start, entry.end, timeZone)}
         divider={false}
         onPress={() => router.navigate(`/course/${entry.courseId}`)}
-      />
+      >
+        <Text variant="supporting" color="textMuted" numberOfLines={2}>
+          {formatVenue(entry)}
+        </Text>
+      </ListRow>
       <Panel variant="tint" style={styles.figure}>
         <Text variant="label" color="primary" align="center">
           {t(isOffered ? 'offer.label' : 'entry.label')}

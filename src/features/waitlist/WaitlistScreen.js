@@ -15,7 +15,7 @@ import {
   showToast,
   useCurrentTime,
 } from '../../components/index.js';
-import { isOfferOpen } from '../../domain/booking.js';
+import { isOfferOpen, isWaitingForOffer } from '../../domain/booking.js';
 import { RequireAccount } from '../auth/index.js';
 import { useOpenCheckout } from '../checkout/index.js';
 import { WaitlistEntry, WaitlistEntrySkeleton } from './WaitlistEntry.js';
@@ -57,7 +57,7 @@ function WaitlistDetail({ sessionId }) {
   const [isLeaving, setIsLeaving] = useState(false);
   const entry = entryQuery.data;
   const isOffered = isOfferOpen(entry, now);
-  const isActive = isOffered || (entry?.status === 'waiting' && entry.start > now);
+  const isActive = isOffered || isWaitingForOffer(entry, now);
 
   function bookOffer() {
     openCheckout({ courseId: entry.courseId, sessionIds: [sessionId], quantity: entry.quantity });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWaitlistEntries } from '../../api/booking.js';
 import { Badge, ListRow, Section, SummaryCover, useCurrentTime } from '../../components/index.js';
-import { isOfferOpen } from '../../domain/booking.js';
+import { isOfferOpen, isWaitingForOffer } from '../../domain/booking.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 
@@ -36,24 +36,31 @@ const WaitlistRow = memo(function WaitlistRow({ entry }) {
   );
 });
 
-/** The user's waitlist entries, offers first. Renders nothing without any. */
-export function WaitlistSection({ style }) {
-  const { t } = useTranslation('waitlist');
-  const now = useCurrentTime();
+function EntrySection({ title, isVisible }) {
   const { data: entries = [] } = useWaitlistEntries();
-  const visibleEntries = [
-    ...entries.filter((entry) => isOfferOpen(entry, now)),
-    ...entries.filter(({ status, start }) => status === 'waiting' && start > now),
-  ];
+  const now = useCurrentTime();
+  const visibleEntries = entries.filter((entry) => isVisible(entry, now));
   if (visibleEntries.length === 0) return null;
 
   return (
-    <Section title={t('title')} style={style}>
+    <Section title={title}>
       {visibleEntries.map((entry) => (
         <WaitlistRow key={entry.id} entry={entry} />
       ))}
     </Section>
   );
+}
+
+/** The user's open offers. Renders nothing without any. */
+export function OfferSection() {
+  const { t } = useTranslation('waitlist');
+  return <EntrySection title={t('offer.sectionTitle')} isVisible={isOfferOpen} />;
+}
+
+/** The user's entries that have no offer yet. Renders nothing without any. */
+export function WaitlistSection() {
+  const { t } = useTranslation('waitlist');
+  return <EntrySection title={t('title')} isVisible={isWaitingForOffer} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,3 @@
 export { JoinWaitlistSheet } from './JoinWaitlistSheet.js';
 export { WaitlistScreen } from './WaitlistScreen.js';
-export { WaitlistSection } from './WaitlistSection.js';
+export { OfferSection, WaitlistSection } from './WaitlistSection.js';

@@ -50,7 +50,7 @@ export default {
   cancellation: {
     open: 'Kostenlos stornierbar bis {{deadline}}',
     closed: 'Diese Buchung ist nicht stornierbar',
-    closedReason: 'Die kostenlose Stornierung endet {{hours}} Stunden vor Beginn.',
+    closedReason: 'Der Termin beginnt in weniger als {{hours}} Stunden.',
     firstClosed: 'Der erste Termin ist nicht stornierbar',
     series: 'Jeden späteren Termin kannst du bis {{hours}} Stunden vor Beginn stornieren.',
     refund: {

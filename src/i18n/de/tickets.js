@@ -60,7 +60,6 @@ export default {
     viewCourse: 'Zum Kurs',
     receipt: 'Beleg',
   },
-  directionsFailed: 'Die Karten-App ließ sich nicht öffnen.',
   more: {
     title: 'Dein Ticket',
     openUntil: 'Bis {{deadline}} kannst du kostenlos umbuchen oder stornieren.',
@@ -81,6 +80,8 @@ export default {
     message: 'Du zahlst nichts dazu. Du bekommst einen neuen QR-Code, der alte wird ungültig.',
     finalMessage:
       'Dieser Termin ist in weniger als 24 Stunden. Danach kannst du nicht mehr umbuchen oder stornieren.',
+    oneSeatOnly:
+      'Du buchst eines deiner {{seatCount}} Tickets um. Die anderen kannst du danach umbuchen.',
     noDates: 'Dieser Kurs hat gerade keine weiteren Termine.',
     passExpired: 'Deine Karte läuft vor diesem Termin ab',
     confirm: 'Ticket umbuchen',
@@ -89,6 +90,7 @@ export default {
   },
   calendar: {
     title: 'Zum Kalender hinzufügen',
+    message: 'Ändert sich ein Termin, sagen wir dir Bescheid. Deinen Kalender passt du selbst an.',
     session: 'Dieser Termin',
     series: 'Alle {{sessionCount}} gebuchten Termine',
     notes: 'Dein Ticket findest du in der Studiolo-App.',

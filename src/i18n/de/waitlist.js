@@ -25,6 +25,7 @@ export default {
       'Wenn du dran bist, hast du bis zu {{hours}} Stunden Zeit zu buchen. Erst dann zahlst du.',
   },
   offer: {
+    sectionTitle: 'Du bist dran',
     title_one: 'Ein Platz ist frei',
     title_other: '{{count}} Plätze sind frei',
     label: 'Für dich reserviert bis',

@@ -49,7 +49,7 @@ export default {
   cancellation: {
     open: 'Free cancellation until {{deadline}}',
     closed: "This booking can't be cancelled",
-    closedReason: 'Free cancellation ends {{hours}} hours before the start.',
+    closedReason: 'It starts in less than {{hours}} hours.',
     firstClosed: "The first date can't be cancelled",
     series: 'Each later date can be cancelled until {{hours}} hours before it starts.',
     refund: {

@@ -56,7 +56,6 @@ export default {
     viewCourse: 'View course',
     receipt: 'Receipt',
   },
-  directionsFailed: "The maps app didn't open.",
   more: {
     title: 'Your ticket',
     openUntil: 'You can change the date or cancel for free until {{deadline}}.',
@@ -77,6 +76,8 @@ export default {
     message: 'There is nothing more to pay. You get a new QR code, and the old one stops working.',
     finalMessage:
       "This date is less than 24 hours away, so you can't change or cancel the ticket afterwards.",
+    oneSeatOnly:
+      'This moves one of your {{seatCount}} tickets. You can move the others afterwards.',
     noDates: 'This course has no other dates at the moment.',
     passExpired: 'Your pass ends before this date',
     confirm: 'Move ticket',
@@ -85,6 +86,7 @@ export default {
   },
   calendar: {
     title: 'Add to calendar',
+    message: "If a date changes, we'll tell you, but your calendar won't update by itself.",
     session: 'This date',
     series: 'All {{sessionCount}} booked dates',
     notes: 'Your ticket is in the Studiolo app.',

@@ -25,6 +25,7 @@ export default {
       "When it's your turn, you have up to {{hours}} hours to book. You only pay if you do.",
   },
   offer: {
+    sectionTitle: "It's your turn",
     title_one: 'A spot opened up',
     title_other: '{{count}} spots opened up',
     label: 'Held for you until',

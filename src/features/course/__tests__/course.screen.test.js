@@ -103,6 +103,16 @@ describe('waitlist', () => {
     expect(await backend.readDocument(`sessions/${sessionId}`)).toMatchObject({ seatsTaken: 0 });
   });
 
+  test('opens an offer from Tickets', async () => {
+    const { order, user, sessionId } = await createWaitingUser();
+    await cancelTicket(order);
+    await renderApp({ path: '/tickets', user });
+
+    await pressButton(/Held for you until/);
+
+    expect(screen).toHavePathname(`/waitlist/${sessionId}`);
+  });
+
   test('lists an entry under Tickets', async () => {
     const { user } = await createWaitingUser();
 

@@ -3,11 +3,8 @@ import { signOut } from 'firebase/auth';
 import QRCode from 'react-native-qrcode-svg';
 
 import { HOUR_MS } from '../../../../test/support/durations.js';
+import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
 import { backend, renderApp, screen, userEvent } from '../../../../test/support/screen/index.js';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openTicket({ course, ...orderOptions }) {
   const order = await backend.createPaidOrder({ course, ...orderOptions });
@@ -73,6 +70,48 @@ test('changing the date replaces the QR code and moves the reminders', async () 
 
   await waitForReminderTimes(app, listReminderTimes(course.sessions[1]));
   expect(screen.UNSAFE_getByType(QRCode).props.value).toContain(course.sessions[1].id);
+});
+
+test("moves a ticket to the seat that the user's waitlist offer holds", async () => {
+  const course = await backend.createPublishedCourse({ capacity: 1, schedule: { weekCount: 2 } });
+  const sessionId = course.sessions[1].id;
+  const otherOrder = await backend.createPaidOrder({ course, sessions: [course.sessions[1]] });
+  const { order } = await openTicket({ course });
+  await backend.callOperation(order.buyer, 'joinWaitlist', { sessionId, quantity: 1 });
+  await backend.callOperation(otherOrder.buyer, 'cancelTicket', {
+    ticketId: otherOrder.tickets[0].id,
+  });
+
+  await pressButton('More');
+  await pressButton('Change date');
+  await userEvent.press(await screen.findByRole('radio', { name: /1 spot left/ }));
+  await pressButton('Move ticket');
+
+  await screen.findByText(/^Moved to/);
+  expect(await backend.readDocument(`tickets/${order.tickets[0].id}`)).toMatchObject({ sessionId });
+});
+
+test("shows a ticket's new time on its receipt", async () => {
+  const course = await backend.createPublishedCourse();
+  await openTicket({ course });
+  await backend.editCourse(course, { schedule: { ...course.schedule, startTime: '20:00' } });
+
+  await pressButton('More');
+  await pressButton('Receipt');
+
+  expect(await screen.findByText('20:00–21:30 · 1 ticket')).toBeOnTheScreen();
+});
+
+test("moves the reminders to a leader's new time", async () => {
+  const course = await backend.createPublishedCourse();
+  const { app } = await openTicket({ course });
+  await waitForReminderTimes(app, listReminderTimes(course.sessions[0]));
+
+  await backend.editCourse(course, { schedule: { ...course.schedule, startTime: '20:00' } });
+
+  const [movedSession] = await backend.listSessions(course);
+  await waitForReminderTimes(app, listReminderTimes(movedSession));
+  expect(app.services.localNotifications.getReminders()[0].body).toMatch(/^Tomorrow at 20:00/);
 });
 
 test("a leader's cancellation replaces the QR code and removes the reminders", async () => {
