@@ -1,6 +1,6 @@
 import * as factories from '../../dev/factories/index.js';
+import { readQuery } from '../../functions/firestore/documents.js';
 import { createQrToken } from '../../functions/orders/qrTokens.js';
-import { listDocuments } from '../support/createTestContext.js';
 
 async function createActors(context) {
   const token = { auth_time: context.clock.now().getTime() / 1000 };
@@ -86,6 +86,8 @@ export async function createFixture(context) {
   const rentals = await createRentals(context, actors);
   const backOfficeWork = await createBackOfficeWork(context, { actors, sales });
   await factories.runDueJobs(context);
-  const [notification] = await listDocuments(context, 'notifications', { userId: actors.owner.id });
+  const [notification] = await readQuery(
+    context.db.collection('notifications').where('userId', '==', actors.owner.id),
+  );
   return { actors, ...sales, ...rentals, ...backOfficeWork, notification };
 }
