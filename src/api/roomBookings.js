@@ -1,6 +1,7 @@
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { addDaysToDate } from '../domain/dates.js';
+import { getEarningsAvailableAt } from '../domain/deadlines.js';
 import { ACTIVE_BOOKING_STATUSES } from '../domain/roomBookings.js';
 import { useLiveQuery } from './liveQuery.js';
 import { usePagedQuery } from './pagedQuery.js';
@@ -58,11 +59,15 @@ export function useRentedOrders() {
 }
 
 /** The range is one day wider on each side, which covers the local week of every time zone. */
-function createWeekConstraints(weekStart) {
+function getWeekRange(weekStart) {
+  return [addDaysToDate(weekStart, -1), addDaysToDate(weekStart, 8)].map((date) => new Date(date));
+}
+
+function createRangeConstraints(field, [start, end]) {
   return [
-    where('start', '>=', new Date(addDaysToDate(weekStart, -1))),
-    where('start', '<', new Date(addDaysToDate(weekStart, 8))),
-    orderBy('start'),
+    where(field, '>=', start),
+    where(field, '<', end),
+    orderBy(field),
     limit(MAX_WEEK_ENTRIES),
   ];
 }
@@ -77,7 +82,7 @@ export function useWeekBookings(weekStart) {
         collection(db, 'roomBookings'),
         where('providerId', '==', userId),
         where('status', 'in', ACTIVE_BOOKING_STATUSES),
-        ...createWeekConstraints(weekStart),
+        ...createRangeConstraints('start', getWeekRange(weekStart)),
       ),
     enabled: userId !== null,
     ...createPersistenceOptions({ group: 'weekBookings', maxEntries: 4 }),
@@ -93,9 +98,30 @@ export function useWeekBlocks(weekStart) {
       query(
         collection(db, 'roomBlocks'),
         where('ownerId', '==', userId),
-        ...createWeekConstraints(weekStart),
+        ...createRangeConstraints('start', getWeekRange(weekStart)),
       ),
     enabled: userId !== null,
     ...createPersistenceOptions({ group: 'weekBlocks', maxEntries: 4 }),
+  });
+}
+
+/** The sales and refunds of the bookings that end in the week, cancelled ones included. */
+export function useWeekLedgerEntries(weekStart) {
+  const { db } = useFirebase();
+  const { userId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.roomBookings('ledger', userId, weekStart),
+    createSource: () =>
+      query(
+        collection(db, 'ledgerEntries'),
+        where('sellerId', '==', userId),
+        where('orderType', '==', 'room'),
+        ...createRangeConstraints(
+          'availableAt',
+          getWeekRange(weekStart).map((end) => getEarningsAvailableAt(end)),
+        ),
+      ),
+    enabled: userId !== null,
+    ...createPersistenceOptions({ group: 'weekLedgerEntries', maxEntries: 4 }),
   });
 }

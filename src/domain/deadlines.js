@@ -23,6 +23,11 @@ export function getEarningsAvailableAt(serviceEnd) {
   return addHours(serviceEnd, EARNINGS_DELAY_HOURS);
 }
 
+/** The inverse of `getEarningsAvailableAt`. */
+export function getServiceEnd(availableAt) {
+  return addHours(availableAt, -EARNINGS_DELAY_HOURS);
+}
+
 export function getOfferDeadline(sessionStart, now) {
   const deadline = addHours(now, WAITLIST_OFFER_HOURS);
   return deadline < sessionStart ? deadline : sessionStart;

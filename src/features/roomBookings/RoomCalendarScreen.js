@@ -21,10 +21,11 @@ import { dateSchema } from '../../domain/fields.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { BlockHoursSheet, UnblockSheet } from './blockSheets.js';
-import { DayView, RequestCards, RoomFilter, WeekEarnings } from './calendarSections.js';
+import { DayView, RequestCards, RoomFilter } from './calendarSections.js';
 import { CalendarSkeleton } from './skeletons.js';
 import { useCalendar } from './useCalendar.js';
 import { WeekAgenda } from './WeekAgenda.js';
+import { WeekEarnings } from './WeekEarnings.js';
 
 const VIEWS = ['day', 'week'];
 
@@ -127,14 +128,14 @@ export function RoomCalendarScreen() {
       <RoomFilter rooms={allRooms} roomId={roomId} onChange={calendar.setRoomId} />
       <RequestCards orders={calendar.requests} />
       <QueryContent query={query} skeleton={<CalendarSkeleton />}>
-        {() => (
+        {({ bookings }) => (
           <>
             {view === 'day' ? (
               <DayView date={date} {...viewProps} />
             ) : (
               <WeekAgenda dates={dates} today={today} {...viewProps} />
             )}
-            <WeekEarnings entries={entries} />
+            <WeekEarnings bookings={bookings} rooms={rooms} dates={dates} />
           </>
         )}
       </QueryContent>

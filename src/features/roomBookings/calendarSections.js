@@ -1,12 +1,9 @@
-import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Chip, ChipGroup, ListRow, Panel } from '../../components/index.js';
-import { sumCents } from '../../domain/money.js';
-import { useFormat } from '../../i18n/useFormat.js';
+import { Banner, Button, Chip, ChipGroup, Panel } from '../../components/index.js';
 import { DayTimeline } from './DayTimeline.js';
 import { RequestCard } from './RequestCard.js';
 
@@ -76,25 +73,5 @@ export function DayView({ date, rooms, entries, ...entryProps }) {
         />
       )}
     </>
-  );
-}
-
-export function WeekEarnings({ entries }) {
-  const { t } = useTranslation('roomBookings');
-  const router = useRouter();
-  const { formatMoney } = useFormat();
-  // A booking across midnight has two entries.
-  const bookings = [
-    ...new Set(entries.filter(({ status }) => status === 'confirmed').map(({ source }) => source)),
-  ];
-  return (
-    <ListRow
-      title={t('calendar.earnings')}
-      subtitle={t('calendar.earningsDetail', { count: bookings.length })}
-      amount={formatMoney(sumCents(bookings, 'netCents'))}
-      chevron
-      divider={false}
-      onPress={() => router.push('/finance')}
-    />
   );
 }

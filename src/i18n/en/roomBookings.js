@@ -25,7 +25,7 @@ export default {
     decline: 'Decline',
     declineFor: 'Decline the request from {{name}}',
     declineTitle: 'Decline this request?',
-    declineMessage: '{{name}} is notified and isn’t charged.',
+    declineMessage: "{{name}} is notified and isn't charged.",
     declineConfirm: 'Decline request',
     declined: 'Request declined',
     keep: 'Keep it open',
@@ -45,8 +45,11 @@ export default {
     blockedAllDay: 'Blocked all day',
     blockedRooms: 'Blocked all day: {{roomTitles}}',
     earnings: 'Earnings for the week',
-    earningsDetail_one: '1 booking, after fees',
-    earningsDetail_other: '{{count}} bookings, after fees',
+    bookingCount_one: '1 booking',
+    bookingCount_other: '{{count}} bookings',
+    earningsDetail: '{{bookings}}, after fees',
+    earningsWithCancellations_one: '{{bookings}} and 1 late cancellation, after fees',
+    earningsWithCancellations_other: '{{bookings}} and {{count}} late cancellations, after fees',
     noRoomsTitle: 'No rooms yet',
     noRoomsMessage: 'Once you list a room, its bookings and requests appear here.',
     addRoom: 'Add a room',
@@ -105,24 +108,24 @@ export default {
   },
   notices: {
     renter: {
-      held: 'Payment isn’t complete. Finish it in your course by {{deadline}}.',
+      held: "Payment isn't complete. Finish it in your course by {{deadline}}.",
       requested:
         '{{name}} has until {{deadline}} to answer. {{totalCents, money}} is reserved, and charged only if they accept.',
       accepted: '{{name}} accepted. The booking is confirmed once your payment goes through.',
-      declined: '{{name}} can’t offer these dates. You weren’t charged, and your course is saved.',
-      expired: 'This wasn’t confirmed in time. You weren’t charged, and your course is saved.',
-      cancelled: 'This booking didn’t go ahead. You weren’t charged, and your course is saved.',
+      declined: "{{name}} can't offer these dates. You weren't charged, and your course is saved.",
+      expired: "This wasn't confirmed in time. You weren't charged, and your course is saved.",
+      cancelled: "This booking didn't go ahead. You weren't charged, and your course is saved.",
       returned:
-        'This booking couldn’t go ahead when your payment arrived. You get {{totalCents, money}} back, and your course is saved.',
+        "This booking couldn't go ahead when your payment arrived. You get {{totalCents, money}} back, and your course is saved.",
     },
     provider: {
       held: '{{name}} has until {{deadline}} to complete the payment.',
       requested:
         'Answer by {{deadline}}. Accepting charges {{totalCents, money}} and declines any overlapping requests.',
       accepted: 'You accepted. The booking is confirmed once the payment from {{name}} arrives.',
-      declined: '{{name}} was notified and wasn’t charged.',
-      expired: 'This wasn’t confirmed in time. {{name}} wasn’t charged.',
-      cancelled: 'This booking didn’t go ahead. {{name}} wasn’t charged.',
+      declined: "{{name}} was notified and wasn't charged.",
+      expired: "This wasn't confirmed in time. {{name}} wasn't charged.",
+      cancelled: "This booking didn't go ahead. {{name}} wasn't charged.",
     },
   },
   cancel: {
@@ -130,8 +133,8 @@ export default {
     title_other: 'Cancel {{count}} dates?',
     fullRefund: 'You get {{refundCents, money}} back.',
     partialRefund:
-      'You get {{refundCents, money}} back. Dates less than 48 hours away aren’t refunded.',
-    noRefund: 'The rent isn’t refunded less than 48 hours before the start.',
+      "You get {{refundCents, money}} back. Dates less than 48 hours away aren't refunded.",
+    noRefund: "The rent isn't refunded less than 48 hours before the start.",
     providerRefund: '{{name}} gets {{refundCents, money}} back.',
     sessions_one: 'If the course is published, this session is cancelled and its tickets refunded.',
     sessions_other:
@@ -145,7 +148,7 @@ export default {
   withdraw: {
     open: 'Withdraw',
     title: 'Withdraw this booking?',
-    message: 'You aren’t charged. Your course stays saved, and you can choose another room.',
+    message: "You aren't charged. Your course stays saved, and you can choose another room.",
     confirm: 'Withdraw booking',
   },
   errors: {
@@ -154,8 +157,8 @@ export default {
     'slot-unavailable': 'The room is no longer available on some of these dates.',
     'nothing-to-book': 'There are no upcoming dates left to book.',
     'request-closed': 'This request has already been answered, withdrawn or has expired.',
-    'capture-failed': 'The payment didn’t go through, so the hours stay free.',
-    'booking-not-cancellable': 'A booking can’t be cancelled once it has started.',
+    'capture-failed': "The payment didn't go through, so the hours stay free.",
+    'booking-not-cancellable': "A booking can't be cancelled once it has started.",
     'rent-refund-changed': 'The refund is now {{refundCents, money}}. Confirm again to cancel.',
     'block-in-past': 'This time has already passed.',
     'block-overlaps': 'These hours overlap a booking or other blocked hours.',
@@ -177,23 +180,23 @@ export default {
     },
     'room-request-declined': {
       title: 'Your request for {{title}} was declined',
-      body: 'You weren’t charged. Choose another room for {{courseTitle}}.',
+      body: "You weren't charged. Choose another room for {{courseTitle}}.",
     },
     'room-request-expired': {
       title: 'Your request for {{title}} expired',
-      body: 'You weren’t charged. Choose another room for {{courseTitle}}.',
+      body: "You weren't charged. Choose another room for {{courseTitle}}.",
     },
     'room-request-missed': {
       title: 'A request for {{title}} expired',
-      body: 'The request from {{renterName}} wasn’t confirmed in time.',
+      body: "The request from {{renterName}} wasn't confirmed in time.",
     },
     'room-request-withdrawn': {
       title: 'A request for {{title}} was withdrawn',
       body: '{{renterName}} no longer needs the room.',
     },
     'room-payment-failed': {
-      title: '{{title}} isn’t booked',
-      body: 'The payment for {{courseTitle}} didn’t go through. The room can be requested again.',
+      title: "{{title}} isn't booked",
+      body: "The payment for {{courseTitle}} didn't go through. The room can be requested again.",
     },
     'room-cancelled-by-renter': {
       title: 'Cancellation in {{title}}',
@@ -203,9 +206,9 @@ export default {
     'room-cancelled-by-provider': {
       title: '{{providerName}} cancelled {{title}}',
       body_one:
-        '{{courseTitle}} can’t take place on {{start, dateTime}}. Your rent and any tickets are refunded.',
+        "{{courseTitle}} can't take place on {{start, dateTime}}. Your rent and any tickets are refunded.",
       body_other:
-        '{{count}} dates of {{courseTitle}} from {{start, dateTime}} can’t take place. Your rent and any tickets are refunded.',
+        "{{count}} dates of {{courseTitle}} from {{start, dateTime}} can't take place. Your rent and any tickets are refunded.",
     },
     'room-cancelled-by-support': {
       title: 'A booking of {{title}} changed',

@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useWeekLedgerEntries } from '../../api/roomBookings.js';
+import { ListRow } from '../../components/index.js';
+import { useFormat } from '../../i18n/useFormat.js';
+import { calculateEarnings } from './calculateEarnings.js';
+
+function describeEarnings(t, { bookingCount, lateCancellationCount }) {
+  const bookings = t('calendar.bookingCount', { count: bookingCount });
+  if (lateCancellationCount === 0) return t('calendar.earningsDetail', { bookings });
+  return t('calendar.earningsWithCancellations', { bookings, count: lateCancellationCount });
+}
+
+/** Without ledger entries, as when offline, the row is only a link to Finance. */
+export function WeekEarnings({ bookings, rooms, dates }) {
+  const { t } = useTranslation('roomBookings');
+  const router = useRouter();
+  const { formatMoney } = useFormat();
+  const { data: ledgerEntries } = useWeekLedgerEntries(dates[0]);
+  const earnings = ledgerEntries && calculateEarnings({ ledgerEntries, bookings, rooms, dates });
+
+  return (
+    <ListRow
+      title={t('calendar.earnings')}
+      subtitle={earnings && describeEarnings(t, earnings)}
+      amount={earnings && formatMoney(earnings.netCents)}
+      chevron
+      divider={false}
+      onPress={() => router.push('/finance')}
+    />
+  );
+}
