@@ -19,7 +19,7 @@ async function seedMessages(context, conversationId, lines) {
 
 function markUnread({ db, clock }, user, conversationId) {
   const lastReadAt = subMinutes(clock.now(), DAY_MINUTES);
-  return db.doc(getInboxEntryPath(user.id, conversationId)).update({ lastReadAt });
+  return db.doc(getInboxEntryPath(user.id, conversationId)).update({ lastReadAt, isUnread: true });
 }
 
 async function seedCourseChats(context, { courses, leaders, participants, users }) {

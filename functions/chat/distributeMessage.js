@@ -1,5 +1,6 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
+import { hasUnreadMessage } from '../../src/domain/chat.js';
 import { readDocument, readDocuments, readPage, toDocument } from '../firestore/documents.js';
 import { runTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
@@ -9,10 +10,13 @@ import { pushMessage } from './pushMessage.js';
 /** A precondition replaces a transaction, whose locks would queue the triggers of a busy chat. */
 async function storeLastMessage(context, entry, message) {
   const snapshot = await context.db.doc(`inboxEntries/${entry.id}`).get();
-  if (!snapshot.exists || toDocument(snapshot).lastMessage?.sentAt >= message.sentAt) return;
+  const storedEntry = snapshot.exists ? toDocument(snapshot) : null;
+  if (!storedEntry || storedEntry.lastMessage?.sentAt >= message.sentAt) return;
+  const lastMessage = summarizeMessage(message);
+  const isUnread = hasUnreadMessage({ ...storedEntry, lastMessage });
   try {
     await snapshot.ref.update(
-      { lastMessage: summarizeMessage(message), lastActivityAt: message.sentAt },
+      { lastMessage, lastActivityAt: message.sentAt, isUnread },
       { lastUpdateTime: snapshot.updateTime },
     );
   } catch (error) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { broadcastSchema } from '../../src/domain/chat.js';
 import { idSchema } from '../../src/domain/fields.js';
+import { backfillUnreadFlags } from './backfillUnreadFlags.js';
 import { distributeMessage, handleMessageCreated } from './distributeMessage.js';
 import { openDirectChat } from './openDirectChat.js';
 import { refreshCourseChatHeaders, refreshDirectChatHeaders } from './refreshChatHeaders.js';
@@ -28,6 +29,7 @@ export const operations = {
 };
 
 export const jobs = {
+  backfillUnreadFlags,
   distributeMessage,
   refreshCourseChatHeaders,
   refreshDirectChatHeaders,

@@ -11,6 +11,12 @@ import { createPersistenceOptions } from './storage/queryPersistence.js';
 import { useFirebase } from './useFirebase.js';
 
 export const INBOX_PAGE_SIZE = 30;
+// A badge shows any count above 9 as "9+".
+const MAX_UNREAD_COUNT = 10;
+
+function getUnreadKey(userId) {
+  return queryKeys.conversations('unread', userId);
+}
 
 function getInboxKey(userId, entryCount) {
   return queryKeys.conversations('inbox', userId, entryCount);
@@ -39,6 +45,25 @@ export function useInbox(entryCount = INBOX_PAGE_SIZE) {
   });
 }
 
+/** The unread, unmuted conversations. A launch reads only these, for the tab badge. */
+export function useUnreadEntries() {
+  const { db } = useFirebase();
+  const { userId, status } = useSession();
+  return useLiveQuery({
+    queryKey: getUnreadKey(userId),
+    createSource: () =>
+      query(
+        collection(db, 'inboxEntries'),
+        where('userId', '==', userId),
+        where('isUnread', '==', true),
+        where('isMuted', '==', false),
+        limit(MAX_UNREAD_COUNT),
+      ),
+    enabled: status === 'signed-in',
+    ...createPersistenceOptions({ group: 'unreadEntries', maxEntries: 1 }),
+  });
+}
+
 /** `data` is null if the user is not a member. */
 export function useInboxEntry(conversationId) {
   const { db } = useFirebase();
@@ -48,15 +73,15 @@ export function useInboxEntry(conversationId) {
     queryKey: queryKeys.conversations('entry', userId, conversationId),
     createSource: () => doc(db, getInboxEntryPath(userId, conversationId)),
     initialData: () =>
-      queryClient
-        .getQueryData(getInboxKey(userId, INBOX_PAGE_SIZE))
-        ?.find((entry) => entry.conversationId === conversationId),
+      [getUnreadKey(userId), getInboxKey(userId, INBOX_PAGE_SIZE)]
+        .flatMap((queryKey) => queryClient.getQueryData(queryKey) ?? [])
+        .find((entry) => entry.conversationId === conversationId),
     initialDataUpdatedAt: 0,
     ...createPersistenceOptions({ group: 'inboxEntries' }),
   });
 }
 
-/** `mutate` takes `{ isMuted }` or `{ lastReadAt }`. */
+/** `mutate` takes `{ isMuted }` or `{ lastReadAt, isUnread: false }`. */
 export function useUpdateInboxEntry(entry) {
   const { db } = useFirebase();
   const reference = doc(db, 'inboxEntries', entry.id);

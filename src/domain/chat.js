@@ -18,12 +18,23 @@ export function getVisibleLastMessage({ lastMessage }, blockedUserIds) {
   return lastMessage && !blockedUserIds.has(lastMessage.senderId) ? lastMessage : null;
 }
 
-export function isEntryUnread(entry, blockedUserIds) {
-  const message = getVisibleLastMessage(entry, blockedUserIds);
-  return message !== null && message.senderId !== entry.userId && message.sentAt > entry.lastReadAt;
+/** The value of an entry's `isUnread`, which is stored only so that a query can filter by it. */
+export function hasUnreadMessage({ userId, lastMessage, lastReadAt }) {
+  return lastMessage !== null && lastMessage.senderId !== userId && lastMessage.sentAt > lastReadAt;
 }
 
-/** Muted conversations do not count. */
-export function countUnreadEntries(entries, blockedUserIds) {
-  return entries.filter((entry) => !entry.isMuted && isEntryUnread(entry, blockedUserIds)).length;
+export function isEntryUnread(entry, blockedUserIds) {
+  return getVisibleLastMessage(entry, blockedUserIds) !== null && hasUnreadMessage(entry);
+}
+
+/** Returns the distinct entries of both lists, each in its latest version, most recent first. */
+export function mergeInboxEntries(entries, otherEntries) {
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  for (const entry of otherEntries) {
+    const knownEntry = entriesById.get(entry.id);
+    if (!knownEntry || entry.lastActivityAt > knownEntry.lastActivityAt) {
+      entriesById.set(entry.id, entry);
+    }
+  }
+  return [...entriesById.values()].sort((a, b) => b.lastActivityAt - a.lastActivityAt);
 }

@@ -14,6 +14,11 @@ async function arrangeDirectChat({ context, factories }) {
   return { login, provider: room.provider, conversationId, path: `/chat/${conversationId}` };
 }
 
+async function arrangeEnquiry({ context, factories }) {
+  const room = await factories.createRoom(context);
+  return { login: 'leader', path: `/direct-chat?userId=${room.ownerId}&roomId=${room.id}` };
+}
+
 async function arrangeMessages(options) {
   const { context, factories } = options;
   const chat = await arrangeDirectChat(options);
@@ -58,9 +63,12 @@ export default [
   },
   { name: 'inbox-loading', login: 'participant', path: '/inbox', state: 'loading' },
   { name: 'inbox-error', login: 'participant', path: '/inbox', state: 'error' },
+  { name: 'inbox-offline', login: 'participant', path: '/inbox', state: 'offline' },
+  { name: 'inbox-guest', path: '/inbox' },
   { name: 'course', login: 'participant', path: COURSE_CHAT_PATH },
   { name: 'course-leader', login: 'leader', path: COURSE_CHAT_PATH },
   { name: 'loading', login: 'participant', path: COURSE_CHAT_PATH, state: 'loading' },
+  { name: 'error', login: 'participant', path: COURSE_CHAT_PATH, state: 'error' },
   { name: 'no-access', login: 'provider', path: COURSE_CHAT_PATH },
   {
     name: 'message-actions',
@@ -74,6 +82,8 @@ export default [
     path: COURSE_CHAT_PATH,
     steps: ({ page, t }) => page.getByRole('button', { name: t('chat:chat.options') }).click(),
   },
+  { name: 'direct-loading', arrange: arrangeEnquiry, state: 'loading' },
+  { name: 'direct-error', arrange: arrangeEnquiry, state: 'error' },
   { name: 'direct-empty', arrange: arrangeDirectChat },
   {
     name: 'direct-failed-and-offline',
@@ -109,6 +119,8 @@ export default [
     name: 'blocked-users',
     arrange: async (options) => ({ ...(await arrangeBlock(options)), path: '/blocked-users' }),
   },
+  { name: 'blocked-users-empty', login: 'participant', path: '/blocked-users' },
+  { name: 'broadcast-offline', login: 'leader', path: '/broadcast', state: 'offline' },
   { name: 'broadcast', login: 'leader', path: '/broadcast?courseId=ceramics-1' },
   {
     name: 'broadcast-audience',

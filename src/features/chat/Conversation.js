@@ -46,7 +46,11 @@ function ChatFooter({ entry, isPeerBlocked, onSend }) {
 
 function EmptyChat({ entry, query, isPeerBlocked }) {
   const { t } = useTranslation('chat');
-  if (isPeerBlocked) return <EmptyState icon={Ban} title={t('chat.hiddenTitle')} />;
+  if (isPeerBlocked) {
+    return (
+      <EmptyState icon={Ban} title={t('chat.hiddenTitle')} message={t('chat.hiddenMessage')} />
+    );
+  }
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
       <QueryContent query={query} skeleton={<ChatSkeleton />}>

@@ -4,7 +4,6 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INBOX_PAGE_SIZE, useInbox } from '../../api/inbox.js';
 import { useSession } from '../../api/index.js';
 import { useMessageQueue } from '../../api/messages.js';
 import { useBlockedUserIds } from '../../api/userBlocks.js';
@@ -21,6 +20,7 @@ import {
 import { hasSellerRole } from '../../domain/profile.js';
 import { ChatOptionsSheet } from './ChatOptionsSheet.js';
 import { InboxRow } from './InboxRow.js';
+import { useInboxEntries } from './useInboxEntries.js';
 
 function EmptyInbox() {
   const { t } = useTranslation('chat');
@@ -42,21 +42,13 @@ function EmptyInbox() {
 export function InboxScreen() {
   const { t } = useTranslation('chat');
   const router = useRouter();
-  const [entryCount, setEntryCount] = useState(INBOX_PAGE_SIZE);
   const [selectedEntryId, setSelectedEntryId] = useState(null);
-  const firstPageQuery = useInbox();
-  const extendedQuery = useInbox(entryCount);
-  // If a further page fails, the first one stays on screen.
-  const query = extendedQuery.data ? extendedQuery : firstPageQuery;
+  const { query, entries, loadMoreEntries } = useInboxEntries();
   const blockedUserIds = useBlockedUserIds();
   const dayStartMs = startOfDay(useCurrentTime()).getTime();
   const failedItems = useMessageQueue().items.filter(({ status }) => status === 'failed');
   const failedConversationIds = new Set(failedItems.map(({ payload }) => payload.conversationId));
-  const selectedEntry = query.data?.find(({ id }) => id === selectedEntryId);
-
-  function loadMoreEntries() {
-    if (query.data.length === entryCount) setEntryCount(entryCount + INBOX_PAGE_SIZE);
-  }
+  const selectedEntry = entries.find(({ id }) => id === selectedEntryId);
 
   return (
     <Screen
@@ -75,7 +67,7 @@ export function InboxScreen() {
       }
     >
       <QueryContent query={query} skeleton={<SkeletonRows leading="avatar" />}>
-        {(entries) =>
+        {() =>
           entries.length === 0 ? (
             <EmptyInbox />
           ) : (

@@ -61,8 +61,9 @@ export function MessageActionsSheet({ message, onClose }) {
       },
   ].filter(Boolean);
 
-  if (isConfirmingBlock)
+  if (isConfirmingBlock) {
     return <BlockSheet userId={senderId} name={senderName} onClose={onClose} />;
+  }
   return (
     <Sheet visible title={t(hasFailed ? 'message.failed' : 'message.title')} onClose={onClose}>
       <Text color="textMuted" numberOfLines={hasFailed ? undefined : 3}>

@@ -100,12 +100,7 @@ export function MessageList({ ref, entry, rows, history, onOpenActions }) {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    marginHorizontal: -spacing.screen,
-    borderTopWidth: sizes.hairline,
-    borderTopColor: colors.border,
-  },
+  container: { flex: 1, marginHorizontal: -spacing.screen },
   content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   historyControl: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   latestButton: {

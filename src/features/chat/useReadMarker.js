@@ -22,6 +22,6 @@ export function useReadMarker(entry, messages) {
   useEffect(() => {
     if (!shouldMark || markedSentAtMs.current === newestSentAtMs) return;
     markedSentAtMs.current = newestSentAtMs;
-    updateEntry({ lastReadAt: new Date(newestSentAtMs) });
+    updateEntry({ lastReadAt: new Date(newestSentAtMs), isUnread: false });
   }, [shouldMark, newestSentAtMs, updateEntry]);
 }

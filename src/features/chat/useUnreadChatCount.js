@@ -1,8 +1,9 @@
-import { useInbox } from '../../api/inbox.js';
+import { useUnreadEntries } from '../../api/inbox.js';
 import { useBlockedUserIds } from '../../api/userBlocks.js';
-import { countUnreadEntries } from '../../domain/chat.js';
+import { isEntryUnread } from '../../domain/chat.js';
 
 export function useUnreadChatCount() {
-  const { data: entries = [] } = useInbox();
-  return countUnreadEntries(entries, useBlockedUserIds());
+  const { data: entries = [] } = useUnreadEntries();
+  const blockedUserIds = useBlockedUserIds();
+  return entries.filter((entry) => isEntryUnread(entry, blockedUserIds)).length;
 }

@@ -61,6 +61,33 @@ test("a participant's message is unread in the leader's Inbox until it is opened
   expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
 });
 
+test('the stored Inbox shows a message that arrived after its last visit, offline', async () => {
+  const { course, buyer, conversationId } = await createCourseChat();
+  const app = await renderApp({ path: '/inbox', user: buyer });
+  await screen.findByText('No messages yet');
+  await waitUntil(() => isStoredOnDevice(`${buyer.id}_${conversationId}`));
+  await app.restart({ path: '/profile' });
+  const message = await backend.sendMessage({ conversationId, sender: course.leader });
+  await waitUntil(() => isStoredOnDevice(message.id));
+
+  await app.restart({ path: '/inbox', isOnline: false });
+
+  expect(await screen.findByRole('button', { name: /Unread, Mara: / })).toBeOnTheScreen();
+});
+
+test('the Inbox removes the stored messages of a chat that the user has left', async () => {
+  const { course, buyer, tickets, conversationId, path } = await createCourseChat();
+  const message = await backend.storeMessage({ conversationId, sender: course.leader });
+  const app = await renderApp({ path, user: buyer });
+  await waitUntil(() => isStoredOnDevice(message.id));
+  await app.restart({ path: '/profile' });
+  await backend.callOperation(buyer, 'cancelTicket', { ticketId: tickets[0].id });
+
+  await pressButton(/^Inbox/);
+
+  await waitFor(async () => expect(await isStoredOnDevice(message.id)).toBe(false));
+});
+
 test('a muted chat does not count in the tab badge', async () => {
   const { course, buyer, conversationId } = await createCourseChat();
   await backend.sendMessage({ conversationId, sender: course.leader });
