@@ -10,7 +10,7 @@ function toSlot({ date, start, end }, timeZone) {
   return { start: toInstant(date, start, timeZone), end: toInstant(endDate, end, timeZone) };
 }
 
-/** Takes hours of one date off the market. A request in them stays open but cannot be accepted. */
+/** Makes hours of one date unbookable. A request in them stays open but cannot be accepted. */
 export async function blockRoomHours(context, { blockId, roomId, ...hours }) {
   await runSellerTransaction(context, context.userId, async (transaction) => {
     const room = assertOwner(context, await transaction.require(`rooms/${roomId}`), 'ownerId');

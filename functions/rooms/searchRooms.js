@@ -1,8 +1,8 @@
 import { OperationError } from '../../src/domain/errors.js';
+import { calculateDistanceKm, getCircleBounds } from '../../src/domain/geography.js';
 import { calculateRent } from '../../src/domain/rooms.js';
 import { assertOwner } from '../access.js';
 import { readDocuments, readQuery, requireDocument } from '../firestore/documents.js';
-import { calculateDistanceKm, getCircleBounds } from '../../src/domain/geography.js';
 import {
   assertRentableSchedule,
   findFixedRoomId,

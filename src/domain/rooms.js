@@ -30,6 +30,7 @@ export const MAX_ROOMS = 40;
 export const MAX_RANGES_PER_DAY = 6;
 const MAX_BLOCKED_DATES = 730;
 
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const BOOKING_MODES = ['instant', 'request'];
 export const AMENITY_IDS = [
   'step-free',
@@ -76,7 +77,7 @@ function checkWeeklyHours(ranges, refinement) {
 
 const weeklyHoursSchema = createListSchema(
   z.object({ weekday: weekdaySchema, start: slotTimeSchema, end: slotTimeSchema }),
-  7 * MAX_RANGES_PER_DAY,
+  ISO_WEEKDAYS.length * MAX_RANGES_PER_DAY,
 )
   .min(1, { error: 'hours-required' })
   .superRefine(checkWeeklyHours);

@@ -54,6 +54,17 @@ function arrangeLongRequest(getPath) {
   };
 }
 
+async function arrangeLateCancellation({ context, factories }) {
+  const room = await factories.createRoom(context);
+  const order = await factories.createRoomOrder(context, { room, schedule: { startsInDays: 1 } });
+  await factories.callOperation(context, order.buyer, 'cancelRoomBookings', {
+    orderId: order.id,
+    bookingIds: [order.items[0].id],
+    expectedRefundCents: 0,
+  });
+  return { login: room.provider, path: `/room-calendar?date=${order.course.schedule.startDate}` };
+}
+
 function createStateScenarios(name, fields) {
   return [
     { name, ...fields },
@@ -90,7 +101,14 @@ export default [
     },
   },
   { name: 'editor-existing', login: 'provider', path: '/room-editor?roomId=room-1' },
+  ...['loading', 'error'].map((state) => ({
+    name: `editor-${state}`,
+    login: 'provider',
+    path: '/room-editor?roomId=room-1',
+    state,
+  })),
   ...createStateScenarios('calendar', calendar),
+  { name: 'calendar-late-cancellation', arrange: arrangeLateCancellation },
   { name: 'calendar-request', ...requestDay, height: 1000 },
   {
     name: 'calendar-week',

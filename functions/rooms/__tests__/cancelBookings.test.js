@@ -70,12 +70,19 @@ describe('by the renter', () => {
     ]);
   });
 
-  test('frees the slot without a refund less than 48 hours ahead', async () => {
+  test('refunds nothing less than 48 hours ahead', async () => {
     context.clock.setTime(AFTER_REFUND_DEADLINE);
 
     await cancelFirstBooking(context, course.leader, roomOrder, 0);
 
     expect(await listRefunds(roomOrder)).toEqual([]);
+  });
+
+  test('frees the slot also without a refund', async () => {
+    context.clock.setTime(AFTER_REFUND_DEADLINE);
+
+    await cancelFirstBooking(context, course.leader, roomOrder, 0);
+
     expect(
       await createRoomOrder(context, { room, schedule: { startDate: '2027-03-04' } }),
     ).toMatchObject({ status: 'paid' });
@@ -91,7 +98,7 @@ describe('by the renter', () => {
     );
   });
 
-  test("cancels the session and refunds its tickets at the leader's cost", async () => {
+  test("refunds the session's tickets at the leader's cost", async () => {
     const ticketOrder = await createPaidOrder(context, { course });
 
     await cancelFirstBooking(context, course.leader, roomOrder, 4200);
@@ -103,7 +110,6 @@ describe('by the renter', () => {
 
   test('notifies the provider', async () => {
     await cancelFirstBooking(context, course.leader, roomOrder, 4200);
-    await runDueJobs(context);
 
     expect(await listRoomNotificationTypes(context, room.provider)).toEqual([
       'room-booked',
@@ -132,6 +138,12 @@ describe('through its session', () => {
     expect(await listRefunds(roomOrder)).toEqual([
       { amountCents: 4200, reason: 'buyer-cancelled' },
     ]);
+  });
+
+  test('cancels the booking of that session only', async () => {
+    await cancelFirstSession();
+    await runDueJobs(context);
+
     expect(await listBookingStatuses(context, roomOrder)).toEqual(['cancelled', 'confirmed']);
   });
 
@@ -149,7 +161,7 @@ describe('through its session', () => {
 describe('by the provider', () => {
   beforeEach(() => context.clock.setTime(AFTER_REFUND_DEADLINE));
 
-  test('refunds the rent once, however late and however often', async () => {
+  test('refunds the rent once for a repeated late cancellation', async () => {
     await cancelFirstBooking(context, room.provider, roomOrder, 4200);
     await cancelFirstBooking(context, room.provider, roomOrder, 4200);
 
@@ -158,12 +170,17 @@ describe('by the provider', () => {
     ]);
   });
 
-  test('cancels that session only and refunds its tickets', async () => {
+  test('cancels that session only', async () => {
+    await cancelFirstBooking(context, room.provider, roomOrder, 4200);
+
+    expect(await listSessionStatuses()).toEqual(['cancelled', 'scheduled']);
+  });
+
+  test("refunds the session's tickets at the platform's cost", async () => {
     const ticketOrder = await createPaidOrder(context, { course });
 
     await cancelFirstBooking(context, room.provider, roomOrder, 4200);
 
-    expect(await listSessionStatuses()).toEqual(['cancelled', 'scheduled']);
     expect(await listRefunds(ticketOrder)).toEqual([
       { amountCents: 2000, reason: 'room-cancelled' },
     ]);
@@ -171,7 +188,6 @@ describe('by the provider', () => {
 
   test('notifies the renter', async () => {
     await cancelFirstBooking(context, room.provider, roomOrder, 4200);
-    await runDueJobs(context);
 
     expect(await listRoomNotificationTypes(context, course.leader)).toEqual([
       'room-cancelled-by-provider',

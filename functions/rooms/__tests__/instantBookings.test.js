@@ -13,7 +13,6 @@ import {
   editRoom,
   listSessions,
   payOrder,
-  runDueJobs,
 } from '../../../dev/factories/index.js';
 import {
   createTestContext,
@@ -31,10 +30,15 @@ beforeEach(async () => {
   room = await createRoom(context);
 });
 
-test('charges the rent pro rata, with the platform fee and an invoice from the provider', async () => {
+test('charges the rent pro rata, with the platform fee', async () => {
   const order = await createRoomOrder(context, { room, schedule: { weekCount: 2 } });
 
   expect(order).toMatchObject({ status: 'paid', totalCents: 8400, feeCents: 840 });
+});
+
+test("issues the provider's invoice to the renter", async () => {
+  const order = await createRoomOrder(context, { room });
+
   expect(await readDocument(context, `invoices/${order.id}`)).toMatchObject({
     issuerId: room.provider.id,
     buyerId: order.buyer.id,
@@ -55,7 +59,6 @@ test('gives the course the location of its room', async () => {
 
 test('notifies the provider of a booking', async () => {
   await createRoomOrder(context, { room });
-  await runDueJobs(context);
 
   expect(await listRoomNotificationTypes(context, room.provider)).toEqual(['room-booked']);
 });

@@ -1,4 +1,4 @@
-import { callOperation } from '../../../dev/factories/index.js';
+import { callOperation, runDueJobs } from '../../../dev/factories/index.js';
 import { listDocuments } from '../../../test/support/createTestContext.js';
 
 export const MINUTE_MS = 60_000;
@@ -14,7 +14,9 @@ export async function getPaymentStatus(context, order) {
   return (await context.paymentGateway.getPayment({ paymentId: order.paymentRef })).status;
 }
 
+/** Runs the due jobs first, which deliver the notifications. */
 export async function listRoomNotificationTypes(context, user) {
+  await runDueJobs(context);
   const notifications = await listDocuments(context, 'notifications', { userId: user.id });
   return notifications
     .map(({ type }) => type)

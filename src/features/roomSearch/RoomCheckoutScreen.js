@@ -21,11 +21,12 @@ import {
   useBillingAddressForm,
   useOrderPayment,
 } from '../checkout/index.js';
-import { needsProviderAnswer, RoomOrderSummary } from './RoomOrderSummary.js';
+import { needsProviderAnswer, RoomOrderSkeleton, RoomOrderSummary } from './RoomOrderSummary.js';
 
 function findBlocker({ conflicts, freeSlotCount }) {
-  if (conflicts.length > 0)
+  if (conflicts.length > 0) {
     return { code: 'slot-unavailable', details: { count: conflicts.length } };
+  }
   return freeSlotCount === 0 ? { code: 'nothing-to-book' } : null;
 }
 
@@ -60,7 +61,9 @@ function RoomCheckout({ courseId, roomId }) {
         {course === null ? (
           <ErrorState error={{ code: 'not-found' }} />
         ) : (
-          <QueryContent query={course ? quoteQuery : courseQuery}>{() => null}</QueryContent>
+          <QueryContent query={course ? quoteQuery : courseQuery} skeleton={<RoomOrderSkeleton />}>
+            {() => null}
+          </QueryContent>
         )}
       </Screen>
     );

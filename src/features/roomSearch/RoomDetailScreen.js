@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { useListedRoom } from '../../api/roomSearch.js';
 import {
   Button,
   ConnectionBanner,
-  ErrorState,
+  EmptyState,
   ListRow,
   PhotoCarousel,
   QueryContent,
@@ -91,6 +92,7 @@ function RoomContent({ room, notice, footer }) {
 }
 
 function LinkedRoom({ roomId }) {
+  const { t } = useTranslation('courseEditor');
   const roomQuery = useListedRoom(roomId);
   // The rules refuse a room that is missing or no longer listed.
   const isUnlisted = roomQuery.data === null || roomQuery.error?.code === 'forbidden';
@@ -101,7 +103,11 @@ function LinkedRoom({ roomId }) {
   return (
     <Screen>
       {isUnlisted ? (
-        <ErrorState error={{ code: 'not-found' }} />
+        <EmptyState
+          icon={DoorClosed}
+          title={t('roomSearch.detail.unlistedTitle')}
+          message={t('roomSearch.detail.unlistedMessage')}
+        />
       ) : (
         <QueryContent query={roomQuery} skeleton={<SkeletonCards count={1} />}>
           {() => null}

@@ -4,21 +4,12 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Icon,
-  ListRow,
-  ScreenTitle,
-  Section,
-  showToast,
-  SummaryRow,
-  Text,
-} from '../../components/index.js';
+import { Icon, ListRow, ScreenTitle, Section, SummaryRow, Text } from '../../components/index.js';
+import { ISO_WEEKDAYS } from '../../domain/rooms.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { useServices } from '../../services/ServicesProvider.js';
 import { spacing } from '../../theme/index.js';
+import { useOpenDirections } from '../course/index.js';
 import { BookingModeBadge } from './BookingModeBadge.js';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function HouseRules({ room }) {
   const { t } = useTranslation('courseEditor');
@@ -52,7 +43,7 @@ function WeeklyHours({ weeklyHours }) {
   const { formatIsoWeekday } = useFormat();
   return (
     <Section title={t('roomSearch.detail.hours')} gap={spacing.sm}>
-      {WEEKDAYS.map((weekday) => {
+      {ISO_WEEKDAYS.map((weekday) => {
         const ranges = weeklyHours
           .filter((range) => range.weekday === weekday)
           .map(({ start, end }) => `${start}–${end}`);
@@ -72,16 +63,8 @@ function WeeklyHours({ weeklyHours }) {
 /** `notice` appears below the title. */
 export function RoomOverview({ room, isOwnRoom, notice }) {
   const { t } = useTranslation('courseEditor');
-  const { externalApps } = useServices();
+  const openDirections = useOpenDirections();
   const { lat, lng, studioName } = room;
-
-  async function openDirections() {
-    try {
-      await externalApps.openDirections({ lat, lng, label: studioName });
-    } catch {
-      showToast(t('course:venue.noMapsApp'), { tone: 'error' });
-    }
-  }
 
   return (
     <>
@@ -98,7 +81,7 @@ export function RoomOverview({ room, isOwnRoom, notice }) {
           icon={MapPin}
           title={room.address}
           subtitle={t('roomSearch.detail.directions')}
-          onPress={openDirections}
+          onPress={() => openDirections({ lat, lng, label: studioName })}
         />
       </Section>
       {room.amenities.length > 0 ? <Amenities amenities={room.amenities} /> : null}
@@ -110,6 +93,13 @@ export function RoomOverview({ room, isOwnRoom, notice }) {
 
 const styles = StyleSheet.create({
   amenities: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  amenity: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  amenityName: { flex: 1 },
+  // A name that is too wide for one column, as at a large text size, takes the whole row.
+  amenity: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  amenityName: { flexShrink: 1 },
 });

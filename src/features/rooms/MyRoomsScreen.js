@@ -15,7 +15,7 @@ import {
   SkeletonRows,
   TextButton,
 } from '../../components/index.js';
-import { MAX_STUDIOS } from '../../domain/rooms.js';
+import { MAX_ROOMS, MAX_STUDIOS } from '../../domain/rooms.js';
 import { StudioSection } from './StudioSection.js';
 
 export function MyRoomsScreen() {
@@ -51,9 +51,10 @@ export function MyRoomsScreen() {
             studio={studio}
             rooms={rooms.filter(({ studioId }) => studioId === studio.id)}
             isVerified={isVerified}
+            canAddRoom={rooms.length < MAX_ROOMS}
           />
         ))}
-        {studios.length < MAX_STUDIOS ? (
+        {studios.length < MAX_STUDIOS && rooms.length < MAX_ROOMS ? (
           <Button variant="secondary" label={t('list.addStudio')} onPress={addStudio} />
         ) : null}
       </>

@@ -18,6 +18,7 @@ const RoomRow = memo(function RoomRow({ room, isVerified }) {
   const { t } = useTranslation('rooms');
   const router = useRouter();
   const status = getListingStatus(room, isVerified);
+  const openEditor = () => router.push({ pathname: '/room-editor', params: { roomId: room.id } });
 
   return (
     <ListRow
@@ -25,7 +26,7 @@ const RoomRow = memo(function RoomRow({ room, isVerified }) {
       subtitle={t('list.roomSummary', { count: room.capacity, priceCents: room.hourlyPriceCents })}
       numberOfLines={2}
       leading={<RoomCover room={room} style={styles.cover} />}
-      onPress={() => router.push({ pathname: '/room-editor', params: { roomId: room.id } })}
+      onPress={room.isRemoved ? undefined : openEditor}
     >
       <View style={styles.badges}>
         <Badge tone={STATUS_TONES[status]} label={t(`list.${status}`)} />
@@ -35,7 +36,7 @@ const RoomRow = memo(function RoomRow({ room, isVerified }) {
   );
 });
 
-export function StudioSection({ studio, rooms, isVerified }) {
+export function StudioSection({ studio, rooms, isVerified, canAddRoom }) {
   const { t } = useTranslation('rooms');
   const router = useRouter();
   const openEditor = (pathname) => router.push({ pathname, params: { studioId: studio.id } });
@@ -53,13 +54,15 @@ export function StudioSection({ studio, rooms, isVerified }) {
       {rooms.map((room) => (
         <RoomRow key={room.id} room={room} isVerified={isVerified} />
       ))}
-      <TextButton
-        icon={Plus}
-        label={t('list.addRoom')}
-        accessibilityLabel={t('list.addRoomTo', { name: studio.name })}
-        onPress={() => openEditor('/room-editor')}
-        style={styles.addButton}
-      />
+      {canAddRoom ? (
+        <TextButton
+          icon={Plus}
+          label={t('list.addRoom')}
+          accessibilityLabel={t('list.addRoomTo', { name: studio.name })}
+          onPress={() => openEditor('/room-editor')}
+          style={styles.addButton}
+        />
+      ) : null}
     </Section>
   );
 }

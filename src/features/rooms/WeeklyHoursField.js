@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, FormTimeField, IconButton, Text } from '../../components/index.js';
-import { MAX_RANGES_PER_DAY, SLOT_STEP_MINUTES } from '../../domain/rooms.js';
+import { ISO_WEEKDAYS, MAX_RANGES_PER_DAY, SLOT_STEP_MINUTES } from '../../domain/rooms.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { colors, sizes, spacing } from '../../theme/index.js';
 import { DEFAULT_RANGE } from './roomForm.js';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 function RangeRow({ form, index, labelValues, onRemove }) {
   const { t } = useTranslation('rooms');
@@ -52,7 +50,7 @@ function WeekdayHours({ form, weekday }) {
 
   function copyToAllDays() {
     setRanges(
-      WEEKDAYS.flatMap((value) => dayRanges.map((range) => ({ ...range, weekday: value }))),
+      ISO_WEEKDAYS.flatMap((value) => dayRanges.map((range) => ({ ...range, weekday: value }))),
     );
   }
 
@@ -105,7 +103,7 @@ export function WeeklyHoursField({ form }) {
         {t('hours.hint')}
       </Text>
       <View>
-        {WEEKDAYS.map((weekday) => (
+        {ISO_WEEKDAYS.map((weekday) => (
           <WeekdayHours key={weekday} form={form} weekday={weekday} />
         ))}
       </View>

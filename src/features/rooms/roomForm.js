@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createListSchema, idSchema } from '../../domain/fields.js';
+import { createIntegerInputSchema } from '../../domain/integerInput.js';
 import { MAX_ROOM_PHOTOS } from '../../domain/limits.js';
 import { createMoneyInputSchema } from '../../domain/moneyInput.js';
 import { roomFields } from '../../domain/rooms.js';
@@ -11,12 +12,7 @@ export const DEFAULT_RANGE = { start: '09:00', end: '21:00' };
 const FIELDS_BY_STEP = {
   basics: {
     title: roomFields.title,
-    capacity: z
-      .string()
-      .trim()
-      .min(1, { error: 'required' })
-      .transform(Number)
-      .pipe(roomFields.capacity),
+    capacity: createIntegerInputSchema(roomFields.capacity),
     photos: createListSchema(z.object({ id: idSchema }), MAX_ROOM_PHOTOS),
   },
   amenities: { amenities: roomFields.amenities, houseRules: roomFields.houseRules },

@@ -53,6 +53,8 @@ export default {
     closed: 'Geschlossen',
     message: 'Nachricht an das Studio',
     report: 'Raum melden',
+    unlistedTitle: 'Dieser Raum wird nicht angeboten',
+    unlistedMessage: 'Er ist nicht mehr buchbar. Bestätigte Buchungen bleiben gültig.',
     rent_one: 'Miete für {{count}} Termin',
     rent_other: 'Miete für {{count}} Termine',
     choose: 'Diesen Raum wählen',

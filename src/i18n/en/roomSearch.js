@@ -17,8 +17,8 @@ export default {
   ownRoom: 'Your room',
   instant: 'Instant booking',
   onRequest: 'On request',
-  conflicts_one: 'The room isn’t free on {{count}} date',
-  conflicts_other: 'The room isn’t free on {{count}} dates',
+  conflicts_one: "The room isn't free on {{count}} date",
+  conflicts_other: "The room isn't free on {{count}} dates",
   status: {
     view: 'View booking',
     requested: {
@@ -32,11 +32,11 @@ export default {
     },
     declined: {
       title: 'Request declined',
-      message: '{{name}} can’t host these dates. You weren’t charged. Choose another room.',
+      message: "{{name}} can't host these dates. You weren't charged. Choose another room.",
     },
     expired: {
       title: 'Request expired',
-      message: '{{name}} didn’t answer in time. You weren’t charged. Choose another room.',
+      message: "{{name}} didn't answer in time. You weren't charged. Choose another room.",
     },
   },
   detail: {
@@ -51,6 +51,8 @@ export default {
     closed: 'Closed',
     message: 'Message the provider',
     report: 'Report this room',
+    unlistedTitle: "This room isn't listed",
+    unlistedMessage: 'It takes no new bookings. Bookings that are already confirmed stay valid.',
     rent_one: 'Rent for {{count}} date',
     rent_other: 'Rent for {{count}} dates',
     choose: 'Choose this room',

@@ -15,7 +15,7 @@ export default {
     listed: 'Listed',
     unlisted: 'Not listed',
     removed: 'Removed by Studiolo',
-    unverified: 'You can prepare your rooms now, and list them once you’re verified.',
+    unverified: "You can prepare your rooms now, and list them once you're verified.",
     verify: 'Open verification',
   },
   studio: {
@@ -50,7 +50,7 @@ export default {
     bookingMode: 'How leaders book',
     active: 'List this room',
     activeHint: 'Leaders can find and book it. Turning this off keeps existing bookings.',
-    activeUnverified: 'You can turn this on once you’re verified.',
+    activeUnverified: "You can turn this on once you're verified.",
     save: 'Save room',
     saved: 'Room saved',
   },
@@ -105,8 +105,8 @@ export default {
     'too-many-studios': 'You can have at most {{limit}} studios.',
     'too-many-rooms': 'You can have at most {{limit}} rooms.',
     'studio-has-bookings':
-      'The address can’t change while this studio has upcoming bookings. Add the new address as another studio.',
-    'room-unavailable': 'This room can’t be booked at the moment.',
+      "The address can't change while this studio has upcoming bookings. Add the new address as another studio.",
+    'room-unavailable': "This room can't be booked at the moment.",
     'invalid-room-slot':
       'Rooms are rented for at least an hour, in steps of 15 minutes. Change the start time or length.',
   },

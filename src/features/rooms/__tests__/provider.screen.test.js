@@ -42,7 +42,7 @@ async function createRequest() {
   return { room, order, date: order.course.schedule.startDate };
 }
 
-test('takes a provider from an empty account to a listed room', async () => {
+test('lists the first room of a provider without a studio', async () => {
   await renderApp({ path: '/my-rooms', user: await backend.createVerifiedProvider() });
 
   await pressButton('Add your studio');
@@ -97,6 +97,16 @@ test('goes one step back in a new room on the hardware back button', async () =>
   expect(await screen.findByLabelText('Room name')).toHaveDisplayValue('Large hall');
 });
 
+test('offers no editor for a room that an admin removed', async () => {
+  const room = await backend.createRoom();
+  await backend.updateDocument(`rooms/${room.id}`, { active: false, isRemoved: true });
+
+  await renderApp({ path: '/my-rooms', user: room.provider });
+
+  await screen.findByText('Removed by Studiolo');
+  expect(screen.queryByRole('button', { name: /Large hall/ })).toBeNull();
+});
+
 test('lists a request on Hosting with the time left to answer', async () => {
   const { room } = await createRequest();
 
@@ -127,7 +137,24 @@ test('shows an accepted request as a booking in the calendar', async () => {
   expect(await screen.findByText('18:30–20:30 · Mara Keller · €56')).toBeOnTheScreen();
 });
 
-test('shows a declined request to the renter and leaves no charge', async () => {
+test("includes the rent of a late cancellation in the calendar's earnings", async () => {
+  const room = await backend.createRoom();
+  const order = await backend.createRoomOrder({ room, schedule: { startsInDays: 1 } });
+  await backend.callOperation(order.buyer, 'cancelRoomBookings', {
+    orderId: order.id,
+    bookingIds: [order.items[0].id],
+    expectedRefundCents: 0,
+  });
+
+  const path = `/room-calendar?date=${order.course.schedule.startDate}`;
+  await renderApp({ path, user: room.provider });
+
+  expect(
+    await screen.findByRole('button', { name: /1 late cancellation, after fees.*€36\.92/ }),
+  ).toBeOnTheScreen();
+});
+
+test('shows a declined request to the renter', async () => {
   const { room, order } = await createRequest();
   await renderApp({ path: '/room-calendar', user: room.provider });
 
