@@ -15,12 +15,15 @@ export function createChangeParams({ title, start, timeZone, address }) {
   return { title, start: start.toISOString(), timeZone, address };
 }
 
-/** Notifies the holder of `ticket`, which already has its new time and address. */
-export function enqueueTicketChange(context, transaction, ticket) {
+/** Notifies a buyer once of `changedTickets`, which are in date order and have their new details. */
+export function enqueueChangeNotification(context, transaction, changedTickets) {
+  if (changedTickets.length === 0) return;
+  const [firstTicket] = changedTickets;
+  const isSeries = changedTickets.some(({ sessionId }) => sessionId !== firstTicket.sessionId);
   enqueueNotification(context, transaction, {
-    userId: ticket.holderId,
-    type: 'session-changed',
-    params: createChangeParams(ticket),
-    path: `/ticket/${ticket.id}`,
+    userId: firstTicket.holderId,
+    type: isSeries ? 'session-series-changed' : 'session-changed',
+    params: createChangeParams(firstTicket),
+    path: `/ticket/${firstTicket.id}`,
   });
 }

@@ -31,9 +31,3 @@ export function writeWaitlist(transaction, sessionId, entries) {
     waitlistSeats: entries.reduce((total, { quantity }) => total + quantity, 0),
   });
 }
-
-export async function refreshWaitlistEntries(transaction, session, details) {
-  for (const { userId } of await readWaitlist(transaction, session)) {
-    transaction.update(getEntryPath(session.id, userId), details);
-  }
-}

@@ -53,6 +53,18 @@ test('notifies the buyer of two seats once of a change during checkout', async (
   ]);
 });
 
+test('notifies the buyer of a series once of a change during checkout', async () => {
+  course = await createPublishedCourse(context, { schedule: { weekCount: 3 } });
+  order = await createPendingOrder(context, { course, sessions: course.sessions });
+
+  await editCourseThenPay({ schedule: { ...course.schedule, startTime: '20:00' } });
+
+  expect((await listNotificationTypes(context, order.buyer)).sort()).toEqual([
+    'session-series-changed',
+    'ticket-order-paid',
+  ]);
+});
+
 test('keeps the 24-hour deadline when only the title changed during checkout', async () => {
   await editCourseThenPay({ title: 'Glazing for beginners' });
 

@@ -5,7 +5,7 @@ import { deriveId } from '../../firestore/ids.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { createQrToken } from '../qrTokens.js';
 import { freeTicketSeat } from '../seats.js';
-import { enqueueTicketChange, hasNewTime } from '../sessionChanges.js';
+import { enqueueChangeNotification, hasNewTime } from '../sessionChanges.js';
 import { returnPassVisit } from './passVisits.js';
 
 /** The ticket fields that depend on the session. */
@@ -56,6 +56,7 @@ export async function issueTickets(context, transaction, order) {
   const course = await transaction.require(`courses/${order.courseId}`);
   const hasAddressChanged = hasNewAddress(order, course);
   const items = [];
+  const changedTickets = [];
   for (const item of order.items) {
     const session = await transaction.require(`sessions/${item.sessionId}`);
     if (session.status === 'cancelled') {
@@ -65,12 +66,12 @@ export async function issueTickets(context, transaction, order) {
     // A change while the order was pending gives the same right as one after the payment.
     if (hasAddressChanged || hasNewTime(item, session)) {
       ticket.cancellableUntil = session.start;
-      if (item.seatNumber === 1)
-        enqueueTicketChange(context, transaction, { id: item.id, ...ticket });
+      changedTickets.push({ id: item.id, ...ticket });
     }
     transaction.set(`tickets/${item.id}`, ticket);
     items.push({ ...item, start: session.start, end: session.end });
   }
+  enqueueChangeNotification(context, transaction, changedTickets);
   enqueueMembershipSync(context, transaction, order);
   return items;
 }
