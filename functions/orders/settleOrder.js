@@ -32,8 +32,9 @@ async function acceptPayment(context, transaction, orderId, payment) {
   const order = await transaction.require(`orders/${orderId}`);
   if (isSettled(order)) return order;
   const seller = await transaction.get(`users/${order.sellerId}`);
-  if (!seller)
+  if (!seller) {
     throw new OperationError('seller-unavailable', `sellerId ${order.sellerId} is deleted`);
+  }
   if (order.status === 'failed') {
     if (order.failureReason !== 'expired' || seller.verificationStatus !== 'verified') {
       throw new OperationError(order.failureReason, `orderId ${order.id} cannot be reopened`);
@@ -67,8 +68,9 @@ async function returnPayment(context, transaction, { orderId, failureReason, pay
 
 async function authorizeOrder(context, transaction, orderId) {
   const order = await transaction.require(`orders/${orderId}`);
-  if (order.status === 'failed')
+  if (order.status === 'failed') {
     enqueueJob(context, transaction, 'cancelOrderPayment', { orderId });
+  }
   if (order.status !== 'pending') return order;
   const expiresAt = await products[order.type].authorizeOrder(context, transaction, order);
   transaction.update(`orders/${orderId}`, { status: 'authorized', expiresAt });

@@ -8,10 +8,11 @@ async function openMap({ page, t, waitForIdle }) {
 }
 
 async function selectMapPin({ page, t, waitForIdle }) {
-  await page.getByRole('searchbox').fill('sunrise');
+  // Only one course may match, also among those that other scenarios create.
+  await page.getByRole('searchbox').fill('lindy');
   await openMap({ page, t, waitForIdle });
   await page
-    .getByRole('button', { name: /^Sunrise.*€/ })
+    .getByRole('button', { name: /^Lindy.*€/ })
     .first()
     .click();
 }

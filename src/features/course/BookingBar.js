@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Text, useIsLargeText } from '../../components/index.js';
-import { useFormat } from '../../i18n/useFormat.js';
+import { usePriceLabel } from '../../i18n/usePriceLabel.js';
 import { spacing } from '../../theme/index.js';
 
 /** The price of the selected dates for one person, or of one date if none is selected. */
 export function BookingBar({ course, selection: { bookableIds, selectedIds }, onBook }) {
   const { t } = useTranslation('course');
-  const { formatPrice } = useFormat();
+  const getPriceLabel = usePriceLabel();
   const isLargeText = useIsLargeText();
   const columnStyle = isLargeText ? null : styles.column;
   const count = selectedIds.length;
@@ -24,7 +24,7 @@ export function BookingBar({ course, selection: { bookableIds, selectedIds }, on
     <View style={isLargeText ? styles.stack : styles.bar}>
       <View accessible aria-live="polite" style={columnStyle}>
         <Text variant="numeral" maxFontSizeMultiplier={1.5}>
-          {totalCents === 0 ? t('common:free') : formatPrice(totalCents)}
+          {getPriceLabel(totalCents)}
         </Text>
         <Text variant="supporting" color="textMuted">
           {describeSelection()}

@@ -24,8 +24,9 @@ export function CourseHeader({ course, nextSession }) {
   const { t } = useTranslation('course');
   const { formatDuration, formatRating } = useFormat();
   const facts = [t(`common:categories.${course.categoryId}`)];
-  if (nextSession)
+  if (nextSession) {
     facts.push(formatDuration(differenceInMinutes(nextSession.end, nextSession.start)));
+  }
 
   return (
     <View style={styles.header}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SummaryRow } from '../../components/index.js';
-import { useFormat } from '../../i18n/useFormat.js';
+import { usePriceLabel } from '../../i18n/usePriceLabel.js';
 import { radii, spacing } from '../../theme/index.js';
 import { CourseDescription } from './CourseDescription.js';
 import { CourseHeader, CoursePhotos } from './CourseHeader.js';
@@ -14,7 +14,7 @@ import { SessionSection } from './SessionSection.js';
 /** A course as participants see it, without booking. `sessions` need only `start` and `end`. */
 export function CourseOverview({ course, leader, sessions }) {
   const { t } = useTranslation('course');
-  const { formatPrice } = useFormat();
+  const getPriceLabel = usePriceLabel();
 
   function renderSession(session) {
     return (
@@ -38,7 +38,7 @@ export function CourseOverview({ course, leader, sessions }) {
       <SummaryRow
         variant="total"
         label={t('pricePerDate')}
-        amount={course.priceCents === 0 ? t('common:free') : formatPrice(course.priceCents)}
+        amount={getPriceLabel(course.priceCents)}
       />
       <CourseDescription description={course.description} />
       <CourseVenue course={course} />

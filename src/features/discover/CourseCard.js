@@ -8,10 +8,6 @@ import { spacing } from '../../theme/index.js';
 import { ListingSummary } from './ListingSummary.js';
 import { useCourseLink } from './useCourseLink.js';
 
-export function ListingCover({ listing, ...coverProps }) {
-  return <SummaryCover summary={listing} {...coverProps} />;
-}
-
 /**
  * Opens the course of a `sessionListings` document. `origin` ({ lat, lng }) adds the distance, and
  * `notice` replaces the date.
@@ -23,14 +19,14 @@ export const CourseCard = memo(function CourseCard({ listing, origin, notice }) 
 
   return (
     <Touchable style={styles.card} {...linkProps}>
-      <ListingCover listing={listing} size="large" style={styles.cover}>
+      <SummaryCover summary={listing} size="large" style={styles.cover}>
         {seatsLeft < MAX_LISTED_SEATS ? (
           <Badge
             tone="overlay"
             label={seatsLeft === 0 ? t('soldOut') : t('spotsLeft', { count: seatsLeft })}
           />
         ) : null}
-      </ListingCover>
+      </SummaryCover>
       <ListingSummary listing={listing} origin={origin} notice={notice} />
     </Touchable>
   );

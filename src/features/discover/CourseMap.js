@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasFilters } from '../../domain/courseSearch.js';
+import { usePriceLabel } from '../../i18n/usePriceLabel.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { colors, sizes, spacing } from '../../theme/index.js';
 import { createClusterIndex, createRegion, listClusters } from './clustering.js';
-import { usePriceLabel } from './ListingSummary.js';
 import { MapCards } from './MapCards.js';
 import { ClusterPin, PricePin } from './MapPins.js';
 import { MapStatus } from './MapStatus.js';

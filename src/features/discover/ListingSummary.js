@@ -5,16 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../components/index.js';
 import { calculateDistanceKm } from '../../domain/geography.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { usePriceLabel } from '../../i18n/usePriceLabel.js';
 import { spacing } from '../../theme/index.js';
 
 function joinParts(parts) {
   return parts.filter(Boolean).join(' · ');
-}
-
-export function usePriceLabel() {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  return (priceCents) => (priceCents === 0 ? t('free') : formatPrice(priceCents));
 }
 
 function Rating({ ratingAvg, ratingCount }) {

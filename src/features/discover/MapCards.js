@@ -1,8 +1,7 @@
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Touchable, useIsLargeText } from '../../components/index.js';
+import { SummaryCover, Touchable, useIsLargeText } from '../../components/index.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
-import { ListingCover } from './CourseCard.js';
 import { ListingSummary } from './ListingSummary.js';
 import { useCourseLink } from './useCourseLink.js';
 
@@ -11,7 +10,7 @@ function MapCard({ listing, origin, width }) {
   const isLargeText = useIsLargeText();
   return (
     <Touchable style={[styles.card, { width }]} {...linkProps}>
-      {isLargeText ? null : <ListingCover listing={listing} size="small" style={styles.cover} />}
+      {isLargeText ? null : <SummaryCover summary={listing} size="small" style={styles.cover} />}
       <ListingSummary listing={listing} origin={origin} />
     </Touchable>
   );

@@ -42,7 +42,7 @@ export function PlaceChooser({ searchPlace, defaultText = '', onChosen }) {
           autoCapitalize="words"
           autoCorrect={false}
           textContentType="addressCity"
-          returnKeyType="search"
+          returnKeyType="done"
         />
         <PlaceSuggestions text={text} onSelect={selectCity} />
       </View>

@@ -5,8 +5,8 @@ import { SummaryCover } from '../../components/index.js';
 export const THUMBNAIL_SIZE = 72;
 
 /** `item` is a ticket or a pass purchase. Without `style` the cover is a row's thumbnail. */
-export function TicketCover({ item, size = 'small', style = styles.thumbnail }) {
-  return <SummaryCover summary={item} size={size} style={style} />;
+export function TicketCover({ item, style = styles.thumbnail }) {
+  return <SummaryCover summary={item} size="small" style={style} />;
 }
 
 const styles = StyleSheet.create({ thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE } });
