@@ -19,6 +19,13 @@ export function uploadPhoto(context, user, base64) {
   return runOperation(context, uploadPhotoOperation, { input: { base64 }, caller: toCaller(user) });
 }
 
+export async function uploadPlainPhoto(context, user) {
+  // Imported on first use, because most test files upload nothing.
+  const { default: sharp } = await import('sharp');
+  const image = sharp({ create: { width: 90, height: 60, channels: 3, background: 'red' } });
+  return uploadPhoto(context, user, (await image.jpeg().toBuffer()).toString('base64'));
+}
+
 /** Creates an Auth account without a profile. */
 export async function createAccount(context, { email = `${randomUUID()}@studiolo.test` } = {}) {
   const credentials = { email, password: TEST_PASSWORD };

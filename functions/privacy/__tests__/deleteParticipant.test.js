@@ -16,7 +16,6 @@ import {
   PERSONAL_DATA_PATTERN,
   requestDeletion,
   runDays,
-  uploadPhoto,
 } from './privacyFixtures.js';
 
 const { callOperation } = factories;
@@ -57,7 +56,7 @@ async function createSocialActivity(context, { user, classmate, course }) {
   await context.db
     .doc(`savedCourses/${user.id}_${course.id}`)
     .set({ userId: user.id, courseId: course.id });
-  await uploadPhoto(context, user);
+  await factories.uploadPlainPhoto(context, user);
 }
 
 describe('a participant with purchases and messages', () => {
@@ -192,7 +191,7 @@ describe('deleteAccount', () => {
 
   test('deletes an account without a profile, with its uploaded photo', async () => {
     const account = await factories.createAccount(context);
-    await uploadPhoto(context, account);
+    await factories.uploadPlainPhoto(context, account);
 
     await completeDeletion(context, account);
 

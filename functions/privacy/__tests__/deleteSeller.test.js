@@ -14,7 +14,6 @@ import {
   requestDeletion,
   runDays,
   sumPayouts,
-  uploadPhoto,
   VERIFICATION,
 } from './privacyFixtures.js';
 
@@ -34,7 +33,7 @@ describe('a leader with past and future sales', () => {
       leader,
       venue: HOME_VENUE,
       description: 'With Zoe Quandt.',
-      photoIds: [(await uploadPhoto(context, leader)).id],
+      photoIds: [(await factories.uploadPlainPhoto(context, leader)).id],
     });
     attendee = await factories.createAttendee(context, { course });
     const sessions = [course.sessions[1]];

@@ -5,6 +5,7 @@ import {
   listDocuments,
   readDocument,
 } from '../../../test/support/createTestContext.js';
+import { DAY_MS } from '../../../test/support/durations.js';
 import {
   completeDeletion,
   findCollectionsContaining,
@@ -34,6 +35,12 @@ describe('the balance', () => {
     return { ...order, buyer };
   }
 
+  async function suspendLeader() {
+    const admin = await factories.createAdmin(context);
+    const decision = { userId: leader.id, status: 'suspended', reason: 'Complaints' };
+    await callOperation(context, admin, 'decideVerification', decision);
+  }
+
   test('blocks a deletion whose cancellations would make it negative', async () => {
     const course = await factories.createPublishedCourse(context, { leader });
     await factories.createPaidOrder(context, { course });
@@ -46,30 +53,53 @@ describe('the balance', () => {
 
   test('blocks a deletion while it cannot be paid', async () => {
     await createPastOrder();
-    const decision = { userId: leader.id, status: 'suspended', reason: 'Complaints' };
-    await callOperation(
-      context,
-      await factories.createAdmin(context),
-      'decideVerification',
-      decision,
-    );
+    await suspendLeader();
 
     await expect(requestDeletion(context, leader)).rejects.toMatchObject({
       code: 'balance-not-payable',
     });
   });
 
+  describe('that is due at the request', () => {
+    beforeEach(async () => {
+      await createPastOrder();
+      context.clock.advance(3 * DAY_MS);
+    });
+
+    test('keeps its ledger entries unchanged', async () => {
+      const entries = await listDocuments(context, 'ledgerEntries');
+
+      await requestDeletion(context, leader);
+
+      expect(await listDocuments(context, 'ledgerEntries')).toEqual(entries);
+    });
+
+    test('is not paid by the weekly run before the erasure has finished', async () => {
+      await requestDeletion(context, leader);
+      context.clock.advance(DAY_MS);
+
+      expect(await factories.runWeeklyPayout(context, leader)).toBeNull();
+    });
+
+    test('is paid after the erasure', async () => {
+      await completeDeletion(context, leader);
+
+      expect(await sumPayouts(context, leader)).toBe(1745);
+    });
+
+    test('is paid for a deletion that was stored without isPayoutOnHold', async () => {
+      const deletion = { language: 'en', requestedAt: context.clock.now(), completedAt: null };
+      await context.db.doc(`accountDeletions/${leader.id}`).set(deletion);
+
+      expect(await factories.runWeeklyPayout(context, leader)).toMatchObject({ amountCents: 1745 });
+    });
+  });
+
   test('is not paid while an admin suspends the deleted seller', async () => {
     await createPastOrder();
     await requestDeletion(context, leader);
-    const decision = { userId: leader.id, status: 'suspended', reason: 'Complaints' };
 
-    await callOperation(
-      context,
-      await factories.createAdmin(context),
-      'decideVerification',
-      decision,
-    );
+    await suspendLeader();
     await runDays(context, 1);
 
     expect(await sumPayouts(context, leader)).toBe(0);

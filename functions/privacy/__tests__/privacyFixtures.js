@@ -1,10 +1,7 @@
-import sharp from 'sharp';
-
 import * as factories from '../../../dev/factories/index.js';
 import { sumCents } from '../../../src/domain/money.js';
 import { listDocuments } from '../../../test/support/createTestContext.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../../test/support/durations.js';
 
 export const PERSON = { displayName: 'Zoe Quandt', email: 'zq1990@example.com' };
 export const ADDRESS = { street: 'Skalitzer Straße 77', postcode: '10997', city: 'Berlin' };
@@ -14,12 +11,6 @@ export const VERIFICATION = {
   dateOfBirth: '1990-07-23',
 };
 export const PERSONAL_DATA_PATTERN = /Quandt|zq1990|Skalitzer|21\/815\/08150|1990-07-23/;
-
-export async function uploadPhoto(context, user) {
-  const create = { width: 64, height: 64, channels: 3, background: '#5E2750' };
-  const image = await sharp({ create }).jpeg().toBuffer();
-  return factories.uploadPhoto(context, user, image.toString('base64'));
-}
 
 export function requestDeletion(context, user, { authTime = context.clock.now() } = {}) {
   const token = { auth_time: authTime.getTime() / 1000 };

@@ -2,9 +2,7 @@ import { getAccountDeletionPath, isSignInRecent } from '../../../src/domain/acco
 import { OperationError } from '../../../src/domain/errors.js';
 import { runSellerTransaction } from '../../firestore/transactions.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
-import { getFinalPassTime } from './eraseAccount.js';
 import { previewAccountDeletion } from './previewAccountDeletion.js';
-import { postponeEarnings } from './unpaidEntries.js';
 
 /**
  * Deletes the profile at once, because every operation, sale and client write depends on it. The job
@@ -31,13 +29,15 @@ export async function deleteAccount(context) {
     const path = getAccountDeletionPath(userId);
     if (await transaction.get(path)) return;
     const language = user?.language ?? 'en';
-    transaction.set(path, { language, requestedAt: clock.now(), completedAt: null });
+    transaction.set(path, {
+      language,
+      requestedAt: clock.now(),
+      completedAt: null,
+      // A payout must not take the earnings that the deletion's refunds still have to offset.
+      isPayoutOnHold: true,
+    });
     transaction.delete(`users/${userId}`);
     transaction.delete(`publicProfiles/${userId}`);
-    await postponeEarnings(context, transaction, {
-      sellerId: userId,
-      availableAt: getFinalPassTime(context),
-    });
     enqueueJob(context, transaction, 'eraseAccount', { userId });
   });
 }

@@ -19,10 +19,6 @@ const STEP_NAMES = Object.keys(STEPS);
 const PAGE_SIZE = 50;
 const ID_TOKEN_LIFETIME_HOURS = 1;
 
-export function getFinalPassTime({ clock }) {
-  return addHours(clock.now(), ID_TOKEN_LIFETIME_HOURS);
-}
-
 async function deleteIdentity({ auth, db }, userId) {
   try {
     await auth.deleteUser(userId);
@@ -67,14 +63,15 @@ export async function eraseAccount(context, payload) {
   if (nextPosition) return { payload: { ...payload, position: nextPosition } };
 
   if (isFinalPass) {
-    await runTransaction(context, (transaction) =>
-      enqueueJob(context, transaction, 'closeAccount', { userId }),
-    );
+    await runTransaction(context, (transaction) => {
+      transaction.update(getAccountDeletionPath(userId), { isPayoutOnHold: false });
+      enqueueJob(context, transaction, 'closeAccount', { userId });
+    });
     return null;
   }
   await offsetCancelledSales(context, userId);
   return {
     payload: { ...payload, position: null, isFinalPass: true },
-    runAt: getFinalPassTime(context),
+    runAt: addHours(context.clock.now(), ID_TOKEN_LIFETIME_HOURS),
   };
 }

@@ -21,10 +21,14 @@ async function countDocuments(context, collectionName, filters) {
 async function readPassPurchases(context, filters, cancelledTickets) {
   const query = selectDocuments(context, 'passPurchases', { ...filters, status: 'active' });
   const passPurchases = await readQuery(query.where('expiresAt', '>=', context.clock.now()));
-  return passPurchases.map((passPurchase) => {
-    const tickets = cancelledTickets.filter((ticket) => ticket.passPurchaseId === passPurchase.id);
-    return { ...passPurchase, visitsLeft: passPurchase.visitsLeft + tickets.length };
-  });
+  const ticketCounts = new Map();
+  for (const { passPurchaseId } of cancelledTickets) {
+    ticketCounts.set(passPurchaseId, (ticketCounts.get(passPurchaseId) ?? 0) + 1);
+  }
+  return passPurchases.map((passPurchase) => ({
+    ...passPurchase,
+    visitsLeft: passPurchase.visitsLeft + (ticketCounts.get(passPurchase.id) ?? 0),
+  }));
 }
 
 async function previewPurchases(context) {

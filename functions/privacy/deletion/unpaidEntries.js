@@ -43,11 +43,3 @@ export async function offsetCancelledSales(context, sellerId) {
     });
   }
 }
-
-/** Keeps the weekly run from paying out earnings that the deletion's refunds still have to offset. */
-export async function postponeEarnings(context, transaction, { sellerId, availableAt }) {
-  const entries = await transaction.query(
-    selectUnpaidEntries(context, sellerId).where('availableAt', '<=', availableAt),
-  );
-  entries.forEach(({ id }) => transaction.update(`ledgerEntries/${id}`, { availableAt }));
-}
