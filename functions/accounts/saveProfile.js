@@ -2,6 +2,7 @@ import { assertNotDeleted, getAccountDeletionPath } from '../../src/domain/accou
 import { SELLER_ROLES } from '../../src/domain/profile.js';
 import { runTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { enqueueRemovedPhotoDeletion } from '../media/enqueueRemovedPhotoDeletion.js';
 import { readOwnedPhotos } from '../media/readOwnedPhotos.js';
 
 function createUserDefaults({ clock }) {
@@ -50,5 +51,9 @@ export async function saveProfile(context, { displayName, city, photoId, roles, 
     if (storedUser && (storedUser.displayName !== displayName || storedUser.photoId !== photoId)) {
       enqueueJob(context, transaction, 'refreshDirectChatHeaders', { peerId: userId });
     }
+    enqueueRemovedPhotoDeletion(context, transaction, {
+      previousPhotoIds: user.photoId ? [user.photoId] : [],
+      photoIds: [photoId],
+    });
   });
 }

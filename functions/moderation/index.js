@@ -5,7 +5,6 @@ import { idSchema } from '../../src/domain/fields.js';
 import { reportSchema } from '../../src/domain/reports.js';
 import { createReport } from './createReport.js';
 import { deleteMessageNotifications } from './deleteMessageNotifications.js';
-import { deleteUnusedPhotos } from './deleteUnusedPhotos.js';
 import { resolveReport } from './resolveReport.js';
 
 export const operations = {
@@ -17,4 +16,4 @@ export const operations = {
   },
 };
 
-export const jobs = { deleteMessageNotifications, deleteUnusedPhotos };
+export const jobs = { deleteMessageNotifications };

@@ -7,6 +7,7 @@ import {
   deliverWebhooks,
   runDueJobs,
   submitVerification,
+  uploadPlainPhoto,
 } from '../../../dev/factories/index.js';
 import {
   createTestContext,
@@ -60,6 +61,18 @@ describe('saveProfile', () => {
     await callOperation(context, account, 'saveProfile', PROFILE);
 
     expect((await readUser(account)).appleSub).toBe('000123.abc');
+  });
+
+  test('deletes the photo that a new one replaces', async () => {
+    const user = await createUser(context);
+    const oldPhoto = await uploadPlainPhoto(context, user);
+    const newPhoto = await uploadPlainPhoto(context, user);
+    await callOperation(context, user, 'saveProfile', { ...PROFILE, photoId: oldPhoto.id });
+
+    await callOperation(context, user, 'saveProfile', { ...PROFILE, photoId: newPhoto.id });
+    await runDueJobs(context);
+
+    expect(await listDocuments(context, 'photos')).toMatchObject([{ id: newPhoto.id }]);
   });
 });
 

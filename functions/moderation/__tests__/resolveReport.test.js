@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import {
   callOperation,
   createAdmin,
@@ -12,12 +10,13 @@ import {
   createRunningCourse,
   createUser,
   createVerifiedLeader,
+  createVerifiedProvider,
   editRoom,
   listPushMessages,
   runDueJobs,
   sendBroadcast,
   sendMessage,
-  uploadPhoto,
+  uploadPlainPhoto,
 } from '../../../dev/factories/index.js';
 import {
   createTestContext,
@@ -46,11 +45,6 @@ async function resolveReport(report, { shouldRemove = true, caller = admin } = {
 
 async function removeTarget(targetType, target, reporter) {
   await resolveReport(await reportTarget(targetType, target, reporter));
-}
-
-async function uploadPlainPhoto(user) {
-  const image = sharp({ create: { width: 90, height: 60, channels: 3, background: 'red' } });
-  return uploadPhoto(context, user, (await image.jpeg().toBuffer()).toString('base64'));
 }
 
 describe('any report', () => {
@@ -199,8 +193,8 @@ describe('removing a course', () => {
 
   test('deletes the photos that no other course uses', async () => {
     const leader = await createVerifiedLeader(context);
-    const ownPhoto = await uploadPlainPhoto(leader);
-    const sharedPhoto = await uploadPlainPhoto(leader);
+    const ownPhoto = await uploadPlainPhoto(context, leader);
+    const sharedPhoto = await uploadPlainPhoto(context, leader);
     const photoIds = [ownPhoto.id, sharedPhoto.id];
     const course = await createPublishedCourse(context, { leader, photoIds });
     await createDraftCourse(context, { leader, photoIds: [sharedPhoto.id] });
@@ -218,6 +212,15 @@ describe('removing a room', () => {
     await removeTarget('room', room);
 
     expect((await readDocument(context, `rooms/${room.id}`)).active).toBe(false);
+  });
+
+  test('deletes its photos', async () => {
+    const provider = await createVerifiedProvider(context);
+    const photoIds = [(await uploadPlainPhoto(context, provider)).id];
+
+    await removeTarget('room', await createRoom(context, { provider, photoIds }));
+
+    expect(await listDocuments(context, 'photos')).toEqual([]);
   });
 
   test('prevents its provider from activating it again', async () => {

@@ -1,4 +1,4 @@
-import { deletePhoto } from '../media/deletePhoto.js';
+import { deletePhoto } from './deletePhoto.js';
 
 async function isPhotoInUse({ db }, photoId) {
   const queries = [
