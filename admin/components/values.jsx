@@ -48,6 +48,11 @@ export function SalesLink({ userId }) {
   return <Link to={`/orders?user=${userId}&role=seller`}>{t('orders.showSales')}</Link>;
 }
 
+export function BalanceLink({ userId }) {
+  const { t } = useTranslation();
+  return <Link to={`/balances/${userId}`}>{t('balances.show')}</Link>;
+}
+
 export function OrderLink({ orderId }) {
   const { t } = useTranslation();
   return <Link to={`/orders/${orderId}?search=${orderId}`}>{t('orders.showOrder')}</Link>;

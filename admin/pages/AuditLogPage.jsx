@@ -25,6 +25,7 @@ function AuditEntryContent({ entry }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { details, targetPath } = entry;
+  const amountCents = details.refundCents ?? details.amountCents;
   const targetRoute = getTargetRoute(targetPath);
   return (
     <>
@@ -33,7 +34,7 @@ function AuditEntryContent({ entry }) {
         values={{
           admin: entry.adminName ?? t('deletedAccount'),
           time: <Instant date={entry.createdAt} />,
-          amount: details.refundCents > 0 && formatMoney(details.refundCents),
+          amount: amountCents > 0 && formatMoney(amountCents),
           job: details.name,
           target: targetRoute ? <Link to={targetRoute}>{targetPath}</Link> : targetPath,
         }}

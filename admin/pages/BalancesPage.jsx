@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../src/i18n/useFormat.js';
 import { BALANCE_LISTS } from '../api/lists.js';
-import { DetailHeading, DocumentPane, Facts } from '../components/detail.jsx';
+import { useOperationQuery } from '../api/operations.js';
+import { DetailActions, DetailHeading, DetailPane, Facts } from '../components/detail.jsx';
+import { OperationButton } from '../components/OperationButton.jsx';
 import { QueuePage } from '../components/QueuePage.jsx';
 import { Banner } from '../components/states.jsx';
 import {
@@ -20,30 +22,52 @@ const COLUMNS = [
   { name: 'balance', isNumeric: true, renderCell: (row) => <Money cents={row.dueCents} /> },
 ];
 
-function BalanceDetail({ id }) {
+function SettlementActions({ sellerId, dueCents }) {
+  const createProps = (type) => ({
+    name: 'settleBalance',
+    input: { sellerId, type, expectedDueCents: dueCents },
+    maxAmountCents: -dueCents,
+    reasonReader: 'audit',
+  });
+  return (
+    <DetailActions>
+      <OperationButton {...createProps('repayment')} textKey="recordRepayment" variant="primary" />
+      <OperationButton {...createProps('write-off')} textKey="writeOff" isDestructive />
+    </DetailActions>
+  );
+}
+
+function BalanceContent({ sellerId, balance: { dueCents, laterCents } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const hasDebt = dueCents < 0;
   return (
-    <DocumentPane path={`balances/${id}`}>
-      {({ dueCents, updatedAt }) => (
-        <>
-          <DetailHeading
-            eyebrow={t('fields.balance')}
-            title={<UserName userId={id} />}
-            figure={formatMoney(dueCents)}
-          />
-          <Facts
-            values={{
-              seller: <SellerLink userId={id} />,
-              email: <UserEmail userId={id} />,
-              orders: <SalesLink userId={id} />,
-              calculated: <Instant date={updatedAt} />,
-            }}
-          />
-          <Banner tone="neutral">{t('balances.notice')}</Banner>
-        </>
-      )}
-    </DocumentPane>
+    <>
+      <DetailHeading
+        eyebrow={t('balances.due')}
+        title={<UserName userId={sellerId} />}
+        figure={formatMoney(dueCents)}
+        status={hasDebt ? 'open' : undefined}
+      />
+      <Facts
+        values={{
+          seller: <SellerLink userId={sellerId} />,
+          email: <UserEmail userId={sellerId} />,
+          dueLater: formatMoney(laterCents),
+          orders: <SalesLink userId={sellerId} />,
+        }}
+      />
+      <Banner tone="neutral">{t(hasDebt ? 'balances.notice' : 'balances.noDebt')}</Banner>
+      {hasDebt && <SettlementActions sellerId={sellerId} dueCents={dueCents} />}
+    </>
+  );
+}
+
+function BalanceDetail({ id }) {
+  return (
+    <DetailPane query={useOperationQuery('previewBalanceSettlement', { sellerId: id })}>
+      {(balance) => <BalanceContent sellerId={id} balance={balance} />}
+    </DetailPane>
   );
 }
 

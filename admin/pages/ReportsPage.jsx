@@ -6,7 +6,7 @@ import { DetailActions, DetailHeading, DocumentPane, Facts, Quote } from '../com
 import { OperationButton } from '../components/OperationButton.jsx';
 import { QueuePage } from '../components/QueuePage.jsx';
 import { TwoLineCell } from '../components/tables.jsx';
-import { BuyerLink, Instant, UserName } from '../components/values.jsx';
+import { BuyerLink, Instant, SellerLink, UserName } from '../components/values.jsx';
 
 function Photos({ photoIds }) {
   const { t } = useTranslation();
@@ -33,6 +33,8 @@ function Photos({ photoIds }) {
 function ReportContent({ report }) {
   const { t } = useTranslation();
   const { id: reportId, status, targetType, snapshot, resolvedAt } = report;
+  // A seller's link opens their verification, where an admin can suspend them.
+  const AuthorLink = ['course', 'room'].includes(targetType) ? SellerLink : BuyerLink;
   const targetName = t(`reports.targetTypes.${targetType}`);
   return (
     <>
@@ -46,7 +48,7 @@ function ReportContent({ report }) {
       <Facts
         values={{
           rating: snapshot.stars && t('common:stars.rating', { rating: snapshot.stars }),
-          author: <BuyerLink userId={report.authorId} />,
+          author: <AuthorLink userId={report.authorId} />,
           reporter: <BuyerLink userId={report.reporterId} />,
           reported: <Instant date={report.createdAt} />,
           resolved: resolvedAt && <Instant date={resolvedAt} />,

@@ -8,7 +8,7 @@ import { OperationButton } from '../components/OperationButton.jsx';
 import { QueuePage } from '../components/QueuePage.jsx';
 import { Banner } from '../components/states.jsx';
 import { TwoLineCell } from '../components/tables.jsx';
-import { Instant, SalesLink, UserEmail, UserName } from '../components/values.jsx';
+import { BalanceLink, Instant, SalesLink, UserEmail, UserName } from '../components/values.jsx';
 
 function getDisplayStatus({ status, gatewayStatus }) {
   return status === 'pending' && gatewayStatus === 'review' ? 'review' : status;
@@ -81,6 +81,7 @@ function VerificationContent({ verification }) {
           gatewayStatus: t(`verifications.gatewayStatuses.${verification.gatewayStatus}`),
           submitted: <Instant date={verification.submittedAt} />,
           orders: <SalesLink userId={id} />,
+          balance: <BalanceLink userId={id} />,
         }}
       />
       <Quote title={t('fields.reason')} text={verification.reason} />

@@ -138,6 +138,10 @@ export default {
     empty: 'Kein Anbieter ist im Minus.',
     notice:
       'Neue Einnahmen gleichen zuerst diesen Saldo aus. Auszahlungen folgen, sobald er über null liegt.',
+    due: 'Fälliger Saldo',
+    show: 'Saldo anzeigen',
+    noDebt:
+      'Dieser Anbieter schuldet nichts. Zahlungskosten kommender Buchungen zählen erst, wenn sie abgesagt sind.',
   },
   audit: {
     title: 'Protokoll',
@@ -155,6 +159,8 @@ export default {
       'job-retried': 'Job wiederholt',
       'refund-retried': 'Erstattung wiederholt',
       'payout-retried': 'Auszahlung wiederholt',
+      'balance-repayment': 'Rückzahlung erfasst',
+      'balance-write-off': 'Betrag erlassen',
     },
   },
   errors: {
@@ -162,6 +168,9 @@ export default {
       'E-Mail und Passwort passen nicht zusammen. Dein Passwort kannst du in der App zurücksetzen.',
     'approval-not-allowed':
       'Der Zahlungsdienst hat diesen Anbieter nicht bestätigt, deshalb ist keine Freigabe möglich.',
+    'amount-exceeds-debt': 'Das ist mehr, als der Anbieter schuldet.',
+    'balance-changed':
+      'Der Saldo hat sich geändert. Schließe den Dialog und aktualisiere die Seite.',
     'dispute-resolved': 'Dieser Streitfall ist schon entschieden.',
     'not-failed': 'Das wurde schon wiederholt.',
     'not-verified': 'Dieser Anbieter ist nicht verifiziert, deshalb ist keine Auszahlung möglich.',

@@ -86,7 +86,7 @@ export default {
     consequence_course:
       'Text und Fotos des Kurses werden entfernt. Kommende Termine werden abgesagt und alle Buchungen dafür erstattet. Das lässt sich nicht rückgängig machen.',
     consequence_room:
-      'Der Raum kann nicht mehr gebucht oder angeboten werden. Bestätigte Buchungen bleiben. Das lässt sich nicht rückgängig machen.',
+      'Der Raum kann nicht mehr gebucht oder angeboten werden, und seine Fotos werden entfernt. Bestätigte Buchungen bleiben. Das lässt sich nicht rückgängig machen.',
     confirm: 'Inhalt entfernen',
     done: 'Der Inhalt ist entfernt.',
   },
@@ -112,6 +112,22 @@ export default {
       '{{amountCents, money}} sind zurück im Saldo des Anbieters. Wir zahlen jetzt alles Fällige auf das aktuelle Bankkonto aus.',
     confirm: 'Fälligen Saldo auszahlen',
     done: 'Zur Auszahlung beauftragt: {{amountCents, money}}.',
+  },
+  recordRepayment: {
+    label: 'Rückzahlung erfassen',
+    title: 'Rückzahlung erfassen?',
+    consequence:
+      'Erfasse sie erst, wenn die Überweisung angekommen ist. Wir schreiben den Betrag gut und benachrichtigen den Anbieter. Das lässt sich nicht rückgängig machen.',
+    confirm: 'Betrag gutschreiben',
+    done: 'Die Rückzahlung ist erfasst.',
+  },
+  writeOff: {
+    label: 'Erlassen',
+    title: 'Diese Schuld erlassen?',
+    consequence:
+      'Studiolo trägt den Betrag. Wir schreiben ihn gut und benachrichtigen den Anbieter. Das lässt sich nicht rückgängig machen.',
+    confirm: 'Betrag erlassen',
+    done: 'Der Betrag ist erlassen.',
   },
   retryJob: {
     label: 'Wiederholen',

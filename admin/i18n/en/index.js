@@ -135,6 +135,10 @@ export default {
     description: 'Sellers whose refunds exceed their earnings.',
     empty: 'No seller owes money.',
     notice: "New earnings settle this balance first. Payouts resume once it's above zero.",
+    due: 'Due balance',
+    show: 'Show balance',
+    noDebt:
+      "This seller owes nothing. Processing costs of upcoming bookings count only once they're cancelled.",
   },
   audit: {
     title: 'Audit log',
@@ -152,6 +156,8 @@ export default {
       'job-retried': 'Job retried',
       'refund-retried': 'Refund retried',
       'payout-retried': 'Payout retried',
+      'balance-repayment': 'Repayment recorded',
+      'balance-write-off': 'Balance written off',
     },
   },
   errors: {
@@ -159,6 +165,8 @@ export default {
       "That email and password don't match. You can reset your password in the app.",
     'approval-not-allowed':
       "The payment provider hasn't cleared this seller, so they can't be approved.",
+    'amount-exceeds-debt': 'This is more than the seller owes.',
+    'balance-changed': 'The balance has changed. Close this dialog and refresh the page.',
     'dispute-resolved': 'This dispute has already been resolved.',
     'not-failed': 'This has already been retried.',
     'not-verified': "This seller isn't verified, so they can't be paid.",

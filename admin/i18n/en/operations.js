@@ -85,7 +85,7 @@ export default {
     consequence_course:
       "The course's text and photos are removed. Its upcoming dates are cancelled and everyone who booked is refunded. This can't be undone.",
     consequence_room:
-      "The room can't be booked or listed again. Confirmed bookings stay. This can't be undone.",
+      "The room can't be booked or listed again, and its photos are removed. Confirmed bookings stay. This can't be undone.",
     confirm: 'Remove content',
     done: 'The content is removed.',
   },
@@ -111,6 +111,22 @@ export default {
       "{{amountCents, money}} went back to the seller's balance. We now pay everything that is due to their current bank account.",
     confirm: 'Pay due balance',
     done: 'Sent for payout: {{amountCents, money}}.',
+  },
+  recordRepayment: {
+    label: 'Record repayment',
+    title: 'Record a repayment?',
+    consequence:
+      "Do this once the seller's transfer has arrived. We credit the amount to their balance and notify them. This can't be undone.",
+    confirm: 'Credit repayment',
+    done: 'The repayment is recorded.',
+  },
+  writeOff: {
+    label: 'Write off',
+    title: 'Write off this debt?',
+    consequence:
+      "Studiolo bears the amount. We credit it to the seller's balance and notify them. This can't be undone.",
+    confirm: 'Write off amount',
+    done: 'The amount is written off.',
   },
   retryJob: {
     label: 'Retry',

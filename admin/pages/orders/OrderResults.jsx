@@ -7,7 +7,7 @@ import { StatusBadge } from '../../components/controls.jsx';
 import { Filters } from '../../components/Page.jsx';
 import { EmptyState, QueryContent } from '../../components/states.jsx';
 import { PagedTable, Table, TwoLineCell } from '../../components/tables.jsx';
-import { Instant, Money, UserName } from '../../components/values.jsx';
+import { BalanceLink, Instant, Money, UserName } from '../../components/values.jsx';
 import { getOrderStatus } from './getOrderStatus.js';
 
 const INVOICE_NUMBER_PATTERN = /^\d{4}-\d{4,}$/;
@@ -94,6 +94,11 @@ function UserOrders({ userId, role }) {
         </h2>
         <Filters options={options} value={role} />
       </div>
+      {role === 'seller' && (
+        <p>
+          <BalanceLink userId={userId} />
+        </p>
+      )}
       <OrderList list={defineOrderList(role === 'seller' ? { sellerId: userId } : { userId })} />
     </>
   );

@@ -1,3 +1,7 @@
+import { TEST_LOGINS } from '../../testLogins.js';
+
+const LEADER_SEARCH_PATH = `/orders?search=${TEST_LOGINS.leader.email}`;
+
 async function openRefundDialog({ page }) {
   await page.locator('.detail-pane input[type=checkbox]:enabled').first().check();
   await page.locator('.detail-pane .button.primary').click();
@@ -6,6 +10,17 @@ async function openRefundDialog({ page }) {
 async function openRefundedOrder({ page }) {
   await page.locator('.detail-pane a[href^="#/orders/"]').click();
   await page.locator('.timeline').waitFor();
+}
+
+async function openSales({ page }) {
+  await page.locator('tbody a').click();
+  await page.locator('a[href$="role=seller"]').click();
+}
+
+async function openBalance({ page }) {
+  await openSales({ page });
+  await page.locator('main a[href^="#/balances/"]').click();
+  await page.locator('.detail-heading').waitFor();
 }
 
 const ADMIN_SCENARIOS = [
@@ -33,6 +48,14 @@ const ADMIN_SCENARIOS = [
   { name: 'report', path: '/reports', isRowOpen: true },
   { name: 'failed-job', path: '/failures?filter=jobs', isRowOpen: true },
   { name: 'balance', path: '/balances', isRowOpen: true },
+  {
+    name: 'repayment-dialog',
+    path: '/balances',
+    isRowOpen: true,
+    steps: ({ page }) => page.locator('.detail-pane .button.primary').click(),
+  },
+  { name: 'seller-sales', path: LEADER_SEARCH_PATH, steps: openSales },
+  { name: 'balance-without-debt', path: LEADER_SEARCH_PATH, steps: openBalance },
   { name: 'audit-log', path: '/audit', isRowOpen: true },
   { name: 'empty', path: '/disputes?filter=dismissed' },
   { name: 'loading', path: '/orders', state: 'loading' },
