@@ -25,16 +25,21 @@ function createBrowserFirebase(firebaseOptions) {
   };
 }
 
-export function createBrowserServices({ portOffset, locationPermission, cameraPermission }) {
+export function createBrowserServices(settings) {
+  const { portOffset, locationPermission, cameraPermission, notificationPermission } = settings;
   // The emulators listen on IPv4, and `localhost` can resolve to ::1.
   const host = window.location.hostname.replace('localhost', '127.0.0.1');
   const emulatorAddress = getEmulatorAddress({ host, portOffset });
   const config = createDevConfig(emulatorAddress);
   const firebase = createBrowserFirebase(config.firebaseOptions);
   connectAppToEmulators(firebase, emulatorAddress);
+  const recordingServices = createRecordingServices();
+  if (notificationPermission) {
+    recordingServices.localNotifications.setPermission(notificationPermission);
+  }
 
   return {
-    ...createRecordingServices(),
+    ...recordingServices,
     config,
     firebase,
     appleSignIn: createFakeAppleSignIn(),

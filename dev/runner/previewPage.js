@@ -55,6 +55,7 @@ export async function openPreviewPage(browser, options) {
     portOffset: PORT_OFFSET,
     locationPermission: options.locationPermission,
     cameraPermission: options.cameraPermission,
+    notificationPermission: options.notificationPermission,
     shouldReceivePushes: options.shouldReceivePushes,
   });
   // Fast Refresh would reload the page when someone edits a file.

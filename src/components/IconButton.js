@@ -2,12 +2,12 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme/index.js';
+import { formatBadgeCount } from './formatBadgeCount.js';
 import { InsideHeaderContext } from './HeaderActions.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const MAX_BADGE_COUNT = 9;
 const ICON_COLORS = { primary: 'onPrimary', onDark: 'onPrimary', raisedOnDark: 'onPrimary' };
 
 /** `label` is the accessible name; it must include `badgeCount` where that matters. */
@@ -38,7 +38,7 @@ export function IconButton({
       {badgeCount > 0 ? (
         <View style={styles.badge}>
           <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.2}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       ) : null}

@@ -14,6 +14,7 @@ export function ListScreen({
   items = query.data,
   renderItem,
   separator,
+  header,
   skeleton,
   empty,
   ...screenProps
@@ -32,6 +33,7 @@ export function ListScreen({
         data={items ?? []}
         renderItem={renderItem}
         separator={separator}
+        header={header}
         empty={placeholder}
         contentContainerStyle={items?.length ? null : styles.placeholderContent}
       />

@@ -18,6 +18,7 @@ export { EmptyState } from './EmptyState.js';
 export { ErrorBanner } from './ErrorBanner.js';
 export { ErrorState } from './ErrorState.js';
 export { Field } from './Field.js';
+export { formatBadgeCount } from './formatBadgeCount.js';
 export {
   FormTextField,
   FormChoiceField,
@@ -26,6 +27,8 @@ export {
   FormSwitchRow,
   FormError,
 } from './forms/formFields.js';
+export { IdentifierField } from './forms/IdentifierField.js';
+export { IntegerField } from './forms/IntegerField.js';
 export { MoneyField } from './forms/MoneyField.js';
 export { useZodForm } from './forms/useZodForm.js';
 export { HasOpenedTabsContext } from './HasOpenedTabsContext.js';

@@ -10,7 +10,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '../../api/index.js';
-import { HasOpenedTabsContext, Icon } from '../../components/index.js';
+import { formatBadgeCount, HasOpenedTabsContext, Icon } from '../../components/index.js';
 import { hasSellerRole } from '../../domain/profile.js';
 import { colors, fonts, sizes, typography } from '../../theme/index.js';
 
@@ -47,6 +47,9 @@ export function AppTabs({ badgeCounts = {} }) {
   const tabCount = TABS.filter(({ isForSellers }) => isSeller || !isForSellers).length;
   const isNarrow = useWindowDimensions().width / tabCount < MIN_TAB_WIDTH_FOR_CAPTION;
 
+  const getBadgeText = (name) =>
+    badgeCounts[name] ? formatBadgeCount(badgeCounts[name]) : undefined;
+
   // Below a linked screen, Discover would ask for the location and load courses unseen.
   if (!hasOpenedTabs) return null;
   return (
@@ -70,8 +73,8 @@ export function AppTabs({ badgeCounts = {} }) {
           options={{
             title: t(labelKey),
             href: isForSellers && !isSeller ? null : undefined,
-            tabBarAccessibilityLabel: [t(labelKey), badgeCounts[name]].filter(Boolean).join(', '),
-            tabBarBadge: badgeCounts[name] || undefined,
+            tabBarAccessibilityLabel: [t(labelKey), getBadgeText(name)].filter(Boolean).join(', '),
+            tabBarBadge: getBadgeText(name),
             tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
           }}
         />
