@@ -27,11 +27,11 @@ function isUnknownTypeTitle(title) {
 }
 
 function recordUntranslatedPushes(pushGateway) {
-  function send(userId, payload) {
+  function recordAndSend(userId, payload) {
     if (isUnknownTypeTitle(payload.title)) untranslatedPushes.push(payload);
     return pushGateway.send(userId, payload);
   }
-  return { ...pushGateway, send };
+  return { ...pushGateway, send: recordAndSend };
 }
 
 /**

@@ -7,7 +7,7 @@ export function createFakePaymentSheet(firebase) {
   const usePresentation = create(() => ({ request: null }));
   const requests = [];
 
-  function present({ clientSecret, amountCents }) {
+  function presentSheet({ clientSecret, amountCents }) {
     requests.push({ clientSecret, amountCents });
     return new Promise((resolve, reject) => {
       usePresentation.setState({ request: { clientSecret, amountCents, resolve, reject } });
@@ -33,5 +33,5 @@ export function createFakePaymentSheet(firebase) {
     );
   }
 
-  return { present, Sheet, requests };
+  return { present: presentSheet, Sheet, requests };
 }

@@ -1,5 +1,7 @@
 import { isHiddenFromAccessibility } from '@testing-library/react-native';
 
+import { listAncestors } from './listAncestors.js';
+
 const INPUT_TYPES = ['TextInput', 'RCTSwitch', 'AndroidSwitch'];
 const CONTROL_ROLES = ['adjustable', 'button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
 const LABEL_PROPS = [
@@ -19,10 +21,6 @@ function isControl({ type, props }) {
 function hasName(node) {
   if (typeof node === 'string') return node.trim() !== '';
   return LABEL_PROPS.some((name) => node.props[name]) || node.children.some(hasName);
-}
-
-function listAncestors(element) {
-  return element.parent ? [element.parent, ...listAncestors(element.parent)] : [];
 }
 
 // A screen reader announces an accessible view as one element, without its descendants.

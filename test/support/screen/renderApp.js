@@ -10,30 +10,46 @@ import { createTestServices } from '../createTestServices.js';
 import { setDeviceOnline } from './connectivity.js';
 import { createTestFirebase } from './createTestFirebase.js';
 import { restoreDeviceTimers } from './deviceClock.js';
+import { findLowContrastTexts } from './findLowContrastTexts.js';
 import { findUnnamedControls } from './findUnnamedControls.js';
 import { waitForStorageWrites } from './waitForStorageWrites.js';
 
-const unnamedControls = new Set();
+const accessibilityProblems = new Set();
 let runningApp = null;
+let lastStorageWrite = Promise.resolve();
 
-export function takeUnnamedControls() {
-  const controls = [...unnamedControls];
-  unnamedControls.clear();
-  return controls;
+function recordAccessibilityProblems(root) {
+  for (const control of findUnnamedControls(root)) {
+    accessibilityProblems.add(`Control without an accessible name: ${control}`);
+  }
+  for (const text of findLowContrastTexts(root)) {
+    accessibilityProblems.add(`Text with a contrast below 4.5: ${text}`);
+  }
+}
+
+export function takeAccessibilityProblems() {
+  const problems = [...accessibilityProblems];
+  accessibilityProblems.clear();
+  return problems;
+}
+
+/** Ends the app at once, for a caller that does not need what it stored. */
+export async function discardApp() {
+  if (!runningApp) return;
+  const { view, firebase } = runningApp;
+  runningApp = null;
+  if (view?.toJSON()) recordAccessibilityProblems(view.UNSAFE_root);
+  await cleanupAsync();
+  await terminate(firebase.db);
+  await deleteApp(firebase.app);
+  // A throttled save can still follow. Only the next start awaits it, so a test can arrange meanwhile.
+  lastStorageWrite = waitForStorageWrites();
 }
 
 /** Ends the app like the operating system would: only AsyncStorage remains. */
 export async function stopApp() {
-  if (!runningApp) return;
-  const { view, firebase } = runningApp;
-  runningApp = null;
-  await waitForStorageWrites();
-  if (view?.toJSON()) {
-    for (const control of findUnnamedControls(view.UNSAFE_root)) unnamedControls.add(control);
-  }
-  await cleanupAsync();
-  await terminate(firebase.db);
-  await deleteApp(firebase.app);
+  if (runningApp) await waitForStorageWrites();
+  await discardApp();
 }
 
 async function startApp({ path = '/', user, serviceOverrides, isOnline = true }) {
@@ -45,13 +61,13 @@ async function startApp({ path = '/', user, serviceOverrides, isOnline = true })
   setDeviceOnline(isOnline);
 
   const services = createTestServices({ firebase, ...serviceOverrides });
-  const wrapper = ({ children }) => (
+  const AppWrapper = ({ children }) => (
     <>
       <AppProviders services={services}>{children}</AppProviders>
       {services.paymentSheet.Sheet && <services.paymentSheet.Sheet />}
     </>
   );
-  runningApp.view = renderRouter('src/app', { initialUrl: path, wrapper });
+  runningApp.view = renderRouter('src/app', { initialUrl: path, wrapper: AppWrapper });
   // renderRouter enables fake timers, on which the Firebase SDK would stall.
   restoreDeviceTimers();
   return services;
@@ -62,6 +78,7 @@ async function startApp({ path = '/', user, serviceOverrides, isOnline = true })
  * guest. A second call stops the first app, which is how a test switches to another phone.
  */
 export async function renderApp({ path, user, services: serviceOverrides, isOnline } = {}) {
+  await lastStorageWrite;
   await stopApp();
   await AsyncStorage.clear();
 

@@ -4,7 +4,7 @@ import { configure, screen } from '@testing-library/react-native';
 import { setDeviceOnline } from './connectivity.js';
 import { resetDeviceTime } from './deviceClock.js';
 import { takeMissingTranslationKeys } from './missingTranslations.js';
-import { renderApp, stopApp, takeUnnamedControls } from './renderApp.js';
+import { discardApp, renderApp, takeAccessibilityProblems } from './renderApp.js';
 
 const WARM_UP_TIMEOUT_MS = 600_000;
 
@@ -16,7 +16,7 @@ beforeAll(async () => {
   await globalThis.testHost.backend.reset();
   await renderApp({ path: '/' });
   await screen.findByRole('heading', { name: 'Discover' }, { timeout: WARM_UP_TIMEOUT_MS });
-  await stopApp();
+  await discardApp();
 }, WARM_UP_TIMEOUT_MS);
 
 beforeEach(async () => {
@@ -26,11 +26,11 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await stopApp();
+  await discardApp();
   resetDeviceTime();
 
   const problems = [
-    ...takeUnnamedControls().map((control) => `Control without an accessible name: ${control}`),
+    ...takeAccessibilityProblems(),
     ...takeMissingTranslationKeys().map((key) => `Missing translation key: ${key}`),
   ];
   if (problems.length > 0) throw new Error(problems.join('\n'));
