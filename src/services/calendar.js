@@ -3,9 +3,18 @@ import { Platform } from 'react-native';
 
 const IS_WRITE_ONLY = true;
 
+function findDefaultCalendar() {
+  try {
+    return getDefaultCalendarSync();
+  } catch (error) {
+    if (error.code === 'ERR_DEFAULT_CALENDAR_NOT_FOUND') return null;
+    throw error;
+  }
+}
+
 async function findWritableCalendar() {
   // Android has no default calendar, and write-only access on iOS offers nothing else.
-  if (Platform.OS === 'ios') return getDefaultCalendarSync();
+  if (Platform.OS === 'ios') return findDefaultCalendar();
   const calendars = (await getCalendars()).filter((entry) => entry.allowsModifications);
   return calendars.find((entry) => entry.isPrimary) ?? calendars[0];
 }

@@ -1,18 +1,27 @@
 import * as Brightness from 'expo-brightness';
+import * as Calendar from 'expo-calendar';
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 import { createBrightness } from '../brightness.js';
+import { calendar } from '../calendar.js';
+import { externalApps } from '../externalApps.js';
 import { localNotifications } from '../localNotifications.js';
 import { pushGateway } from '../pushGateway.js';
 
 jest.mock('expo-brightness', () => {
   let level = 0.3;
   return {
-    getBrightnessAsync: async () => level,
-    setBrightnessAsync: async (newLevel) => {
+    getBrightnessAsync: jest.fn(async () => level),
+    setBrightnessAsync: jest.fn(async (newLevel) => {
       level = newLevel;
-    },
+    }),
   };
 });
+
+jest.mock('expo-calendar', () => ({
+  getDefaultCalendarSync: jest.fn(),
+  requestCalendarPermissions: async () => ({ granted: true }),
+}));
 
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
@@ -34,6 +43,40 @@ describe('brightness', () => {
 
     expect(await Brightness.getBrightnessAsync()).toBe(0.3);
   });
+});
+
+describe('on Android', () => {
+  let replacedPlatform;
+  beforeEach(() => {
+    replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => replacedPlatform.restore());
+
+  test('the brightness is maximized although its level cannot be read', async () => {
+    Brightness.getBrightnessAsync.mockRejectedValueOnce(new Error('SettingNotFoundException'));
+
+    await createBrightness({ crashReporter: { captureError: jest.fn() } }).maximize();
+
+    expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(1);
+  });
+
+  test('directions escape the parentheses of a label', async () => {
+    await externalApps.openDirections({ lat: 52.5, lng: 13.4, label: 'Loft (rear)' });
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      'geo:52.5,13.4?q=52.5,13.4(Loft%20%28rear%29)',
+    );
+  });
+});
+
+test('the calendar is unavailable on an iPhone without a default calendar', async () => {
+  Calendar.getDefaultCalendarSync.mockImplementation(() => {
+    throw Object.assign(new Error('No default calendar'), {
+      code: 'ERR_DEFAULT_CALENDAR_NOT_FOUND',
+    });
+  });
+
+  expect(await calendar.addEvents([])).toBe('unavailable');
 });
 
 test.each([
