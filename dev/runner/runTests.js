@@ -14,13 +14,11 @@ const JEST_PATH = 'node_modules/jest/bin/jest.js';
 const MIN_CORES_FOR_SECOND_SUITE = 4;
 const SECOND_SUITE_PORT_OFFSET = PORT_OFFSET + 10;
 const NATIVE_MODULE_FLAGS = ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning'];
-// Rendering allocates many short-lived objects; a larger young generation is collected less often.
-const YOUNG_GENERATION_FLAG = '--max-semi-space-size=64';
 
 // Screen and browser tests share the one project whose triggers fire, so they run serially.
 const JEST_COMMANDS = {
   node: [...NATIVE_MODULE_FLAGS, JEST_PATH, '--config=test/jest.node.config.js'],
-  screen: [YOUNG_GENERATION_FLAG, JEST_PATH, '--config=test/jest.screen.config.js', '--runInBand'],
+  screen: [JEST_PATH, '--config=test/jest.screen.config.js', '--runInBand'],
   browser: [
     ...NATIVE_MODULE_FLAGS,
     JEST_PATH,
