@@ -38,7 +38,7 @@ export default {
     empty: 'Anbieter erscheinen hier, sobald ihre Verifizierung diesen Status hat.',
     gatewayStatuses: {
       pending: 'Läuft noch',
-      review: 'Braucht deine Prüfung',
+      review: 'An einen Admin übergeben',
       verified: 'Bestanden',
       rejected: 'Nicht bestanden',
     },

@@ -38,7 +38,7 @@ export default {
     empty: 'Sellers appear here when their verification reaches this state.',
     gatewayStatuses: {
       pending: 'Still running',
-      review: 'Needs your review',
+      review: 'Left for an admin to decide',
       verified: 'Passed',
       rejected: 'Not passed',
     },
