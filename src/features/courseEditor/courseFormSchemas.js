@@ -5,6 +5,7 @@ import { courseFields } from '../../domain/course.js';
 import { getWeekday } from '../../domain/dates.js';
 import { OperationError } from '../../domain/errors.js';
 import { describeIssue } from '../../domain/fields.js';
+import { createIntegerInputSchema } from '../../domain/integerInput.js';
 import { createMoneyInputSchema } from '../../domain/moneyInput.js';
 import { scheduleSchema } from '../../domain/schedule.js';
 
@@ -17,13 +18,7 @@ function convertToWeeklyRule({ isWeekly, ...schedule }) {
 
 export const scheduleInputSchema = z.preprocess(convertToWeeklyRule, scheduleSchema);
 export const priceInputSchema = createMoneyInputSchema(courseFields.priceCents);
-export const capacityInputSchema = z
-  .string()
-  .trim()
-  .min(1, { error: 'required', abort: true })
-  .regex(/^\d+$/, { error: 'invalid-number' })
-  .transform(Number)
-  .pipe(courseFields.capacity);
+export const capacityInputSchema = createIntegerInputSchema(courseFields.capacity);
 
 const venueStepSchema = z.discriminatedUnion('venueType', [
   z.object({ venueType: z.literal('own'), venue: venueSchema }),

@@ -19,7 +19,7 @@ export function createEmptyValues(city) {
       skippedDates: [],
     },
     venueType: 'own',
-    venue: EMPTY_VENUE,
+    venue: { ...EMPTY_VENUE, city },
     roomSearch: { text: city, coordinates: null },
     roomId: null,
     priceCents: '',
@@ -28,15 +28,16 @@ export function createEmptyValues(city) {
 }
 
 export function convertCourseToValues(course, { city, formatMoneyInput }) {
+  const emptyValues = createEmptyValues(course.city ?? city);
   return {
-    ...createEmptyValues(course.city ?? city),
+    ...emptyValues,
     title: course.title,
     categoryId: course.categoryId,
     description: course.description,
     photos: listPhotos(course),
     schedule: { ...course.schedule, isWeekly: !isSingleDate(course.schedule) },
     venueType: course.venueType,
-    venue: course.venue ?? EMPTY_VENUE,
+    venue: course.venue ?? emptyValues.venue,
     priceCents: formatMoneyInput(course.priceCents),
     capacity: String(course.capacity),
   };

@@ -26,6 +26,12 @@ export function useCourseActions(courseId) {
     router.dismissTo(`/my-courses/${courseId}`);
   }
 
+  async function publishCourse() {
+    await publishOperation.mutateAsync({ courseId });
+    haptics.notifySuccess();
+    openCourse(t('toasts.published'));
+  }
+
   return {
     saveCourse: (input) => saveOperation.mutateAsync({ ...input, courseId }),
     followUps: {
@@ -33,11 +39,7 @@ export function useCourseActions(courseId) {
       saveChanges: () => openCourse(t('toasts.changesSaved')),
       bookRoom: ({ roomId }) =>
         router.push({ pathname: '/room-checkout', params: { courseId, roomId } }),
-      async publish() {
-        await publishOperation.mutateAsync({ courseId });
-        haptics.notifySuccess();
-        openCourse(t('toasts.published'));
-      },
+      publish: publishCourse,
     },
   };
 }

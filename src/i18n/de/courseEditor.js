@@ -74,7 +74,7 @@ export default {
     publishedHint:
       'Pro Person und Termin, inklusive etwaiger Umsatzsteuer. Ein neuer Preis gilt nur für neue Buchungen.',
     feesUnavailable: 'Wir konnten die Gebühren nicht laden und zeigen deshalb keine Auszahlung.',
-    fullClassLabel: 'Voller Kurs mit {{count}}',
+    fullClassLabel: 'Ausgebucht erhältst du pro Termin',
     withRoom: 'Mit deinem Raum',
     rent: '{{name}} kostet {{rentCents, money}} pro Termin.',
     breakEven_one: '{{count}} Person deckt die Miete',

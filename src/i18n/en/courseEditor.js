@@ -72,7 +72,7 @@ export default {
     publishedHint:
       'Per person and date, including any VAT. A new price applies to new bookings only.',
     feesUnavailable: 'We couldn’t load the fees, so your payout isn’t shown.',
-    fullClassLabel: 'Full class of {{count}}',
+    fullClassLabel: 'You receive for a full class',
     withRoom: 'With your room',
     rent: '{{name}} costs {{rentCents, money}} a date.',
     breakEven_one: '{{count}} person covers the rent',

@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
 import {
@@ -11,7 +10,12 @@ import {
   pressControl,
   saveCourse,
 } from '../../../../test/support/screen/editorSteps.js';
-import { backend, renderApp, screen } from '../../../../test/support/screen/index.js';
+import {
+  backend,
+  pressHardwareBack,
+  renderApp,
+  screen,
+} from '../../../../test/support/screen/index.js';
 import { addDaysToDate } from '../../../domain/dates.js';
 
 async function openNewCourse() {
@@ -46,12 +50,10 @@ describe('a new course', () => {
   });
 
   test('goes one step back on the hardware back button', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await openNewCourse();
     await completeDetails();
-    const [, handleBackPress] = addEventListener.mock.lastCall;
 
-    await act(() => handleBackPress());
+    await pressHardwareBack();
 
     expect(await screen.findByRole('heading', { name: 'What will you teach?' })).toBeOnTheScreen();
   });
@@ -96,6 +98,14 @@ describe('photos', () => {
 });
 
 describe('the venue', () => {
+  test("starts an own address with the profile's city", async () => {
+    await openEditor(await backend.createDraftCourse({ venueType: 'room' }), 'venue');
+
+    await pressControl('tab', 'Own address');
+
+    expect(await screen.findByLabelText('City')).toHaveDisplayValue('Berlin');
+  });
+
   test('shows "Address not found" at a postcode of another city', async () => {
     await openEditor(await backend.createDraftCourse(), 'venue');
     await enterAddress({ postcode: '10999', city: 'Hamburg' });
@@ -168,6 +178,18 @@ test('omits an unticked date from the series', async () => {
   await pressButton('Review course');
 
   expect((await saveCourse('Save draft')).schedule.skippedDates).toEqual(['2035-03-13']);
+});
+
+test('adds a second weekday to the series', async () => {
+  const draft = await backend.createDraftCourse({
+    schedule: { startDate: '2035-03-06', weekCount: 3 },
+  });
+  await openEditor(draft, 'schedule');
+
+  await pressControl('checkbox', 'Monday');
+  await pressButton('Review course');
+
+  expect((await saveCourse('Save draft')).schedule.weekdays).toEqual([1, 2]);
 });
 
 describe('publishing', () => {

@@ -6,7 +6,13 @@ import {
   pickDate,
   saveCourse,
 } from '../../../../test/support/screen/editorSteps.js';
-import { backend, renderApp, screen, waitUntil } from '../../../../test/support/screen/index.js';
+import {
+  backend,
+  renderApp,
+  screen,
+  waitFor,
+  waitUntil,
+} from '../../../../test/support/screen/index.js';
 import { addDaysToDate } from '../../../domain/dates.js';
 
 test('skips the dates on which the chosen room is not free', async () => {
@@ -66,6 +72,25 @@ test('books only the further dates of an extended series', async () => {
 
   await waitUntil(() => screen.getPathname() === '/course-editor');
   expect(await backend.listSessions(course)).toHaveLength(4);
+});
+
+test('lists the paid dates of an extension when the editor is closed', async () => {
+  const course = await backend.createRoomCourse({
+    room: await backend.createRoom(),
+    schedule: { weekCount: 2 },
+  });
+  const app = await renderApp({ path: `/my-courses/${course.id}`, user: course.leader });
+  await pressButton('Course options');
+  await pressButton('Extend with more dates');
+  await screen.findByText(/^The room fixes these times/);
+  await pickDate(app, 'Last date', addDaysToDate(course.schedule.endDate, 7));
+  await pressButton('Review course');
+  await pressButton('Continue to room booking');
+  await payTotal('€42.00');
+
+  await pressButton('Close editor');
+
+  await waitFor(() => expect(screen.getAllByText('0 of 10 booked')).toHaveLength(3));
 });
 
 test('sends the billing address with a rent above €250', async () => {

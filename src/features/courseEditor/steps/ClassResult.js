@@ -35,12 +35,7 @@ export function ClassResult({ priceCents, capacity, feeSchedule, quote }) {
   });
 
   if (rentCents === 0) {
-    return (
-      <SummaryRow
-        label={t('price.fullClassLabel', { count: capacity })}
-        amount={formatMoney(fullClassCents)}
-      />
-    );
+    return <SummaryRow label={t('price.fullClassLabel')} amount={formatMoney(fullClassCents)} />;
   }
   const coversRent = fullClassCents >= 0;
   return (

@@ -6,15 +6,16 @@ import { Button, Cover, ListRow, Section } from '../../../components/index.js';
 import { formatAddress } from '../../../domain/address.js';
 import { useFormat } from '../../../i18n/useFormat.js';
 import { radii } from '../../../theme/index.js';
-import { parseCourseValues, STEP_SCHEMAS } from '../courseFormSchemas.js';
 import { useScheduleSummary } from '../../roomSearch/index.js';
+import { parseCourseValues, STEP_SCHEMAS } from '../courseFormSchemas.js';
+import { skipDates } from '../courseFormValues.js';
 import { ReviewNotices } from './ReviewNotices.js';
 
 export function ReviewStep({ editor }) {
   const { t } = useTranslation('courseEditor');
   const { formatMoney } = useFormat();
   const summarizeSchedule = useScheduleSummary();
-  const { form, steps, room, course, courseId } = editor;
+  const { form, steps, room, course, courseId, cancelledDates } = editor;
   const { values } = form;
 
   function summarizeRoom() {
@@ -47,7 +48,7 @@ export function ReviewStep({ editor }) {
       ),
       chevron: true,
     }),
-    schedule: ({ schedule }) => summarizeSchedule(schedule),
+    schedule: ({ schedule }) => summarizeSchedule(skipDates(schedule, cancelledDates)),
     venue: ({ venue }) => {
       if (!venue) return summarizeRoom();
       const address = formatAddress(venue);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  FormChoiceField,
   FormDateField,
   FormTimeField,
   Panel,
@@ -16,14 +15,14 @@ import { useFormat } from '../../../i18n/useFormat.js';
 import { useScheduleSummary } from '../../roomSearch/index.js';
 import { FieldRow } from './FieldRow.js';
 import { SessionDatesField } from './SessionDatesField.js';
+import { WeekdaysField } from './WeekdaysField.js';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DURATION_STEP_MINUTES = 15;
 const SUGGESTED_SERIES_DAYS = 49;
 
 function ScheduleFields({ form, today }) {
   const { t } = useTranslation('courseEditor');
-  const { formatDuration, formatIsoWeekday } = useFormat();
+  const { formatDuration } = useFormat();
   const { schedule } = form.values;
 
   // A single weekday follows the first date; a choice of several is kept.
@@ -61,15 +60,7 @@ function ScheduleFields({ form, today }) {
           />
         ) : null}
       </FieldRow>
-      {schedule.isWeekly ? (
-        <FormChoiceField
-          form={form}
-          name="schedule.weekdays"
-          label={t('schedule.weekdays')}
-          multiple
-          options={WEEKDAYS.map((value) => ({ value, label: formatIsoWeekday(value, 'short') }))}
-        />
-      ) : null}
+      {schedule.isWeekly ? <WeekdaysField form={form} /> : null}
       <FormTimeField form={form} name="schedule.startTime" label={t('schedule.startTime')} />
       <Stepper
         label={t('schedule.duration')}
