@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Icon, Text, useAnnouncement } from '../../components/index.js';
+import { Button, Icon, Text, useAnnouncement, useHardwareBack } from '../../components/index.js';
 import { getCheckInWindow } from '../../domain/checkIn.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { describeSeat } from './describeSeat.js';
@@ -18,6 +18,7 @@ export function ScanResult({ result: { outcome, ticket }, session, timeZone, onD
   const values = { checkedInAt: ticket?.checkedInAt, opensAt, timeZone };
   const title = t(`outcomes.${outcome}.title`, values);
   useAnnouncement(ticket ? `${title}, ${ticket.holderName}` : title);
+  useHardwareBack(isVerifying ? undefined : onDismiss);
 
   return (
     <View

@@ -12,8 +12,10 @@ import {
   IconButton,
   Screen,
   Text,
+  useCurrentTime,
   useIsOffline,
 } from '../../components/index.js';
+import { getCheckInWindow } from '../../domain/checkIn.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { ScanResult } from './ScanResult.js';
@@ -39,9 +41,12 @@ function CameraDeniedState() {
   );
 }
 
-function ScannerStatus({ title, attendees: { checkedInCount, validTickets, pendingCount } }) {
+function ScannerStatus({ session, title, timeZone, attendees }) {
   const { t } = useTranslation('checkIn');
   const isOffline = useIsOffline();
+  const now = useCurrentTime();
+  const { checkedInCount, validTickets, pendingCount } = attendees;
+  const { opensAt } = getCheckInWindow(session, 'scanned');
 
   return (
     <View>
@@ -51,6 +56,11 @@ function ScannerStatus({ title, attendees: { checkedInCount, validTickets, pendi
       <Text variant="supporting" color="onPrimaryMuted" align="center" numberOfLines={1}>
         {title}
       </Text>
+      {now < opensAt ? (
+        <Text variant="supportingMedium" color="onPrimary" align="center">
+          {t('window.check-in-not-open', { opensAt, timeZone })}
+        </Text>
+      ) : null}
       {isOffline ? (
         <Text variant="supportingMedium" color="onPrimary" align="center">
           {pendingCount > 0 ? t('offlinePending', { count: pendingCount }) : t('offline')}
@@ -74,49 +84,57 @@ function Scanner({ session, title, timeZone, ticketsQuery }) {
 
   return (
     <View style={styles.fill}>
-      <Screen
-        tone="plum"
-        scroll={false}
-        barTitle={t('scanner.title')}
-        fallbackHref={attendeesPath}
-        actions={
-          isGranted ? (
-            <IconButton
-              icon={isTorchOn ? FlashlightOff : Flashlight}
-              variant="onDark"
-              label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-              onPress={() => setIsTorchOn(!isTorchOn)}
+      {/* TalkBack ignores aria-modal, and would reach the controls under the result. */}
+      <View aria-hidden={result !== null} style={styles.fill}>
+        <Screen
+          tone="plum"
+          scroll={false}
+          barTitle={t('scanner.title')}
+          fallbackHref={attendeesPath}
+          actions={
+            isGranted ? (
+              <IconButton
+                icon={isTorchOn ? FlashlightOff : Flashlight}
+                variant="onDark"
+                label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            ) : null
+          }
+          footer={
+            <Button
+              variant={permission === 'denied' ? 'onDark' : 'outlineOnDark'}
+              label={t('scanner.manual')}
+              onPress={() => router.dismissTo(attendeesPath)}
             />
-          ) : null
-        }
-        footer={
-          <Button
-            variant={permission === 'denied' ? 'onDark' : 'outlineOnDark'}
-            label={t('scanner.manual')}
-            onPress={() => router.dismissTo(attendeesPath)}
+          }
+        >
+          <View style={styles.camera}>
+            {isFocused ? (
+              <QrScanner
+                isTorchOn={isTorchOn}
+                onScan={handleScan}
+                onPermissionChange={setPermission}
+                deniedFallback={<CameraDeniedState />}
+              />
+            ) : null}
+            {isGranted ? (
+              <View style={[StyleSheet.absoluteFill, styles.viewfinder]}>
+                <View style={styles.frame} />
+                <Text variant="supportingMedium" color="onPrimary" style={styles.hint}>
+                  {t('scanner.hint')}
+                </Text>
+              </View>
+            ) : null}
+          </View>
+          <ScannerStatus
+            session={session}
+            title={title}
+            timeZone={timeZone}
+            attendees={attendees}
           />
-        }
-      >
-        <View style={styles.camera}>
-          {isFocused ? (
-            <QrScanner
-              isTorchOn={isTorchOn}
-              onScan={handleScan}
-              onPermissionChange={setPermission}
-              deniedFallback={<CameraDeniedState />}
-            />
-          ) : null}
-          {isGranted ? (
-            <View style={[StyleSheet.absoluteFill, styles.viewfinder]}>
-              <View style={styles.frame} />
-              <Text variant="supportingMedium" color="onPrimary" style={styles.hint}>
-                {t('scanner.hint')}
-              </Text>
-            </View>
-          ) : null}
-        </View>
-        <ScannerStatus title={title} attendees={attendees} />
-      </Screen>
+        </Screen>
+      </View>
       {result ? (
         <ScanResult
           result={result}

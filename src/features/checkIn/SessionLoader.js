@@ -3,8 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useLeaderSession, useSessionTickets } from '../../api/attendees.js';
 import { useCourse } from '../../api/courses.js';
 import { useSession } from '../../api/index.js';
-import { ErrorState, QueryContent, Screen, SkeletonRows } from '../../components/index.js';
+import { ErrorState, QueryContent, Screen } from '../../components/index.js';
 import { RequireAccount } from '../auth/index.js';
+import { AttendeesSkeleton } from './AttendeesSkeleton.js';
 
 function SessionQueries({ title, content: Content }) {
   const { sessionId } = useLocalSearchParams();
@@ -30,12 +31,12 @@ function SessionQueries({ title, content: Content }) {
 
   const queries = isOwner ? [ticketsQuery, courseQuery] : [sessionQuery];
   const pendingQuery = queries.find(({ data }) => data === undefined) ?? sessionQuery;
-  const refetch = () => Promise.all([pendingQuery.refetch(), ticketsQuery.refetch()]);
+  const refetchQueries = () => Promise.all([pendingQuery.refetch(), ticketsQuery.refetch()]);
   return (
     <Screen title={title} fallbackHref="/hosting">
       <QueryContent
-        query={{ ...pendingQuery, refetch }}
-        skeleton={<SkeletonRows leading="avatar" />}
+        query={{ ...pendingQuery, refetch: refetchQueries }}
+        skeleton={<AttendeesSkeleton />}
       >
         {() => <ErrorState error={{ code: session && !isOwner ? 'forbidden' : 'not-found' }} />}
       </QueryContent>

@@ -1,10 +1,4 @@
-function normalizeName(name) {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
+import { toSearchWords } from '../../domain/keywords.js';
 
 const nameCollator = new Intl.Collator();
 
@@ -16,11 +10,15 @@ function compareAttendees(first, second) {
   );
 }
 
-/** Returns the rows of `tab` by name. A search covers both tabs and ignores case and accents. */
+function matchesSearch({ holderName }, searchText) {
+  const name = toSearchWords(holderName).join(' ');
+  return toSearchWords(searchText).every((word) => name.includes(word));
+}
+
+/** Returns the rows of `tab` by name. A search covers both tabs and ignores accents and word order. */
 export function selectAttendees(tickets, { tab, searchText }) {
-  const searchTerm = normalizeName(searchText);
-  const isSelected = searchTerm
-    ? ({ holderName }) => normalizeName(holderName).includes(searchTerm)
+  const isSelected = searchText.trim()
+    ? (ticket) => matchesSearch(ticket, searchText)
     : ({ checkIn }) => (checkIn === 'none') === (tab === 'expected');
   return tickets.filter(isSelected).sort(compareAttendees);
 }

@@ -3,8 +3,10 @@ import { act } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { createFakeCamera } from '../../../../dev/fakes/device/createFakeCamera.js';
+import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
 import {
   backend,
+  pressHardwareBack,
   renderApp,
   screen,
   setDeviceTime,
@@ -24,10 +26,6 @@ async function openScanner(course, session = course.sessions[0]) {
   const app = await renderApp({ path: `/scanner/${session.id}`, user: course.leader });
   await screen.findByText('Point at the QR code');
   return app;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function waitForTicket({ id }, isExpected) {
@@ -53,20 +51,30 @@ async function suspendPhone(app) {
   };
 }
 
-test('finds an attendee without accents, checks them in by hand, and undoes it', async () => {
+test('narrows the list to the searched name', async () => {
   const course = await backend.createImminentCourse();
   const ticket = await createTicket(course, 'Tomás Ortega');
   await createTicket(course, 'Lea Sommer');
   await renderApp({ path: `/attendees/${ticket.sessionId}`, user: course.leader });
 
   await userEvent.paste(await screen.findByPlaceholderText('Search by name'), 'tomas');
+
+  expect(screen.getByText('Tomás Ortega')).toBeOnTheScreen();
   expect(screen.queryByText('Lea Sommer')).not.toBeOnTheScreen();
+});
+
+test('undoes a manual check-in', async () => {
+  const course = await backend.createImminentCourse();
+  const ticket = await createTicket(course, 'Tomás Ortega');
+  await renderApp({ path: `/attendees/${ticket.sessionId}`, user: course.leader });
   await pressButton('Check in Tomás Ortega');
   await waitForTicket(ticket, ({ checkIn }) => checkIn === 'manual');
-  await pressButton('Undo check-in of Tomás Ortega');
-  await waitForTicket(ticket, ({ checkIn }) => checkIn === 'none');
+  await userEvent.press(screen.getByRole('tab', { name: 'Checked in · 1' }));
 
-  expect(screen.getByRole('progressbar', { name: '0 of 2 checked in' })).toBeOnTheScreen();
+  await pressButton('Undo check-in of Tomás Ortega');
+
+  await waitForTicket(ticket, ({ checkIn }) => checkIn === 'none');
+  expect(screen.getByRole('progressbar', { name: '0 of 1 checked in' })).toBeOnTheScreen();
 });
 
 test('offers manual check-in when the camera is denied', async () => {
@@ -81,6 +89,12 @@ test('offers manual check-in when the camera is denied', async () => {
   expect(await screen.findByRole('button', { name: 'Check in Lea Sommer' })).toBeOnTheScreen();
 });
 
+test('names the opening time in a scanner that is opened too early', async () => {
+  await openScanner(await backend.createPublishedCourse({ schedule: { startDate: '2035-03-06' } }));
+
+  expect(screen.getByText(/^Check-in opens on Tue 6 March.*16:30/)).toBeOnTheScreen();
+});
+
 test('reacts once to a code that is held in view', async () => {
   const course = await backend.createImminentCourse();
   const app = await openScanner(course);
@@ -89,6 +103,16 @@ test('reacts once to a code that is held in view', async () => {
 
   expect(screen.getByText('Not a ticket')).toBeOnTheScreen();
   expect(app.services.haptics.events).toEqual(['error']);
+});
+
+test('closes a scan result on the hardware back button', async () => {
+  const app = await openScanner(await backend.createImminentCourse());
+  await scanCode(app, 'https://menu.test');
+
+  await pressHardwareBack();
+
+  expect(screen.queryByText('Not a ticket')).not.toBeOnTheScreen();
+  expect(screen.getByText('Point at the QR code')).toBeOnTheScreen();
 });
 
 test('downloads the list of the next session before it is opened', async () => {
