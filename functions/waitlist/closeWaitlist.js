@@ -2,12 +2,12 @@ import { changeSeatsTaken } from '../courses/changeSeatsTaken.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { getEntryPath, readWaitlist, writeWaitlist } from './waitlist.js';
 
-/** Deletes the entries that match `predicate` and frees the seats that their offers hold. */
+/** Deletes and returns the entries that match `predicate`, and frees the seats of their offers. */
 export async function deleteEntries(transaction, sessionId, predicate) {
   const session = await transaction.require(`sessions/${sessionId}`);
   const entries = await readWaitlist(transaction, session);
   const deletedEntries = entries.filter(predicate);
-  if (deletedEntries.length === 0) return;
+  if (deletedEntries.length === 0) return [];
   for (const { userId, heldSeats } of deletedEntries) {
     transaction.delete(getEntryPath(sessionId, userId));
     await changeSeatsTaken(transaction, sessionId, -heldSeats);
@@ -17,6 +17,7 @@ export async function deleteEntries(transaction, sessionId, predicate) {
     sessionId,
     entries.filter((entry) => !predicate(entry)),
   );
+  return deletedEntries;
 }
 
 export function closeWaitlist(transaction, sessionId) {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { idSchema } from '../../src/domain/fields.js';
 import { quantitySchema } from '../../src/domain/orders.js';
+import { expireWaitlistOffers } from './expireWaitlistOffers.js';
 import { joinWaitlist } from './joinWaitlist.js';
-import { expireWaitlistOffers, leaveWaitlist } from './leaveWaitlist.js';
+import { leaveWaitlist } from './leaveWaitlist.js';
 
 export const operations = {
   joinWaitlist: {

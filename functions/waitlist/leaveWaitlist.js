@@ -1,12 +1,8 @@
-import { readDocument, readQuery } from '../firestore/documents.js';
+import { readDocument } from '../firestore/documents.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
-import { runEachIndependently } from '../jobs/runEachIndependently.js';
-import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { deleteEntries } from './closeWaitlist.js';
 import { offerFreeSeats } from './offerFreeSeats.js';
 import { getEntryPath, readOwnEntry, readWaitlist, writeWaitlist } from './waitlist.js';
-
-const BATCH_SIZE = 100;
 
 /** Removes the user from the waitlist, if they are on it, and passes their offer on. */
 export async function removeFromWaitlist(context, transaction, { sessionId, userId }) {
@@ -36,30 +32,4 @@ export async function leaveWaitlist(context, { sessionId }) {
   await runSellerTransaction(context, entry.leaderId, (transaction) =>
     removeFromWaitlist(context, transaction, entry),
   );
-}
-
-function expireOffer(context, { id, leaderId }) {
-  return runSellerTransaction(context, leaderId, async (transaction) => {
-    const entry = await transaction.get(`waitlistEntries/${id}`);
-    if (entry?.status !== 'offered' || entry.offerExpiresAt > context.clock.now()) return;
-    await removeFromWaitlist(context, transaction, entry);
-    // Without held seats, the offer is part of a pending order that can still be paid.
-    if (entry.heldSeats === 0) return;
-    enqueueNotification(context, transaction, {
-      userId: entry.userId,
-      type: 'waitlist-offer-expired',
-      params: { title: entry.title, start: entry.start.toISOString(), timeZone: entry.timeZone },
-      path: `/course/${entry.courseId}`,
-    });
-  });
-}
-
-export async function expireWaitlistOffers(context) {
-  const entries = await readQuery(
-    context.db
-      .collection('waitlistEntries')
-      .where('offerExpiresAt', '<=', context.clock.now())
-      .limit(BATCH_SIZE),
-  );
-  await runEachIndependently(entries, (entry) => expireOffer(context, entry));
 }

@@ -10,6 +10,11 @@ function compareTickets(first, second) {
   );
 }
 
+function compareByStart(first, second) {
+  const isCancelled = ({ status }) => Number(status === 'cancelled');
+  return first.start - second.start || isCancelled(first) - isCancelled(second);
+}
+
 function getGroupId({ sessionId, status }) {
   return `${sessionId}_${status}`;
 }
@@ -24,9 +29,9 @@ export function groupTickets(tickets) {
   return [...ticketsByGroupId].map(([id, group]) => ({ id, tickets: group.sort(compareTickets) }));
 }
 
-/** Returns the groups of the sessions that have not ended, by start time. */
+/** Returns the groups of the sessions that have not ended, by start time, valid ones first. */
 export function groupUpcomingTickets(tickets, now) {
-  return groupTickets(tickets.filter(({ end }) => end > now).sort((a, b) => a.start - b.start));
+  return groupTickets(tickets.filter(({ end }) => end > now).sort(compareByStart));
 }
 
 /** Returns the group of `ticket`, whether or not `tickets` contains it. */
@@ -41,6 +46,13 @@ export function listSeats(tickets, ticket) {
 export function listBookedSessions(tickets, now) {
   const validTickets = tickets.filter(({ status, start }) => status === 'valid' && start > now);
   return groupUpcomingTickets(validTickets, now).map((group) => group.tickets[0]);
+}
+
+/** Returns the `sessionId` of each valid ticket for the course, so an id repeats for each seat. */
+export function listBookedSessionIds(tickets, courseId) {
+  return tickets
+    .filter((ticket) => ticket.courseId === courseId && ticket.status === 'valid')
+    .map(({ sessionId }) => sessionId);
 }
 
 /** Returns `[{ ticket, hoursAhead, date }]` for the reminders that are still due. */

@@ -34,7 +34,7 @@ test('check 10: cancelling a session with 3 tickets refunds 3 orders and sends a
     const pushMessage = await waitUntil(async () =>
       (await backend.listPushMessages(buyer)).find(({ title }) => title.includes('cancelled')),
     );
-    expect(pushMessage.title).toBe('Raku firing is cancelled');
+    expect(pushMessage.title).toBe('A date of Raku firing is cancelled');
     expect(await backend.readDocument(`orders/${id}`)).toMatchObject({
       status: 'refunded',
       refundedCents: 1500,

@@ -33,17 +33,24 @@ async function arrangeDateWithin24Hours(server) {
   return { ...(await arrangeBuyer(server)), path: `/course/${course.id}` };
 }
 
-/** Returns steps that restart on Checkout with a cart and no stored queries, after `controlName`. */
+// Runs in the page. The essential queries include the profile, without which no screen opens.
+function keepEssentialQueries(cacheName) {
+  for (const key of Object.keys(localStorage).filter((name) => name.endsWith(cacheName))) {
+    const cache = JSON.parse(localStorage.getItem(key));
+    const { clientState } = cache;
+    clientState.queries = clientState.queries.filter(({ meta }) => meta.persistence.isEssential);
+    localStorage.setItem(key, JSON.stringify(cache));
+  }
+}
+
+/** Returns steps that call `controlName`, then restart on Checkout with a cart but not its course. */
 function createColdStartSteps(controlName) {
   return async (controls) => {
     const { page, waitForIdle } = controls;
     await openCheckout(page);
     await waitForIdle();
     await controls[controlName]();
-    await page.addInitScript((cacheName) => {
-      const cacheKeys = Object.keys(localStorage).filter((key) => key.endsWith(cacheName));
-      cacheKeys.forEach((key) => localStorage.removeItem(key));
-    }, QUERY_CACHE_NAME);
+    await page.addInitScript(keepEssentialQueries, QUERY_CACHE_NAME);
     await page.reload();
   };
 }
@@ -119,10 +126,19 @@ export default [
     name: 'last-spot',
     async arrange({ context, factories }) {
       const course = await factories.createPublishedCourse(context, { capacity: 2 });
-      const { buyer } = await factories.createPaidOrder(context, { course });
-      return { login: buyer, path: `/course/${course.id}` };
+      await factories.createPaidOrder(context, { course });
+      return { login: await factories.createUser(context), path: `/course/${course.id}` };
     },
     steps: ({ page }) => openCheckout(page),
+  },
+  {
+    name: 'already-booked',
+    login: 'participant',
+    path: WHEEL_PATH,
+    async steps({ page }) {
+      await pressButton(page, /Select all|wählen$/);
+      await openCheckout(page);
+    },
   },
   {
     name: 'offline',

@@ -127,6 +127,28 @@ test('passes an expired offer to the next user', async () => {
   expect(await readEntry(nextUser)).toMatchObject({ status: 'offered', position: 1 });
 });
 
+test('notifies the user of an expired offer', async () => {
+  const user = await joinWaitlist();
+  await cancelTicket();
+
+  context.clock.advance(2 * HOUR_MS);
+  await runSchedule(context);
+
+  expect(await listNotificationTypes(context, user)).toContain('waitlist-offer-expired');
+});
+
+test('passes on the seats of two offers that expire together', async () => {
+  await joinWaitlist();
+  await joinWaitlist();
+  const pairUser = await joinWaitlist(2);
+  await editCourse(context, course, { capacity: 4 });
+
+  context.clock.advance(2 * HOUR_MS);
+  await runSchedule(context);
+
+  expect(await readEntry(pairUser)).toMatchObject({ position: 1, heldSeats: 2 });
+});
+
 test('passes a declined offer to the next user', async () => {
   const firstUser = await joinWaitlist();
   const nextUser = await joinWaitlist();

@@ -31,6 +31,15 @@ test('groups the valid and the cancelled tickets of a session separately', () =>
   expect(groups.map((group) => group.tickets.map(({ id }) => id))).toEqual([['a', 'c'], ['b']]);
 });
 
+test('lists valid tickets before cancelled ones of the same session', () => {
+  const tickets = [createTicket('a', { status: 'cancelled' }), createTicket('b')];
+
+  expect(groupUpcomingTickets(tickets, NOW).map(({ id }) => id)).toEqual([
+    'thursday_valid',
+    'thursday_cancelled',
+  ]);
+});
+
 test('drops a stored ticket from the upcoming ones once its session has ended', () => {
   expect(groupUpcomingTickets([createTicket('a')], new Date('2027-03-04T18:30:00Z'))).toEqual([]);
 });

@@ -6,9 +6,11 @@ import { useOwnHolds } from '../../api/booking.js';
 import { useScheduledSessions } from '../../api/courses.js';
 import { useOperation } from '../../api/index.js';
 import { usePassPurchases } from '../../api/passPurchases.js';
+import { useUpcomingTickets } from '../../api/tickets.js';
 import { showToast, useCurrentTime } from '../../components/index.js';
 import { MAX_QUANTITY } from '../../domain/limits.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { BookedDatesNotice } from './BookedDatesNotice.js';
 import { CancellationNotice } from './CancellationNotice.js';
 import { CheckoutLoading } from './CheckoutFallback.js';
 import { OrderHeader } from './OrderHeader.js';
@@ -52,6 +54,7 @@ export function TicketCheckout({ cart, course, onComplete, WaitlistSheet }) {
   const updateCart = useCartStore((state) => state.updateCart);
   const sessionsQuery = useScheduledSessions(course.id);
   const passPurchasesQuery = usePassPurchases();
+  const { data: tickets = [] } = useUpcomingTickets();
   const holds = useOwnHolds(course.id);
   // The order itself takes seats and visits, which must not change the screen while it is paid.
   const [submittedQuote, setSubmittedQuote] = useState(null);
@@ -88,6 +91,7 @@ export function TicketCheckout({ cart, course, onComplete, WaitlistSheet }) {
     course,
     sessions: sessionsQuery.data,
     passPurchases: passPurchasesQuery.data ?? [],
+    tickets,
     holds,
     now,
   });
@@ -132,6 +136,12 @@ export function TicketCheckout({ cart, course, onComplete, WaitlistSheet }) {
     >
       <OrderHeader course={course} lines={[describeSessions(), describeVenue(course)]} />
       {sessions.length > 1 ? <SessionSummary sessions={sessions} timeZone={timeZone} /> : null}
+      <BookedDatesNotice
+        sessionIds={cart.sessionIds}
+        bookedSessionIds={quote.bookedSessionIds}
+        disabled={payment.isLocked}
+        onChange={(sessionIds) => changeCart({ sessionIds })}
+      />
       <TicketOptions
         cart={cart}
         quote={quote}

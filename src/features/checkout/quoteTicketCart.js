@@ -7,6 +7,7 @@ import { isSessionOnSale } from '../../domain/course.js';
 import { MAX_QUANTITY, MAX_TICKETS_PER_ORDER, MIN_CHARGE_CENTS } from '../../domain/limits.js';
 import { findPassRejection } from '../../domain/passes.js';
 import { isBelowMinimumCharge } from '../../domain/pricing.js';
+import { listBookedSessionIds } from '../../domain/tickets.js';
 
 /** The first of the course's passes that covers the order, or else the first with its rejection. */
 function findPassOption(course, passPurchases, redemption) {
@@ -43,7 +44,7 @@ function findWaitlistSession({ cart, course, bookableSessions, seatCount, holds 
 }
 
 /** Derives what Checkout shows and sends from the cart and the current server data. */
-export function quoteTicketCart({ cart, course, sessions, passPurchases, holds, now }) {
+export function quoteTicketCart({ cart, course, sessions, passPurchases, tickets, holds, now }) {
   const countSeats = (session) => countAvailableSeats(course, session, { ...holds, now });
   const cartSessions = sessions.filter(({ id }) => cart.sessionIds.includes(id));
   const bookableSessions = cartSessions.filter(
@@ -58,6 +59,7 @@ export function quoteTicketCart({ cart, course, sessions, passPurchases, holds, 
   const passPurchase =
     cart.usesPass && passOption?.rejectionCode === null ? passOption.passPurchase : null;
   const discount = passPurchase ? null : cart.discount;
+  const bookedIds = listBookedSessionIds(tickets, course.id);
   const { priceCents } = course;
   const totals = calculateTicketTotals({ priceCents, ticketCount, discount, passPurchase });
 
@@ -69,6 +71,7 @@ export function quoteTicketCart({ cart, course, sessions, passPurchases, holds, 
     maxQuantity: Math.min(seatCount, getQuantityLimit(cart.sessionIds.length)),
     sessions: cartSessions,
     bookableSessionIds: bookableSessions.map(({ id }) => id),
+    bookedSessionIds: cart.sessionIds.filter((id) => bookedIds.includes(id)),
     waitlistSession: findWaitlistSession({ cart, course, bookableSessions, seatCount, holds }),
     passOption,
     passPurchase,

@@ -7,6 +7,7 @@ import { useUpcomingTickets } from '../../api/tickets.js';
 import { useCurrentTime } from '../../components/index.js';
 import { countAvailableSeats, isOfferOpen } from '../../domain/booking.js';
 import { isSessionOnSale } from '../../domain/course.js';
+import { listBookedSessionIds } from '../../domain/tickets.js';
 import { useRequireAccount } from '../auth/index.js';
 import { useOpenCheckout } from '../checkout/index.js';
 import { useSessionSelection } from './useSessionSelection.js';
@@ -36,10 +37,12 @@ export function useCourseBooking({ courseId, course, leader, preferredSessionId 
   const countSeats = (session) => countAvailableSeats(course, session, { ...holds, now });
   const findWaitlistEntry = (id) => holds.waitlistEntries.find(({ sessionId }) => sessionId === id);
   const bookableSessions = course ? sessions.filter((session) => countSeats(session) > 0) : [];
-  const selection = useSessionSelection(
-    bookableSessions.map(({ id }) => id),
-    preferredSessionId,
-  );
+  const bookedIds = listBookedSessionIds(tickets, courseId);
+  const selection = useSessionSelection({
+    bookableIds: bookableSessions.map(({ id }) => id),
+    bookedIds,
+    preferredId: preferredSessionId,
+  });
 
   function bookSelectedSessions() {
     const sessionIds = selection.selectedIds;
@@ -60,8 +63,7 @@ export function useCourseBooking({ courseId, course, leader, preferredSessionId 
     sessions,
     selection,
     countSeats,
-    countOwnTickets: (id) =>
-      tickets.filter(({ sessionId, status }) => sessionId === id && status === 'valid').length,
+    countOwnTickets: (sessionId) => bookedIds.filter((id) => id === sessionId).length,
     findWaitlistEntry,
     bookSelectedSessions,
     buyPass: (passId) => openCheckout({ courseId, passId }),

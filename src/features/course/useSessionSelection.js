@@ -1,12 +1,24 @@
 import { useCallback, useState } from 'react';
 
+/** Prefers a session without an own ticket, so that the user does not book one twice by accident. */
+function findDefaultId({ bookableIds, bookedIds, preferredId }) {
+  const unbookedIds = bookableIds.filter((id) => !bookedIds.includes(id));
+  const candidateIds = unbookedIds.length > 0 ? unbookedIds : bookableIds;
+  return candidateIds.includes(preferredId) ? preferredId : candidateIds[0];
+}
+
 /**
- * Which of `bookableIds` are selected. Until the user chooses, that is `preferredId` or the first.
- * A session that stops being bookable leaves the selection.
+ * Which of `bookableIds` are selected. `bookedIds` has the session id of each of the user's tickets.
+ * A session that stops being bookable leaves the selection, and a new ticket resets it.
  */
-export function useSessionSelection(bookableIds, preferredId) {
+export function useSessionSelection({ bookableIds, bookedIds, preferredId }) {
   const [chosenIds, setChosenIds] = useState(null);
-  const defaultId = bookableIds.includes(preferredId) ? preferredId : bookableIds[0];
+  const [ticketCount, setTicketCount] = useState(bookedIds.length);
+  if (ticketCount !== bookedIds.length) {
+    setTicketCount(bookedIds.length);
+    setChosenIds(null);
+  }
+  const defaultId = findDefaultId({ bookableIds, bookedIds, preferredId });
   const selectedIds = bookableIds.filter((id) => (chosenIds ?? [defaultId]).includes(id));
 
   const toggleSession = useCallback(

@@ -9,11 +9,24 @@ import {
   ErrorState,
   QueryContent,
   Screen,
-  SkeletonRows,
+  Skeleton,
+  SkeletonGroup,
 } from '../../components/index.js';
+import { radii } from '../../theme/index.js';
 import { RequireAccount } from '../auth/index.js';
 import { ReviewForm } from './ReviewForm.js';
 import { useReviewAccess } from './useReviewAccess.js';
+
+function ReviewFormSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="60%" height={32} />
+      <Skeleton width="85%" height={64} radius={radii.card} />
+      <Skeleton height={88} radius={radii.card} />
+      <Skeleton height={140} radius={radii.control} />
+    </SkeletonGroup>
+  );
+}
 
 function RateCourse() {
   const { t } = useTranslation('reviews');
@@ -47,7 +60,7 @@ function RateCourse() {
     <Screen>
       <QueryContent
         query={combineQueries({ courseQuery, accessQuery })}
-        skeleton={<SkeletonRows count={3} leading="cover" />}
+        skeleton={<ReviewFormSkeleton />}
       >
         {renderUnavailable}
       </QueryContent>

@@ -7,23 +7,21 @@ import { Icon, Text, Touchable, useIsLargeText } from '../../components/index.js
 import { useFormat } from '../../i18n/useFormat.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
 import { TicketCover } from './TicketCover.js';
-import { useDayLabel } from './useDayLabel.js';
 
 /** The tickets of the user's next session. */
 export function NextTicketCard({ tickets, now }) {
   const { t } = useTranslation('tickets');
-  const { formatTime } = useFormat();
+  const { formatRelativeDay, formatTime } = useFormat();
   const router = useRouter();
   const isLargeText = useIsLargeText();
   const [ticket] = tickets;
-  const dayLabel = useDayLabel(ticket, now);
 
   return (
     <Touchable onPress={() => router.push(`/ticket/${ticket.id}`)} style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.text}>
           <Text variant="label" color="onPrimaryMuted">
-            {dayLabel}
+            {formatRelativeDay(ticket.start, ticket.timeZone, now)}
           </Text>
           <Text variant="display" color="cream">
             {formatTime(ticket.start, ticket.timeZone)}

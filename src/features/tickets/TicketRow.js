@@ -27,9 +27,11 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
         numberOfLines={2}
         onPress={() => router.push(`/ticket/${ticket.id}`)}
       >
-        {isCancelled ? <Badge label={t('status.cancelled')} tone="error" /> : null}
+        {isCancelled ? (
+          <Badge label={t('status.cancelled')} tone="error" style={styles.badge} />
+        ) : null}
         {!isCancelled && ticket.checkIn !== 'none' ? (
-          <Badge label={t('status.checkedIn')} tone="success" />
+          <Badge label={t('status.checkedIn')} tone="success" style={styles.badge} />
         ) : null}
       </ListRow>
       {canRate ? (
@@ -46,5 +48,6 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
 });
 
 const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
   rateButton: { marginLeft: THUMBNAIL_SIZE + spacing.md, marginTop: -spacing.md },
 });

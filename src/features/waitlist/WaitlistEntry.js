@@ -32,7 +32,7 @@ export function WaitlistEntrySkeleton() {
 
 export function WaitlistEntry({ entry }) {
   const { t } = useTranslation('waitlist');
-  const { formatDateTimeRange, formatRelativeDay, formatTime } = useFormat();
+  const { formatDateTime, formatRelativeDay, formatTime } = useFormat();
   const router = useRouter();
   const { offerExpiresAt, timeZone, quantity: count } = entry;
   const isOffered = entry.status === 'offered';
@@ -43,7 +43,7 @@ export function WaitlistEntry({ entry }) {
         numberOfLines={3}
         leading={<SummaryCover summary={entry} style={styles.cover} />}
         title={entry.title}
-        subtitle={formatDateTimeRange(entry.start, entry.end, timeZone)}
+        subtitle={formatDateTime(entry.start, timeZone)}
         divider={false}
         onPress={() => router.navigate(`/course/${entry.courseId}`)}
       >

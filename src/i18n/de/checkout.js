@@ -7,7 +7,7 @@ export default {
   ticketLine: '{{ticketCount}} × {{priceCents, money}}',
   discount: 'Rabatt',
   total: 'Gesamt',
-  includesVat: 'Enthält {{vatCents, money}} MwSt. Keine Buchungsgebühr.',
+  includesVat: 'Enthält {{vatCents, money}} MwSt. Keine\u00A0Buchungsgebühr.',
   noBookingFee: 'Keine Buchungsgebühr.',
   pay: 'Zahlungspflichtig buchen',
   bookFree: 'Kostenlos buchen',
@@ -17,6 +17,13 @@ export default {
   waitForMoreSpots: 'Auf mehr Plätze warten',
   offline: 'Du bist offline. Deine Auswahl ist gespeichert; geh online, um zu buchen.',
   earlierOrderConfirmed: 'Deine frühere Buchung für diesen Kurs ist bestätigt',
+  booked: {
+    date: 'Für diesen Termin hast du schon ein Ticket.',
+    dates_one: 'Für einen dieser Termine hast du schon ein Ticket.',
+    dates_other: 'Für {{count}} dieser Termine hast du schon Tickets.',
+    remove_one: 'Diesen Termin weglassen',
+    remove_other: 'Diese Termine weglassen',
+  },
   pending: {
     title: 'Deine Zahlung wird bestätigt',
     message: 'Du musst nicht noch einmal zahlen. Du kannst die Seite verlassen, wir melden uns.',

@@ -80,8 +80,7 @@ export default {
     message: 'Du zahlst nichts dazu. Du bekommst einen neuen QR-Code, der alte wird ungültig.',
     finalMessage:
       'Dieser Termin ist in weniger als 24 Stunden. Danach kannst du nicht mehr umbuchen oder stornieren.',
-    oneSeatOnly:
-      'Du buchst eines deiner {{seatCount}} Tickets um. Die anderen kannst du danach umbuchen.',
+    oneSeatOnly: 'Du hast {{seatCount}} Tickets für diesen Termin und buchst sie einzeln um.',
     noDates: 'Dieser Kurs hat gerade keine weiteren Termine.',
     passExpired: 'Deine Karte läuft vor diesem Termin ab',
     confirm: 'Ticket umbuchen',
@@ -92,7 +91,7 @@ export default {
     title: 'Zum Kalender hinzufügen',
     message: 'Ändert sich ein Termin, sagen wir dir Bescheid. Deinen Kalender passt du selbst an.',
     session: 'Dieser Termin',
-    series: 'Alle {{sessionCount}} gebuchten Termine',
+    series: 'Deine {{sessionCount}} gebuchten Termine',
     notes: 'Dein Ticket findest du in der Studiolo-App.',
     added_one: 'Zum Kalender hinzugefügt',
     added_other: '{{count}} Termine zum Kalender hinzugefügt',
@@ -127,7 +126,7 @@ export default {
   },
   notificationTypes: {
     'session-cancelled': {
-      title: '{{title}} fällt aus',
+      title: 'Ein Termin von {{title}} fällt aus',
       body: 'Der Termin am {{start, dateTime}} findet nicht statt. Du bekommst dein Geld oder deinen Besuch zurück.',
     },
     'session-changed': {

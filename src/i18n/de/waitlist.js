@@ -2,7 +2,7 @@ export default {
   title: 'Warteliste',
   position: 'Du bist Nummer {{position}} auf der Warteliste',
   shortPosition: 'Nummer {{position}} auf der Warteliste',
-  heldUntil: 'Für dich reserviert bis {{expiresAt, time}}',
+  heldUntil: 'Reserviert bis {{expiresAt, time}}',
   left: 'Du hast die Warteliste verlassen',
   join: {
     title: 'Auf die Warteliste',

@@ -17,6 +17,13 @@ export default {
   waitForMoreSpots: 'Need more? Join the waitlist',
   offline: "You're offline. Your selection is saved; connect to book.",
   earlierOrderConfirmed: 'Your earlier booking for this course is confirmed',
+  booked: {
+    date: 'You already have a ticket for this date.',
+    dates_one: 'You already have a ticket for one of these dates.',
+    dates_other: 'You already have tickets for {{count}} of these dates.',
+    remove_one: 'Leave that date out',
+    remove_other: 'Leave those dates out',
+  },
   pending: {
     title: 'Confirming your payment',
     message: "You don't need to pay again. You can leave this screen, and we'll notify you.",

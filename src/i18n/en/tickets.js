@@ -76,8 +76,7 @@ export default {
     message: 'There is nothing more to pay. You get a new QR code, and the old one stops working.',
     finalMessage:
       "This date is less than 24 hours away, so you can't change or cancel the ticket afterwards.",
-    oneSeatOnly:
-      'This moves one of your {{seatCount}} tickets. You can move the others afterwards.',
+    oneSeatOnly: 'You have {{seatCount}} tickets for this date. They move one at a time.',
     noDates: 'This course has no other dates at the moment.',
     passExpired: 'Your pass ends before this date',
     confirm: 'Move ticket',
@@ -121,7 +120,7 @@ export default {
   },
   notificationTypes: {
     'session-cancelled': {
-      title: '{{title}} is cancelled',
+      title: 'A date of {{title}} is cancelled',
       body: "The session on {{start, dateTime}} won't take place. You get your money or pass visit back.",
     },
     'session-changed': {

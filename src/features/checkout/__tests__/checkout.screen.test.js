@@ -136,6 +136,19 @@ test('joins the waitlist for more seats than are left', async () => {
   expect(await backend.listDocuments('waitlistEntries')).toMatchObject([{ quantity: 2 }]);
 });
 
+test('leaves out a date for which the buyer already has a ticket', async () => {
+  const course = await backend.createPublishedCourse({ schedule: { weekCount: 3 } });
+  const { buyer } = await backend.createPaidOrder({ course });
+  await renderApp({ path: `/course/${course.id}`, user: buyer });
+  await screen.findByText(/You have a ticket/);
+  await pressButton('Select all 3');
+  await pressButton('Book');
+
+  await pressButton('Leave that date out');
+
+  expect(await findEnabledButton('Book and pay €40.00')).toBeOnTheScreen();
+});
+
 describe('discount codes', () => {
   test('names an unknown code at its field', async () => {
     await openCheckout(await backend.createPublishedCourse());

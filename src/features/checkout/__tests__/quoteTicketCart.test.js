@@ -27,6 +27,7 @@ function createQuote({ cart, session, holds, passPurchases = [] } = {}) {
     course: { id: 'wheel', status: 'published', capacity: 4, priceCents: 2000 },
     sessions: [{ ...SESSION, ...session }],
     passPurchases,
+    tickets: [],
     holds: { pendingOrder: null, waitlistEntries: [], ...holds },
     now: NOW,
   });

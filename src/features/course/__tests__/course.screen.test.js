@@ -1,4 +1,5 @@
 import {
+  openCheckout,
   payTotal,
   pressButton,
   waitForTicket,
@@ -29,6 +30,29 @@ describe('Course detail', () => {
     const [secondDate, thirdDate] = await screen.findAllByRole('checkbox');
     expect(secondDate).toBeChecked();
     expect(thirdDate).not.toBeChecked();
+  });
+
+  test('preselects the first date without an own ticket', async () => {
+    const course = await backend.createPublishedCourse({ schedule: { weekCount: 2 } });
+    const { buyer } = await backend.createPaidOrder({ course });
+
+    await renderApp({
+      path: `/course/${course.id}?sessionId=${course.sessions[0].id}`,
+      user: buyer,
+    });
+
+    expect(await screen.findByRole('checkbox', { name: /You have a ticket/ })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /10 spots left/ })).toBeChecked();
+  });
+
+  test('deselects a date after it is booked', async () => {
+    await openCheckout(await backend.createPublishedCourse({ schedule: { weekCount: 2 } }));
+    await payTotal('€20.00');
+    await screen.findByRole('img', { name: 'Ticket QR code' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('checkbox', { name: /You have a ticket/ })).not.toBeChecked();
   });
 
   test("opens Checkout with a guest's dates after signing in", async () => {

@@ -103,9 +103,9 @@ describe('push', () => {
 
     const sessionId = course.sessions[0].id;
     await backend.callOperation(course.leader, 'cancelSession', { sessionId });
-    await receivePush(app, { user: buyer, title: 'Raku firing is cancelled' });
+    await receivePush(app, { user: buyer, title: 'A date of Raku firing is cancelled' });
 
-    expect(await screen.findByText('Raku firing is cancelled')).toBeOnTheScreen();
+    expect(await screen.findByText('A date of Raku firing is cancelled')).toBeOnTheScreen();
   });
 
   test('a push that starts the app opens its subject and is marked as read', async () => {
