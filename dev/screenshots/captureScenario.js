@@ -4,7 +4,7 @@ import { TEST_LOGINS } from '../testLogins.js';
 import { createPageControls } from './pageControls.js';
 
 const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore/;
-// No route matches this path, so the app loads the session and no other data.
+// No route matches this path, so the app loads the session and no screen's data.
 const SESSION_ONLY_PATH = '/session-only';
 // Expo's overlay for console errors, which are printed instead.
 const HIDDEN_OVERLAY_STYLE = '#error-toast { display: none !important; }';
@@ -25,11 +25,23 @@ export async function setProfileLanguage({ auth, db }, { email }, language) {
     await profile.ref.update({ language });
 }
 
+// Runs in the page. The background tasks have stored data that would hide a loading or error state.
+function keepOnlyStoredProfile() {
+  for (const key of Object.keys(localStorage).filter((name) => name.endsWith('/queries'))) {
+    const cache = JSON.parse(localStorage.getItem(key));
+    cache.clientState.queries = cache.clientState.queries.filter(
+      ({ meta }) => meta.persistence.group === 'profile',
+    );
+    localStorage.setItem(key, JSON.stringify(cache));
+  }
+}
+
 async function navigateInState(page, controls, { path = '/', state, user }) {
   if (state === 'loading' || state === 'error') {
     if (user) {
       await page.goto(SESSION_ONLY_PATH);
       await controls.waitForIdle();
+      await page.addInitScript(keepOnlyStoredProfile);
     }
     await (state === 'loading' ? controls.stallServer() : controls.failServer());
   }

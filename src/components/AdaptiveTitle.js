@@ -1,11 +1,12 @@
 import { Text } from './Text.js';
 
-const MAX_LARGE_TITLE_LENGTH = 50;
+const MAX_LARGE_TITLE_LENGTH = 48;
 
-/** A screen heading that a user wrote. A long one is smaller, so that it does not fill the screen. */
-export function AdaptiveTitle({ title }) {
+/** A screen heading. A long one is smaller, so that it does not fill the screen. */
+export function AdaptiveTitle({ title, ...textProps }) {
+  const variant = title?.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title';
   return (
-    <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'} role="heading">
+    <Text variant={variant} role="heading" {...textProps}>
       {title}
     </Text>
   );

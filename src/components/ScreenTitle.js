@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/index.js';
+import { AdaptiveTitle } from './AdaptiveTitle.js';
 import { Text } from './Text.js';
-
-const LONG_TITLE_LENGTH = 48;
 
 export function ScreenTitle({ eyebrow, title, subtitle, trailing, onDark = false, style }) {
   const mutedColor = onDark ? 'onPrimaryMuted' : 'textMuted';
@@ -16,14 +15,7 @@ export function ScreenTitle({ eyebrow, title, subtitle, trailing, onDark = false
         </Text>
       ) : null}
       <View style={styles.row}>
-        <Text
-          variant={title?.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
-          role="heading"
-          color={onDark ? 'cream' : 'text'}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <AdaptiveTitle title={title} color={onDark ? 'cream' : 'text'} style={styles.title} />
         {trailing}
       </View>
       {subtitle ? <Text color={mutedColor}>{subtitle}</Text> : null}

@@ -21,6 +21,8 @@ export function Stepper({
   style,
 }) {
   const { t } = useTranslation();
+  // A screen reader speaks the changed value of the focused button.
+  const valueText = formatValue(value);
 
   return (
     <View style={[styles.row, style]}>
@@ -37,22 +39,18 @@ export function Stepper({
           icon={Minus}
           variant="outline"
           label={t('stepper.decrease', { label })}
+          aria-valuetext={valueText}
           disabled={disabled || value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text
-          variant="numeral"
-          align="center"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.5}
-          style={styles.value}
-        >
-          {formatValue(value)}
+        <Text variant="numeral" align="center" maxFontSizeMultiplier={1.5} style={styles.value}>
+          {valueText}
         </Text>
         <IconButton
           icon={Plus}
           variant="outline"
           label={t('stepper.increase', { label })}
+          aria-valuetext={valueText}
           disabled={disabled || value >= max}
           onPress={() => onChange(Math.min(max, value + step))}
         />

@@ -75,7 +75,7 @@ export function SkeletonCards({ count = 2, style }) {
     <SkeletonGroup style={style}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={styles.card}>
-          <Skeleton height={196} radius={radii.card} />
+          <Skeleton height="auto" radius={radii.card} style={styles.cover} />
           <Skeleton width="35%" height={12} />
           <Skeleton width="75%" height={18} />
           <Skeleton width="50%" />
@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
   group: { gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   rowText: { flex: 1, gap: spacing.sm },
+  cover: { aspectRatio: 16 / 9 },
   card: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

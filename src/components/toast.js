@@ -41,7 +41,7 @@ export function ToastHost() {
 
 /** `tone` is 'success', 'error' or 'info'. */
 export function showToast(message, { tone = 'success', detail, onPress } = {}) {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(detail ? `${message}, ${detail}` : message);
   Toast.show({
     type: tone,
     text1: message,

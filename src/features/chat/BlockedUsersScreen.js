@@ -15,6 +15,7 @@ const BlockedUserRow = memo(function BlockedUserRow({ userId }) {
   return (
     <ListRow
       title={name}
+      numberOfLines={2}
       leading={<Avatar name={profile?.displayName} photoUrl={profile?.photoUrl} />}
       trailing={<UnblockButton compact userId={userId} name={name} />}
     />

@@ -54,6 +54,7 @@ function SavedCourseList() {
   return (
     <ListScreen
       title={t('saved.title')}
+      fallbackHref="/profile"
       query={savedCourses}
       renderItem={renderEntry}
       separator="space"

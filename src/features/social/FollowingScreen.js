@@ -59,6 +59,7 @@ function FollowingList() {
     <ListScreen
       title={t('list.title')}
       subtitle={leadersQuery.data?.length === 0 ? null : t('list.subtitle')}
+      fallbackHref="/profile"
       query={leadersQuery}
       renderItem={renderLeader}
       skeleton={<SkeletonRows leading="avatar" />}

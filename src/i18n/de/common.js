@@ -65,6 +65,8 @@ export default {
     notFoundTitle: 'Nicht mehr verfügbar',
     offlineTitle: 'Du bist offline',
     offlineMessage: 'Sobald du wieder verbunden bist, geht es hier weiter.',
+    unreachableTitle: 'Studiolo ist nicht erreichbar',
+    unreachableMessage: 'Prüfe deine Verbindung. Wir versuchen es weiter.',
     nextPageFailed: 'Der Rest wurde nicht geladen.',
   },
   connection: {

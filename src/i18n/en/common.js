@@ -65,6 +65,8 @@ export default {
     notFoundTitle: 'No longer available',
     offlineTitle: "You're offline",
     offlineMessage: "This will load once you're connected again.",
+    unreachableTitle: "We can't reach Studiolo",
+    unreachableMessage: "Check your connection. We'll keep trying.",
     nextPageFailed: "The rest didn't load.",
   },
   connection: {
