@@ -1,3 +1,4 @@
+import { toLocalDate } from '../../src/domain/dates.js';
 import { OperationError } from '../../src/domain/errors.js';
 import { calculateDistanceKm, getCircleBounds } from '../../src/domain/geography.js';
 import { calculateRent } from '../../src/domain/rooms.js';
@@ -76,14 +77,16 @@ async function createQuote(context, storedRoom, { schedule, entries, replacedOrd
   const conflicts = findConflicts({ room, slots, intervals });
   const { durationMinutes } = schedule;
   const slotPriceCents = calculateRent({ room, renterId: context.userId, durationMinutes });
-  const freeSlotCount = slots.length - conflicts.length;
+  const conflictDates = new Set(conflicts.map(({ date }) => date));
+  const freeSlots = slots.filter(({ start }) => !conflictDates.has(toLocalDate(start, timeZone)));
   return {
     room,
     isOwnRoom: room.ownerId === context.userId,
-    freeSlotCount,
+    freeSlotCount: freeSlots.length,
+    freeSlotStarts: freeSlots.map(({ start }) => start.toISOString()),
     conflicts,
     slotPriceCents,
-    totalCents: freeSlotCount * slotPriceCents,
+    totalCents: freeSlots.length * slotPriceCents,
   };
 }
 

@@ -81,6 +81,15 @@ export function useInboxEntry(conversationId) {
   });
 }
 
+/** Removes the stored entry of each conversation for which `shouldRemove(conversationId)`. */
+export function removeCachedEntries(queryClient, userId, shouldRemove) {
+  queryClient.removeQueries({
+    queryKey: queryKeys.conversations('entry', userId),
+    type: 'inactive',
+    predicate: ({ queryKey }) => shouldRemove(queryKey.at(-1)),
+  });
+}
+
 /** `mutate` takes `{ isMuted }` or `{ lastReadAt, isUnread: false }`. */
 export function useUpdateInboxEntry(entry) {
   const { db } = useFirebase();

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { sumCents } from './money.js';
 
@@ -17,6 +18,12 @@ export function getRequestDeadline(firstStart, now) {
   return deadline < firstStart ? deadline : firstStart;
 }
 
+/** The time left to answer a request: whole hours, and minutes only in the last hour. */
+export function getMinutesToAnswer({ expiresAt }, now) {
+  const minutes = Math.max(1, differenceInMinutes(expiresAt, now));
+  return minutes < 60 ? minutes : minutes - (minutes % 60);
+}
+
 /** The last instant at which a renter's cancellation is refunded. */
 export function getRentRefundDeadline(start) {
   return addHours(start, -FREE_RENT_CANCELLATION_HOURS);
@@ -28,8 +35,9 @@ export function isAwaitingAnswer(order) {
 
 /** Returns the status of a room order's bookings. A paid order is confirmed while any booking is. */
 export function getOrderBookingStatus(order) {
-  if (order.status === 'failed')
+  if (order.status === 'failed') {
     return STATUS_BY_FAILURE_REASON[order.failureReason] ?? 'cancelled';
+  }
   if (isAwaitingAnswer(order)) return 'requested';
   if (order.paidAt === null) return 'held';
   return order.items.every(({ id }) => order.cancellations[id]) ? 'cancelled' : 'confirmed';

@@ -4,7 +4,8 @@ import { LONG_TITLE, UNBROKEN_TEXT } from '../longText.js';
 const ROOM = { login: 'leader', path: '/room/room-1' };
 
 function createDraft({ context, factories }) {
-  return factories.createDraftCourse(context, { schedule: { weekCount: 3 }, venueType: 'room' });
+  const schedule = { startsInDays: 1, weekCount: 3 };
+  return factories.createDraftCourse(context, { schedule, venueType: 'room' });
 }
 
 async function createLongTextRoom({ context, factories }) {

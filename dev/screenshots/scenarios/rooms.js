@@ -65,6 +65,18 @@ async function arrangeLateCancellation({ context, factories }) {
   return { login: room.provider, path: `/room-calendar?date=${order.course.schedule.startDate}` };
 }
 
+async function arrangePartialCancellation({ context, factories }) {
+  const room = await factories.createRoom(context);
+  const order = await factories.createRoomOrder(context, { room, schedule: { weekCount: 3 } });
+  const [{ id, paidCents }] = order.items;
+  await factories.callOperation(context, room.provider, 'cancelRoomBookings', {
+    orderId: order.id,
+    bookingIds: [id],
+    expectedRefundCents: paidCents,
+  });
+  return { login: room.provider, path: `/room-booking/${order.id}` };
+}
+
 function createStateScenarios(name, fields) {
   return [
     { name, ...fields },
@@ -144,6 +156,7 @@ export default [
     arrange: createBookingArrangement({ role: 'provider', bookingMode: 'instant' }),
     steps: ({ page, t }) => clickButton(page, t('roomBookings:detail.cancelAll', { dateCount: 3 })),
   },
+  { name: 'booking-partly-cancelled', arrange: arrangePartialCancellation, height: 1100 },
   ...createStateScenarios('my-bookings', { login: 'leader', path: '/my-bookings' }),
   {
     name: 'my-bookings-empty',

@@ -55,6 +55,18 @@ test('lists fully free rooms by distance, then mostly free ones with their confl
   ]);
 });
 
+test('lists the starts of the free slots', async () => {
+  await createRoom(context, { studio, blockedDates: ['2027-03-11'] });
+
+  const [{ freeSlotStarts }] = await searchRooms();
+
+  expect(freeSlotStarts).toEqual([
+    '2027-03-04T17:30:00.000Z',
+    '2027-03-18T17:30:00.000Z',
+    '2027-03-25T17:30:00.000Z',
+  ]);
+});
+
 test.each([
   ['is too small', { capacity: 9 }],
   ['is not active', { active: false }],

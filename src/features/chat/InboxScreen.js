@@ -8,12 +8,9 @@ import { useSession } from '../../api/index.js';
 import { useMessageQueue } from '../../api/messages.js';
 import { useBlockedUserIds } from '../../api/userBlocks.js';
 import {
-  ConnectionBanner,
   EmptyState,
   IconButton,
-  List,
-  QueryContent,
-  Screen,
+  ListScreen,
   SkeletonRows,
   useCurrentTime,
 } from '../../components/index.js';
@@ -43,53 +40,45 @@ export function InboxScreen() {
   const { t } = useTranslation('chat');
   const router = useRouter();
   const [selectedEntryId, setSelectedEntryId] = useState(null);
-  const { query, entries, loadMoreEntries } = useInboxEntries();
+  const query = useInboxEntries();
   const blockedUserIds = useBlockedUserIds();
   const dayStartMs = startOfDay(useCurrentTime()).getTime();
   const failedItems = useMessageQueue().items.filter(({ status }) => status === 'failed');
   const failedConversationIds = new Set(failedItems.map(({ payload }) => payload.conversationId));
-  const selectedEntry = entries.find(({ id }) => id === selectedEntryId);
+  const selectedEntry = query.data?.find(({ id }) => id === selectedEntryId);
+
+  const renderEntry = ({ item }) => (
+    <InboxRow
+      entry={item}
+      blockedUserIds={blockedUserIds}
+      hasFailedMessage={failedConversationIds.has(item.conversationId)}
+      dayStartMs={dayStartMs}
+      onLongPress={setSelectedEntryId}
+    />
+  );
 
   return (
-    <Screen
-      tab
-      scroll={false}
-      title={t('inbox.title')}
-      banner={<ConnectionBanner query={query} />}
-      actions={
-        blockedUserIds.size > 0 ? (
-          <IconButton
-            icon={UserX}
-            label={t('blocking.title')}
-            onPress={() => router.push('/blocked-users')}
-          />
-        ) : null
-      }
-    >
-      <QueryContent query={query} skeleton={<SkeletonRows leading="avatar" />}>
-        {() =>
-          entries.length === 0 ? (
-            <EmptyInbox />
-          ) : (
-            <List
-              data={entries}
-              onEndReached={loadMoreEntries}
-              renderItem={({ item }) => (
-                <InboxRow
-                  entry={item}
-                  blockedUserIds={blockedUserIds}
-                  hasFailedMessage={failedConversationIds.has(item.conversationId)}
-                  dayStartMs={dayStartMs}
-                  onLongPress={setSelectedEntryId}
-                />
-              )}
+    <>
+      <ListScreen
+        tab
+        title={t('inbox.title')}
+        actions={
+          blockedUserIds.size > 0 ? (
+            <IconButton
+              icon={UserX}
+              label={t('blocking.title')}
+              onPress={() => router.push('/blocked-users')}
             />
-          )
+          ) : null
         }
-      </QueryContent>
+        query={query}
+        renderItem={renderEntry}
+        skeleton={<SkeletonRows leading="avatar" />}
+        empty={<EmptyInbox />}
+      />
       {selectedEntry ? (
         <ChatOptionsSheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />
       ) : null}
-    </Screen>
+    </>
   );
 }

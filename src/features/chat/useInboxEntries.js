@@ -1,13 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { INBOX_PAGE_SIZE, useInbox, useUnreadEntries } from '../../api/inbox.js';
+import {
+  INBOX_PAGE_SIZE,
+  removeCachedEntries,
+  useInbox,
+  useUnreadEntries,
+} from '../../api/inbox.js';
 import { useSession } from '../../api/index.js';
 import { removeCachedMessages } from '../../api/messages.js';
 import { mergeInboxEntries } from '../../domain/chat.js';
 
-/** Removes the stored messages of conversations of which the user is no longer a member. */
-function useMessageCacheCleanup({ data: entries, isSuccess, isFetching }) {
+/** Removes the stored messages and entries of conversations of which the user is no longer a member. */
+function useConversationCacheCleanup({ data: entries, isSuccess, isFetching }) {
   const queryClient = useQueryClient();
   const { userId } = useSession();
   // A stored or full page may omit conversations of which the user is still a member.
@@ -16,11 +21,13 @@ function useMessageCacheCleanup({ data: entries, isSuccess, isFetching }) {
   useEffect(() => {
     if (!isComplete) return;
     const conversationIds = new Set(entries.map(({ conversationId }) => conversationId));
-    removeCachedMessages(queryClient, userId, (id) => !conversationIds.has(id));
+    const hasLeft = (conversationId) => !conversationIds.has(conversationId);
+    removeCachedMessages(queryClient, userId, hasLeft);
+    removeCachedEntries(queryClient, userId, hasLeft);
   }, [queryClient, userId, entries, isComplete]);
 }
 
-/** The rows of the Inbox. `entries` is empty until `query` has data. */
+/** The rows of the Inbox, in the shape of a paged query. */
 export function useInboxEntries() {
   const [entryCount, setEntryCount] = useState(INBOX_PAGE_SIZE);
   const firstPageQuery = useInbox();
@@ -28,13 +35,13 @@ export function useInboxEntries() {
   const { data: unreadEntries = [] } = useUnreadEntries();
   // If a further page fails, the first one stays on screen.
   const query = extendedQuery.data ? extendedQuery : firstPageQuery;
-  useMessageCacheCleanup(firstPageQuery);
+  useConversationCacheCleanup(firstPageQuery);
 
-  function loadMoreEntries() {
-    if (query.data.length === entryCount) setEntryCount(entryCount + INBOX_PAGE_SIZE);
-  }
-
-  // A stored page dates from the last visit, so it can lack conversations that the badge counts.
-  const entries = query.data ? mergeInboxEntries(query.data, unreadEntries) : [];
-  return { query, entries, loadMoreEntries };
+  return {
+    ...query,
+    // A stored page dates from the last visit, so it can lack conversations that the badge counts.
+    data: query.data && mergeInboxEntries(query.data, unreadEntries),
+    hasNextPage: query.data?.length === entryCount,
+    fetchNextPage: () => setEntryCount(entryCount + INBOX_PAGE_SIZE),
+  };
 }

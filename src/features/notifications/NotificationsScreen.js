@@ -11,11 +11,8 @@ import {
 } from '../../api/notifications.js';
 import {
   Banner,
-  ConnectionBanner,
   EmptyState,
-  List,
-  QueryContent,
-  Screen,
+  ListScreen,
   showToast,
   SkeletonRows,
   TextButton,
@@ -71,32 +68,22 @@ function NotificationList() {
   const unreadCount = useUnreadNotificationCount();
 
   return (
-    <Screen
-      scroll={false}
+    <ListScreen
       title={t('title')}
       actions={unreadCount > 0 ? <MarkAllReadButton /> : null}
-      banner={<ConnectionBanner query={notifications} />}
-    >
-      <QueryContent query={notifications} skeleton={<SkeletonRows count={6} leading="avatar" />}>
-        {(items) =>
-          items.length > 0 ? (
-            <List
-              query={notifications}
-              data={items}
-              renderItem={renderNotification}
-              header={<PushDeniedBanner />}
-            />
-          ) : (
-            <EmptyState
-              icon={Bell}
-              title={t('emptyTitle')}
-              message={t('emptyMessage')}
-              action={{ label: t('findCourses'), onPress: () => router.dismissTo('/') }}
-            />
-          )
-        }
-      </QueryContent>
-    </Screen>
+      query={notifications}
+      renderItem={renderNotification}
+      header={<PushDeniedBanner />}
+      skeleton={<SkeletonRows count={6} leading="avatar" />}
+      empty={
+        <EmptyState
+          icon={Bell}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={{ label: t('findCourses'), onPress: () => router.dismissTo('/') }}
+        />
+      }
+    />
   );
 }
 

@@ -21,7 +21,7 @@ const ICON_RULES = [
   { pattern: /^waitlist-/, icon: Hourglass },
   { pattern: /^room-/, icon: DoorOpen },
   { pattern: /^verification-/, icon: BadgeCheck },
-  { pattern: /^(refund|payment|payout|fee)-/, icon: Wallet },
+  { pattern: /^(refund|payment|payout|fee|balance)-/, icon: Wallet },
 ];
 
 export function selectNotificationIcon(type) {

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Button, ListRow, Section, Text, TextButton } from '../../components/index.js';
 import { getRentRefundDeadline } from '../../domain/roomBookings.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { spacing } from '../../theme/index.js';
 
 const COLLAPSED_DATE_COUNT = 6;
 
@@ -16,14 +18,12 @@ function DateRow({ order, item, role, now, onCancel }) {
   const refundDeadline = getRentRefundDeadline(item.start);
 
   function describeTerms() {
-    if (cancelledBy) return t(`detail.cancelledBy.${cancelledBy === role ? 'you' : cancelledBy}`);
     if (!onCancel || role !== 'renter' || item.paidCents === 0) return null;
     if (now > refundDeadline) return t('detail.notRefundable');
     return t('detail.refundableUntil', { deadline: formatDeadline(refundDeadline, timeZone) });
   }
 
   function renderTrailing() {
-    if (cancelledBy) return <Badge label={t('statuses.cancelled')} />;
     if (!onCancel) return null;
     return (
       <TextButton
@@ -42,6 +42,12 @@ function DateRow({ order, item, role, now, onCancel }) {
       subtitle={formatTimeRange(item.start, item.end, timeZone)}
       trailing={renderTrailing()}
     >
+      {cancelledBy ? (
+        <Badge
+          label={t(`detail.cancelledBy.${cancelledBy === role ? 'you' : cancelledBy}`)}
+          style={styles.badge}
+        />
+      ) : null}
       {terms ? (
         <Text variant="supporting" color="textMuted">
           {terms}
@@ -84,3 +90,7 @@ export function BookingDates({ order, role, now, cancellableItems, onCancel }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -57,7 +57,7 @@ export function BookingLinks({ order, role }) {
       )}
       {order.invoiceNumber ? (
         <ListRow
-          icon={Receipt}
+          icon={ReceiptEuro}
           title={t('detail.invoice', { number: order.invoiceNumber })}
           onPress={() => router.push(`/invoice/${order.id}`)}
         />
@@ -66,13 +66,18 @@ export function BookingLinks({ order, role }) {
   );
 }
 
+function selectTotalKey(order, role) {
+  if (role === 'renter') return 'detail.total';
+  if (order.refundedCents > 0) return 'detail.totalBeforeFees';
+  return order.paidAt === null ? 'detail.netBeforeProcessing' : 'detail.net';
+}
+
 export function RentPanel({ order, role }) {
   const { t } = useTranslation('roomBookings');
   const { formatMoney } = useFormat();
   if (order.status === 'failed') return null;
   if (order.totalCents === 0) return <Panel message={t('detail.ownRoom')} />;
   const isProvider = role === 'provider';
-  const isPaid = order.paidAt !== null;
   // Refunds reverse fees in ways that only the ledger knows, so the net amount is then in Finance.
   const showsNet = isProvider && order.refundedCents === 0;
   const deductions = showsNet
@@ -80,7 +85,6 @@ export function RentPanel({ order, role }) {
     : { refunded: order.refundedCents };
   const rows = Object.entries(deductions).filter(([, cents]) => cents > 0);
   const totalCents = rows.reduce((total, [, cents]) => total - cents, order.totalCents);
-  const netKey = isPaid ? 'detail.net' : 'detail.netBeforeProcessing';
 
   return (
     <Panel>
@@ -102,7 +106,7 @@ export function RentPanel({ order, role }) {
       <Divider />
       <SummaryRow
         variant="total"
-        label={t(showsNet ? netKey : 'detail.total')}
+        label={t(selectTotalKey(order, role))}
         amount={formatMoney(totalCents)}
       />
     </Panel>

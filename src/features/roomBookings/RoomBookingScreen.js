@@ -79,17 +79,17 @@ function BookingDetail({ order, query }) {
         cancellableItems={cancellableItems}
         onCancel={setItemsToCancel}
       />
-      {role === 'renter' && order.houseRules ? (
-        <Section title={t('detail.houseRules')}>
-          <Text color="textMuted">{order.houseRules}</Text>
-        </Section>
-      ) : null}
       {cancellableItems.length > 1 ? (
         <Button
           variant="ghostDestructive"
           label={t('detail.cancelAll', { dateCount: cancellableItems.length })}
           onPress={() => setItemsToCancel(cancellableItems)}
         />
+      ) : null}
+      {role === 'renter' && order.houseRules ? (
+        <Section title={t('detail.houseRules')}>
+          <Text color="textMuted">{order.houseRules}</Text>
+        </Section>
       ) : null}
       {itemsToCancel ? (
         <CancelBookingsSheet

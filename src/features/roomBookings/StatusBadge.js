@@ -1,8 +1,7 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, useCurrentTime } from '../../components/index.js';
-import { getOrderBookingStatus } from '../../domain/roomBookings.js';
+import { getMinutesToAnswer, getOrderBookingStatus } from '../../domain/roomBookings.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
 const TONES = { held: 'warning', confirmed: 'success', declined: 'error' };
@@ -10,10 +9,7 @@ const TONES = { held: 'warning', confirmed: 'success', declined: 'error' };
 function RequestBadge({ order, role, style }) {
   const { t } = useTranslation('roomBookings');
   const { formatDuration } = useFormat();
-  const minutesLeft = Math.max(1, differenceInMinutes(order.expiresAt, useCurrentTime()));
-  const timeLeft = formatDuration(
-    minutesLeft < 60 ? minutesLeft : minutesLeft - (minutesLeft % 60),
-  );
+  const timeLeft = formatDuration(getMinutesToAnswer(order, useCurrentTime()));
   return <Badge tone="warning" label={t(`requestBadge.${role}`, { timeLeft })} style={style} />;
 }
 

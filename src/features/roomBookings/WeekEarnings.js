@@ -7,9 +7,13 @@ import { useFormat } from '../../i18n/useFormat.js';
 import { calculateEarnings } from './calculateEarnings.js';
 
 function describeEarnings(t, { bookingCount, lateCancellationCount }) {
-  const bookings = t('calendar.bookingCount', { count: bookingCount });
-  if (lateCancellationCount === 0) return t('calendar.earningsDetail', { bookings });
-  return t('calendar.earningsWithCancellations', { bookings, count: lateCancellationCount });
+  const sources = [
+    bookingCount > 0 && t('calendar.bookingCount', { count: bookingCount }),
+    lateCancellationCount > 0 &&
+      t('calendar.lateCancellationCount', { count: lateCancellationCount }),
+  ].filter(Boolean);
+  if (sources.length === 0) return t('calendar.noRent');
+  return t('calendar.earningsDetail', { sources: sources.join(', ') });
 }
 
 /** Without ledger entries, as when offline, the row is only a link to Finance. */

@@ -17,21 +17,21 @@ import {
 import { roomBlockSchema, SLOT_STEP_MINUTES } from '../../domain/rooms.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
+import { createDefaultHours, moveHours } from './blockHours.js';
 
 /** Open while mounted. Calls `onBlocked(date)` after a save. */
 export function BlockHoursSheet({ rooms, roomId, date, today, onBlocked, onClose }) {
   const { t } = useTranslation('roomBookings');
-  const [blockId] = useState(createRequestId);
+  const room = rooms.find(({ id }) => id === roomId) ?? rooms[0];
+  const [initialValues] = useState(() => ({
+    blockId: createRequestId(),
+    roomId: room.id,
+    ...createDefaultHours({ date, now: new Date(), timeZone: room.timeZone }),
+  }));
   const blockHours = useOperation('blockRoomHours');
   const form = useZodForm({
     schema: roomBlockSchema,
-    initialValues: {
-      blockId,
-      roomId: roomId ?? rooms[0].id,
-      date: date < today ? today : date,
-      start: '12:00',
-      end: '13:00',
-    },
+    initialValues,
     async onSubmit(values) {
       await blockHours.mutateAsync(values);
       showToast(t('block.saved'));
@@ -62,16 +62,21 @@ export function BlockHoursSheet({ rooms, roomId, date, today, onBlocked, onClose
       ) : null}
       <FormDateField form={form} name="date" label={t('block.date')} minimumDate={today} />
       <View style={styles.times}>
-        {['start', 'end'].map((name) => (
-          <FormTimeField
-            key={name}
-            form={form}
-            name={name}
-            label={t(`block.${name}`)}
-            minuteInterval={SLOT_STEP_MINUTES}
-            style={styles.time}
-          />
-        ))}
+        <FormTimeField
+          form={form}
+          name="start"
+          label={t('block.start')}
+          minuteInterval={SLOT_STEP_MINUTES}
+          onChange={(start) => form.setValues({ ...form.values, ...moveHours(form.values, start) })}
+          style={styles.time}
+        />
+        <FormTimeField
+          form={form}
+          name="end"
+          label={t('block.end')}
+          minuteInterval={SLOT_STEP_MINUTES}
+          style={styles.time}
+        />
       </View>
     </Sheet>
   );

@@ -35,6 +35,7 @@ export function CancelBookingsSheet({ order, items, role, onClose }) {
     timeZone: order.timeZone,
     name: order.buyerName,
     refundCents,
+    processingCents: sumCents(items, 'processingCents'),
   };
 
   function confirmCancellation() {
@@ -56,6 +57,9 @@ export function CancelBookingsSheet({ order, items, role, onClose }) {
     >
       {paidCents > 0 ? (
         <Text>{t(selectRefundKey({ role, refundCents, paidCents }), values)}</Text>
+      ) : null}
+      {role === 'provider' && values.processingCents > 0 ? (
+        <Text color="textMuted">{t('cancel.providerProcessing', values)}</Text>
       ) : null}
       <Text color="textMuted">{t('cancel.sessions', values)}</Text>
     </ConfirmSheet>

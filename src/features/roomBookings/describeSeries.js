@@ -1,5 +1,4 @@
-/** Returns "8 Wednesdays, 18:00–19:30, from 13 January" for a room order. */
-export function describeSeries({ items, timeZone }, { t, format }) {
+function describeDates({ items, timeZone }, { t, format }) {
   const [{ start, end }] = items;
   if (items.length === 1) return format.formatDateTimeRange(start, end, timeZone);
   const weekdays = new Set(items.map((item) => format.formatWeekday(item.start, timeZone)));
@@ -9,4 +8,13 @@ export function describeSeries({ items, timeZone }, { t, format }) {
     times: format.formatTimeRange(start, end, timeZone),
     firstDate: format.formatDayMonth(start, timeZone),
   });
+}
+
+/** Returns "8 Wednesdays, 18:00–19:30, from 13 January · 2 cancelled" for a room order. */
+export function describeSeries(order, { t, format }) {
+  const dates = describeDates(order, { t, format });
+  const cancelledCount = Object.keys(order.cancellations).length;
+  // The status badge already says that every date is cancelled.
+  if (cancelledCount === 0 || cancelledCount === order.items.length) return dates;
+  return `${dates} · ${t('roomBookings:series.cancelled', { cancelledCount })}`;
 }

@@ -1,10 +1,9 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, useCurrentTime } from '../../components/index.js';
-import { getOrderBookingStatus } from '../../domain/roomBookings.js';
+import { getMinutesToAnswer, getOrderBookingStatus } from '../../domain/roomBookings.js';
 
 const TONES = {
   requested: 'primary',
@@ -23,14 +22,14 @@ export function RoomOrderStatus({ order }) {
   if (!TONES[status] || wasNeverPaid) return null;
 
   const isRequested = status === 'requested';
-  const minutesLeft = isRequested ? Math.max(1, differenceInMinutes(order.expiresAt, now)) : 0;
+  const minutesLeft = isRequested ? getMinutesToAnswer(order, now) : 0;
   return (
     <Banner
       tone={TONES[status]}
       icon={isRequested ? Clock : undefined}
       title={t(`roomSearch.status.${status}.title`)}
       message={t(`roomSearch.status.${status}.message`, {
-        name: order.studioName,
+        name: order.sellerName,
         minutesLeft,
       })}
       action={{

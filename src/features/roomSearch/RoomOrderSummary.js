@@ -3,9 +3,21 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, Panel, RoomCover, Skeleton, SkeletonGroup } from '../../components/index.js';
-import { FREE_RENT_CANCELLATION_HOURS, REQUEST_HOURS } from '../../domain/roomBookings.js';
-import { listScheduleDates } from '../../domain/schedule.js';
+import {
+  ListRow,
+  Panel,
+  RoomCover,
+  Skeleton,
+  SkeletonGroup,
+  useCurrentTime,
+} from '../../components/index.js';
+import {
+  FREE_RENT_CANCELLATION_HOURS,
+  isRentRefundable,
+  REQUEST_HOURS,
+} from '../../domain/roomBookings.js';
+import { isSingleDate } from '../../domain/schedule.js';
+import { useFormat } from '../../i18n/useFormat.js';
 import { radii, spacing } from '../../theme/index.js';
 import { OrderTotals } from '../checkout/index.js';
 import { HouseRules } from './RoomOverview.js';
@@ -17,14 +29,40 @@ export function needsProviderAnswer({ room, isOwnRoom }) {
   return room.bookingMode === 'request' && !isOwnRoom;
 }
 
+/** The order of an extension covers only some dates of the schedule. */
+function describeDates(starts, { t, format, timeZone }) {
+  if (starts.length < 2) return starts[0] && format.formatDate(starts[0], timeZone);
+  const range = format.formatDateRange(starts[0], starts.at(-1), timeZone);
+  return `${t('schedule.dateCount', { count: starts.length })} · ${range}`;
+}
+
+function CancellationTerms({ starts, timeZone }) {
+  const { t } = useTranslation('courseEditor');
+  const { formatDate } = useFormat();
+  const cancellation = { cancelledBy: 'renter', cancelledAt: useCurrentTime() };
+  const lateStarts = starts.filter((start) => !isRentRefundable({ start }, cancellation));
+  const values = {
+    hours: FREE_RENT_CANCELLATION_HOURS,
+    count: lateStarts.length,
+    dates: lateStarts.map((start) => formatDate(start, timeZone)).join(', '),
+  };
+  const sentences = [
+    lateStarts.length > 0 && t('roomSearch.checkout.notRefundable', values),
+    lateStarts.length < starts.length && t('roomSearch.checkout.cancellationTerms', values),
+    t('roomSearch.checkout.houseRulesTerms'),
+  ];
+  return <Panel icon={Undo2} message={sentences.filter(Boolean).join(' ')} />;
+}
+
 export function RoomOrderSummary({ quote, schedule }) {
   const { t } = useTranslation('courseEditor');
+  const format = useFormat();
   const summarizeSchedule = useScheduleSummary();
   const { room, freeSlotCount, slotPriceCents, totalCents } = quote;
-  const { title: times, subtitle: dates } = summarizeSchedule(schedule);
-  // The order of an extension covers only some dates of the schedule.
-  const coversSchedule = listScheduleDates(schedule).length === freeSlotCount;
-  const lines = coversSchedule ? [times, dates, room.address] : [times, room.address];
+  const { timeZone } = room;
+  const starts = quote.freeSlotStarts.map((start) => new Date(start));
+  const { title, subtitle } = summarizeSchedule(schedule);
+  const dates = isSingleDate(schedule) ? subtitle : describeDates(starts, { t, format, timeZone });
   const rentLabel = t('roomSearch.checkout.line', {
     count: freeSlotCount,
     priceCents: slotPriceCents,
@@ -34,7 +72,7 @@ export function RoomOrderSummary({ quote, schedule }) {
     <>
       <ListRow
         title={`${room.title} · ${room.studioName}`}
-        subtitle={lines.join('\n')}
+        subtitle={[title, dates, room.address].filter(Boolean).join('\n')}
         leading={<RoomCover room={room} style={styles.cover} />}
       />
       <OrderTotals
@@ -48,14 +86,7 @@ export function RoomOrderSummary({ quote, schedule }) {
           message={t('roomSearch.checkout.requestTerms', { hours: REQUEST_HOURS })}
         />
       ) : null}
-      {quote.isOwnRoom ? null : (
-        <Panel
-          icon={Undo2}
-          message={t('roomSearch.checkout.cancellationTerms', {
-            hours: FREE_RENT_CANCELLATION_HOURS,
-          })}
-        />
-      )}
+      {quote.isOwnRoom ? null : <CancellationTerms starts={starts} timeZone={timeZone} />}
       <HouseRules room={room} />
     </>
   );

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -105,7 +106,7 @@ export function RoomSearchResults({
       {(quotes) =>
         quotes.length === 0 ? (
           <EmptyState
-            artwork="room"
+            icon={DoorClosed}
             title={t('roomSearch.empty.title')}
             message={t('roomSearch.empty.message', { count: capacity })}
             action={{ ...emptyAction, variant: 'outline' }}

@@ -15,6 +15,7 @@ export default {
   series: {
     oneWeekday: '{{dateCount}} × {{weekday}}, {{times}}, ab {{firstDate}}',
     dates: '{{dateCount}} Termine, {{times}}, ab {{firstDate}}',
+    cancelled: '{{cancelledCount}} storniert',
   },
   request: {
     sectionTitle: 'Raumanfragen',
@@ -47,10 +48,10 @@ export default {
     earnings: 'Einnahmen der Woche',
     bookingCount_one: '1 Buchung',
     bookingCount_other: '{{count}} Buchungen',
-    earningsDetail: '{{bookings}}, nach Gebühren',
-    earningsWithCancellations_one: '{{bookings}} und 1 späte Stornierung, nach Gebühren',
-    earningsWithCancellations_other:
-      '{{bookings}} und {{count}} späte Stornierungen, nach Gebühren',
+    lateCancellationCount_one: '1 späte Stornierung',
+    lateCancellationCount_other: '{{count}} späte Stornierungen',
+    earningsDetail: '{{sources}}, nach Gebühren',
+    noRent: 'Keine bezahlten Buchungen',
     noRoomsTitle: 'Noch keine Räume',
     noRoomsMessage: 'Sobald du einen Raum anbietest, erscheinen hier Buchungen und Anfragen.',
     addRoom: 'Raum hinzufügen',
@@ -88,8 +89,9 @@ export default {
     processing: 'Zahlungsabwicklung',
     refunded: 'Erstattet',
     total: 'Gesamt',
+    totalBeforeFees: 'Vor Gebühren',
     net: 'Du erhältst',
-    netBeforeProcessing: 'Vor Abwicklung',
+    netBeforeProcessing: 'Nach Gebühr',
     dates_one: 'Termin',
     dates_other: 'Termine',
     showAllDates: 'Alle {{dateCount}} Termine anzeigen',
@@ -141,10 +143,10 @@ export default {
       'Du bekommst {{refundCents, money}} zurück. Termine in weniger als 48 Stunden werden nicht erstattet.',
     noRefund: 'Weniger als 48 Stunden vor Beginn wird die Miete nicht erstattet.',
     providerRefund: '{{name}} bekommt {{refundCents, money}} zurück.',
-    sessions_one:
-      'Ist der Kurs veröffentlicht, wird dieser Termin abgesagt und seine Tickets werden erstattet.',
-    sessions_other:
-      'Ist der Kurs veröffentlicht, werden diese Termine abgesagt und ihre Tickets erstattet.',
+    providerProcessing:
+      'Die Gebühr bekommst du zurück, die {{processingCents, money}} für die Zahlungsabwicklung nicht.',
+    sessions_one: 'Der Kurs fällt an diesem Termin aus, verkaufte Tickets werden erstattet.',
+    sessions_other: 'Der Kurs fällt an diesen Terminen aus, verkaufte Tickets werden erstattet.',
     confirm_one: 'Termin stornieren',
     confirm_other: '{{count}} Termine stornieren',
     keep: 'Buchung behalten',

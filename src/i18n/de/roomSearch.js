@@ -69,7 +69,12 @@ export default {
     requestTerms:
       'Das Studio hat bis zu {{hours}} Stunden Zeit zu antworten. Wir reservieren den Betrag jetzt und buchen ihn nur bei einer Zusage ab.',
     cancellationTerms:
-      'Bis {{hours}} Stunden vorher kannst du einen Termin mit voller Erstattung stornieren. Mit der Buchung akzeptierst du die Hausregeln.',
+      'Bis {{hours}} Stunden vorher kannst du einen Termin mit voller Erstattung stornieren.',
+    notRefundable_one:
+      'Der Termin am {{dates}} beginnt in weniger als {{hours}} Stunden, seine Miete wird nicht erstattet.',
+    notRefundable_other:
+      'Diese Termine beginnen in weniger als {{hours}} Stunden, ihre Miete wird nicht erstattet: {{dates}}.',
+    houseRulesTerms: 'Mit der Buchung akzeptierst du die Hausregeln.',
     backToCourse: 'Zurück zu deinem Kurs',
   },
 };

@@ -32,7 +32,7 @@ export default {
     },
     declined: {
       title: 'Request declined',
-      message: "{{name}} can't host these dates. You weren't charged. Choose another room.",
+      message: "{{name}} can't offer these dates. You weren't charged. Choose another room.",
     },
     expired: {
       title: 'Request expired',
@@ -66,8 +66,12 @@ export default {
     line_other: '{{count}} dates × {{priceCents, money}}',
     requestTerms:
       'The provider has up to {{hours}} hours to answer. We reserve the amount now and charge it only if they accept.',
-    cancellationTerms:
-      'Cancel a date up to {{hours}} hours ahead for a full refund. By booking you accept the house rules.',
+    cancellationTerms: 'Cancel a date up to {{hours}} hours ahead for a full refund.',
+    notRefundable_one:
+      "{{dates}} is less than {{hours}} hours away, so its rent can't be refunded.",
+    notRefundable_other:
+      "These dates are less than {{hours}} hours away, so their rent can't be refunded: {{dates}}.",
+    houseRulesTerms: 'By booking you accept the house rules.',
     backToCourse: 'Back to your course',
   },
 };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
 import {
   backend,
   renderApp,
@@ -25,10 +26,6 @@ async function createDirectChat() {
     provider: room.provider,
     path: `/direct-chat?userId=${room.ownerId}&roomId=${room.id}`,
   };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function sendText(text) {
