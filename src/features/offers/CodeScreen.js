@@ -1,5 +1,4 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +7,11 @@ import {
   FormChoiceField,
   FormDateField,
   FormSwitchRow,
-  FormTextField,
+  IdentifierField,
+  IntegerField,
   MoneyField,
 } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { RequireSeller } from '../verification/index.js';
 import { codeFormSchema, createCodeValues } from './offerForms.js';
 import { OfferFormScreen } from './OfferFormScreen.js';
 import { OfferLoader } from './OfferLoader.js';
@@ -46,15 +45,11 @@ function CodeForm({ discountCode }) {
       submitLabel={t('codes.save')}
     >
       {isNew ? (
-        <FormTextField
+        <IdentifierField
           form={form}
           name="code"
           label={t('codes.code')}
           hint={t('codes.codeHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoComplete="off"
-          returnKeyType="done"
         />
       ) : (
         <FormSwitchRow
@@ -71,14 +66,7 @@ function CodeForm({ discountCode }) {
         options={DISCOUNT_TYPES.map((value) => ({ value, label: t(`codes.types.${value}`) }))}
       />
       {form.values.discountType === 'percent' ? (
-        <FormTextField
-          form={form}
-          name="percentOff"
-          label={t('codes.percentLabel')}
-          inputMode="numeric"
-          suffix="%"
-          numeral
-        />
+        <IntegerField form={form} name="percentOff" label={t('codes.percentLabel')} suffix="%" />
       ) : (
         <MoneyField
           form={form}
@@ -87,12 +75,12 @@ function CodeForm({ discountCode }) {
           hint={t('codes.amountHint')}
         />
       )}
-      <FormTextField
+      <IntegerField
         form={form}
         name="maxUses"
         label={t('codes.maxUses')}
         placeholder={t('codes.noLimit')}
-        inputMode="numeric"
+        numeral={false}
         optional
       />
       <FormDateField
@@ -110,16 +98,9 @@ function CodeForm({ discountCode }) {
 
 export function CodeScreen() {
   const { t } = useTranslation('offers');
-  const { id } = useLocalSearchParams();
   return (
-    <RequireSeller role="leader" title={t('title')}>
-      {id ? (
-        <OfferLoader collectionName="discountCodes" offerId={id} title={t('codes.edit')}>
-          {(discountCode) => <CodeForm discountCode={discountCode} />}
-        </OfferLoader>
-      ) : (
-        <CodeForm discountCode={null} />
-      )}
-    </RequireSeller>
+    <OfferLoader collectionName="discountCodes" title={t('codes.edit')}>
+      {(discountCode) => <CodeForm discountCode={discountCode} />}
+    </OfferLoader>
   );
 }

@@ -1,8 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
 import { useOwnOffer } from '../../api/offers.js';
 import { ErrorState, QueryContent, Screen, SkeletonFields } from '../../components/index.js';
+import { RequireSeller } from '../verification/index.js';
 
-/** Renders `children(offer)`, a screen, once the pass or code is loaded. */
-export function OfferLoader({ collectionName, offerId, title, children }) {
+function StoredOfferLoader({ collectionName, offerId, title, children }) {
   const offer = useOwnOffer(collectionName, offerId);
 
   if (offer.data) return children(offer.data);
@@ -12,5 +15,25 @@ export function OfferLoader({ collectionName, offerId, title, children }) {
         {() => <ErrorState error={{ code: 'not-found' }} />}
       </QueryContent>
     </Screen>
+  );
+}
+
+/**
+ * Renders `children(offer)`, a screen, for a leader. `offer` is the pass or code that the route's
+ * `id` names, or null without an `id`. `title` shows while it loads.
+ */
+export function OfferLoader({ collectionName, title, children }) {
+  const { t } = useTranslation('offers');
+  const { id } = useLocalSearchParams();
+  return (
+    <RequireSeller role="leader" title={t('title')}>
+      {id ? (
+        <StoredOfferLoader collectionName={collectionName} offerId={id} title={title}>
+          {children}
+        </StoredOfferLoader>
+      ) : (
+        children(null)
+      )}
+    </RequireSeller>
   );
 }

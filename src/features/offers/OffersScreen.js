@@ -9,9 +9,7 @@ import {
   Button,
   ConnectionBanner,
   EmptyState,
-  List,
-  QueryContent,
-  Screen,
+  ListScreen,
   SegmentedControl,
 } from '../../components/index.js';
 import { RequireSeller } from '../verification/index.js';
@@ -32,57 +30,45 @@ const TABS = {
   },
 };
 
-function OfferList({ tabName }) {
-  const { t } = useTranslation('offers');
-  const { collectionName, icon, renderItem } = TABS[tabName];
-  const offers = useOwnOffers(collectionName);
-
-  return (
-    <>
-      <ConnectionBanner query={offers} />
-      <QueryContent query={offers}>
-        {(items) =>
-          items.length > 0 ? (
-            <List query={offers} data={items} renderItem={renderItem} />
-          ) : (
-            <EmptyState
-              icon={icon}
-              title={t(`${tabName}.emptyTitle`)}
-              message={t(`${tabName}.emptyMessage`)}
-            />
-          )
-        }
-      </QueryContent>
-    </>
-  );
-}
-
 function OfferTabs() {
   const { t } = useTranslation('offers');
   const router = useRouter();
   const tabName = useLocalSearchParams().tab === 'codes' ? 'codes' : 'passes';
+  const { collectionName, icon, createHref, renderItem } = TABS[tabName];
+  const offers = useOwnOffers(collectionName);
 
   return (
-    <Screen
-      scroll={false}
+    <ListScreen
       title={t('title')}
       fallbackHref="/hosting"
+      query={offers}
+      renderItem={renderItem}
+      banner={
+        <>
+          <SegmentedControl
+            label={t('title')}
+            options={Object.keys(TABS).map((value) => ({ value, label: t(`${value}.tab`) }))}
+            value={tabName}
+            onChange={(tab) => router.setParams({ tab })}
+          />
+          <ConnectionBanner query={offers} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={icon}
+          title={t(`${tabName}.emptyTitle`)}
+          message={t(`${tabName}.emptyMessage`)}
+        />
+      }
       footer={
         <Button
           icon={Plus}
           label={t(`${tabName}.create`)}
-          onPress={() => router.push(TABS[tabName].createHref)}
+          onPress={() => router.push(createHref)}
         />
       }
-    >
-      <SegmentedControl
-        label={t('title')}
-        options={Object.keys(TABS).map((value) => ({ value, label: t(`${value}.tab`) }))}
-        value={tabName}
-        onChange={(tab) => router.setParams({ tab })}
-      />
-      <OfferList key={tabName} tabName={tabName} />
-    </Screen>
+    />
   );
 }
 

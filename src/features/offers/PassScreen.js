@@ -6,14 +6,13 @@ import { useCourse } from '../../api/courses.js';
 import { createRequestId, queryKeys, useOperation } from '../../api/index.js';
 import {
   FormSwitchRow,
-  FormTextField,
+  IntegerField,
   MoneyField,
   Panel,
   SummaryRow,
 } from '../../components/index.js';
 import { calculateShare } from '../../domain/money.js';
 import { useFormat } from '../../i18n/useFormat.js';
-import { RequireSeller } from '../verification/index.js';
 import { CourseField } from './CourseField.js';
 import { createNewPassValues, createPassValues, passFormSchema } from './offerForms.js';
 import { OfferFormScreen } from './OfferFormScreen.js';
@@ -87,21 +86,13 @@ function PassForm({ pass, courseId }) {
           subtitle={t('passes.activeHint')}
         />
       )}
-      <FormTextField
-        form={form}
-        name="visits"
-        label={t('passes.visits')}
-        inputMode="numeric"
-        numeral
-      />
+      <IntegerField form={form} name="visits" label={t('passes.visits')} />
       <MoneyField form={form} name="priceCents" label={t('passes.price')} />
-      <FormTextField
+      <IntegerField
         form={form}
         name="validDays"
         label={t('passes.validDays')}
         suffix={t('passes.daysSuffix')}
-        inputMode="numeric"
-        numeral
       />
       <PriceComparison course={course} values={form.values} />
     </OfferFormScreen>
@@ -110,16 +101,10 @@ function PassForm({ pass, courseId }) {
 
 export function PassScreen() {
   const { t } = useTranslation('offers');
-  const { id, courseId } = useLocalSearchParams();
+  const { courseId } = useLocalSearchParams();
   return (
-    <RequireSeller role="leader" title={t('title')}>
-      {id ? (
-        <OfferLoader collectionName="passes" offerId={id} title={t('passes.edit')}>
-          {(pass) => <PassForm pass={pass} />}
-        </OfferLoader>
-      ) : (
-        <PassForm pass={null} courseId={courseId} />
-      )}
-    </RequireSeller>
+    <OfferLoader collectionName="passes" title={t('passes.edit')}>
+      {(pass) => <PassForm pass={pass} courseId={courseId} />}
+    </OfferLoader>
   );
 }

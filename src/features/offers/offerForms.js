@@ -2,20 +2,16 @@ import { z } from 'zod';
 
 import { discountCodeFields } from '../../domain/discountCodes.js';
 import { idSchema } from '../../domain/fields.js';
+import {
+  createIntegerInputSchema,
+  createOptionalIntegerInputSchema,
+} from '../../domain/integerInput.js';
 import { createMoneyInputSchema } from '../../domain/moneyInput.js';
 import { passFields } from '../../domain/passes.js';
 
-const integerTextSchema = z
-  .string()
-  .trim()
-  .regex(/^\d*$/, { error: 'invalid-number' })
-  .transform((text) => (text === '' ? null : Number(text)));
-
-const requiredIntegerTextSchema = integerTextSchema.pipe(z.number({ error: 'required' }));
-
 const codeBaseSchema = z.object({
   code: discountCodeFields.code,
-  maxUses: integerTextSchema.pipe(discountCodeFields.maxUses),
+  maxUses: createOptionalIntegerInputSchema(discountCodeFields.maxUses),
   validUntil: discountCodeFields.validUntil,
   active: discountCodeFields.active,
 });
@@ -25,7 +21,7 @@ export const codeFormSchema = z
   .discriminatedUnion('discountType', [
     codeBaseSchema.extend({
       discountType: z.literal('percent'),
-      percentOff: requiredIntegerTextSchema.pipe(discountCodeFields.percentOff),
+      percentOff: createIntegerInputSchema(discountCodeFields.percentOff),
     }),
     codeBaseSchema.extend({
       discountType: z.literal('amount'),
@@ -43,9 +39,9 @@ export const codeFormSchema = z
 
 export const passFormSchema = z.object({
   courseId: idSchema,
-  visits: requiredIntegerTextSchema.pipe(passFields.visits),
+  visits: createIntegerInputSchema(passFields.visits),
   priceCents: createMoneyInputSchema(passFields.priceCents),
-  validDays: requiredIntegerTextSchema.pipe(passFields.validDays),
+  validDays: createIntegerInputSchema(passFields.validDays),
   active: passFields.active,
 });
 

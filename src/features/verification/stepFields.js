@@ -5,7 +5,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormChoiceField, FormDateField, FormTextField, Panel } from '../../components/index.js';
+import {
+  FormChoiceField,
+  FormDateField,
+  FormTextField,
+  IdentifierField,
+  Panel,
+} from '../../components/index.js';
 import { BUSINESS_TYPES, VAT_MODES } from '../../domain/verification.js';
 
 const PICKER_INITIAL_AGE = 30;
@@ -104,16 +110,12 @@ function TaxFields({ form }) {
   }));
   return (
     <>
-      <FormTextField
+      <IdentifierField
         form={form}
         name="taxNumber"
         label={t('fields.taxNumber')}
         hint={t('hints.taxNumber')}
         keyboardType="numbers-and-punctuation"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
       />
       <FormChoiceField
         form={form}
@@ -148,15 +150,11 @@ function PayoutFields({ form, onSubmit }) {
 
   return (
     <>
-      <FormTextField
+      <IdentifierField
         form={form}
         name="iban"
         label={t('fields.iban')}
         hint={t('hints.iban', { legalName: form.values.legalName })}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
         onBlur={groupIban}
         onSubmitEditing={onSubmit}
       />

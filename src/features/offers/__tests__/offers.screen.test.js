@@ -1,19 +1,13 @@
+import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
+import { enterText } from '../../../../test/support/screen/editorSteps.js';
 import { backend, renderApp, screen, userEvent } from '../../../../test/support/screen/index.js';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 async function submitNewCode(leader, code) {
   await renderApp({ path: '/offers', user: leader });
   await userEvent.press(await screen.findByRole('tab', { name: 'Discount codes' }));
   await pressButton('New code');
-  await fillField('Code', code);
-  await fillField('Percent off', '15');
+  await enterText('Code', code);
+  await enterText('Percent off', '15');
   await pressButton('Save code');
 }
 
@@ -57,7 +51,7 @@ test('creates a pass for the chosen course', async () => {
   await pressButton('New pass');
   await pressButton('Course');
   await userEvent.press(await screen.findByRole('radio', { name: /^Raku firing/ }));
-  await fillField('Price', '149,50');
+  await enterText('Price', '149,50');
 
   await pressButton('Save pass');
 

@@ -1,16 +1,10 @@
 import { act } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
+import { enterText } from '../../../../test/support/screen/editorSteps.js';
 import { backend, renderApp, screen, userEvent } from '../../../../test/support/screen/index.js';
 
 const IBAN = 'de89 3704 0044 0532 0130 00';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 async function openVerification(submittedDetails) {
   const user = await backend.createUser({ roles: ['leader'] });
@@ -19,7 +13,7 @@ async function openVerification(submittedDetails) {
 }
 
 async function completeIdentityStep(app, legalName) {
-  await fillField('Legal name', legalName);
+  await enterText('Legal name', legalName);
   await pressButton('Date of birth');
   await act(() => app.services.datePicker.pickDate(new Date(1990, 4, 17)));
   await pressButton('Done');
@@ -37,13 +31,13 @@ async function submitNewVerification(
   { legalName = 'Lena Hoffmann', postcode = '10999' } = {},
 ) {
   await completeIdentityStep(app, legalName);
-  await fillField('Street and number', 'Oranienstraße 25');
-  await fillField('Postcode', postcode);
+  await enterText('Street and number', 'Oranienstraße 25');
+  await enterText('Postcode', postcode);
   await pressButton('Continue');
-  await fillField('Tax number or VAT ID', 'DE136695976');
+  await enterText('Tax number or VAT ID', 'DE136695976');
   await userEvent.press(screen.getByRole('radio', { name: /^Small business/ }));
   await pressButton('Continue');
-  await fillField('IBAN', IBAN);
+  await enterText('IBAN', IBAN);
   await pressButton('Submit for verification');
 }
 
@@ -68,9 +62,9 @@ test('verifies a rejected seller who resubmits the prefilled form with a new nam
   await screen.findByText('Ending in 3000');
 
   await pressButton('Correct and resubmit');
-  await fillField('Legal name', 'Lena Hoffmann');
+  await enterText('Legal name', 'Lena Hoffmann');
   await skipToPayoutStep();
-  await fillField('IBAN', IBAN);
+  await enterText('IBAN', IBAN);
   await pressButton('Submit for verification');
 
   expect(await screen.findByRole('heading', { name: "You're verified" })).toBeOnTheScreen();
@@ -88,7 +82,7 @@ test('lets a verified seller change the payout account', async () => {
   await pressButton('Continue');
 
   await skipToPayoutStep();
-  await fillField('IBAN', 'DE02120300000000202051');
+  await enterText('IBAN', 'DE02120300000000202051');
   await pressButton('Submit for verification');
 
   expect(await screen.findByText('Ending in 2051')).toBeOnTheScreen();
