@@ -49,7 +49,7 @@ function ScannerStatus({ session, title, timeZone, attendees }) {
   const { opensAt } = getCheckInWindow(session, 'scanned');
 
   return (
-    <View>
+    <View style={styles.status}>
       <Text variant="section" color="cream" align="center">
         {t('progress', { checkedInCount, ticketCount: validTickets.length })}
       </Text>
@@ -155,6 +155,7 @@ export function ScannerScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   camera: { flex: 1, overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: colors.text },
+  status: { gap: spacing.xs },
   denied: { paddingHorizontal: spacing.xl, backgroundColor: colors.background },
   viewfinder: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   frame: {

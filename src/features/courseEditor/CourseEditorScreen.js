@@ -1,17 +1,11 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../api/courses.js';
 import { useSession } from '../../api/index.js';
-import {
-  EmptyState,
-  ErrorState,
-  QueryContent,
-  Screen,
-  SkeletonFields,
-} from '../../components/index.js';
-import { RequireAccount } from '../auth/index.js';
+import { ErrorState, QueryContent, Screen, SkeletonFields } from '../../components/index.js';
+import { RequireSeller } from '../verification/index.js';
 import { CourseEditor } from './CourseEditor.js';
 
 function StoredCourseEditor({ courseId, isDuplicate, ...editorProps }) {
@@ -46,25 +40,10 @@ function StoredCourseEditor({ courseId, isDuplicate, ...editorProps }) {
 }
 
 function LeaderEditor() {
-  const { t } = useTranslation('courseEditor');
-  const router = useRouter();
-  const { profile } = useSession();
   const { courseId, duplicateOf, step } = useLocalSearchParams();
   const [resetCount, setResetCount] = useState(0);
   const onReset = () => setResetCount(resetCount + 1);
 
-  if (!profile.roles.includes('leader')) {
-    return (
-      <Screen barTitle={t('newCourse')}>
-        <EmptyState
-          artwork="workshops"
-          title={t('leaderOnly.title')}
-          message={t('leaderOnly.message')}
-          action={{ label: t('leaderOnly.action'), onPress: () => router.navigate('/profile') }}
-        />
-      </Screen>
-    );
-  }
   if (!courseId && !duplicateOf) return <CourseEditor key={resetCount} onReset={onReset} />;
   return (
     <StoredCourseEditor
@@ -80,8 +59,8 @@ function LeaderEditor() {
 export function CourseEditorScreen() {
   const { t } = useTranslation('courseEditor');
   return (
-    <RequireAccount title={t('newCourse')}>
+    <RequireSeller role="leader" title={t('newCourse')}>
       <LeaderEditor />
-    </RequireAccount>
+    </RequireSeller>
   );
 }

@@ -1,24 +1,23 @@
-import { useFocusEffect, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCourse } from '../../api/courses.js';
 import { useNextSessions } from '../../api/hosting.js';
-import { Button, ErrorBanner, ListRow, Panel, Section } from '../../components/index.js';
+import {
+  Button,
+  ErrorBanner,
+  ListRow,
+  Panel,
+  Section,
+  useCurrentTime,
+} from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { describeSeats } from './describeSeats.js';
 import { NextSessionCard } from './NextSessionCard.js';
 import { NextSessionSkeleton } from './skeletons.js';
-
-/** A tab stays mounted for days, so the time is read again whenever it is opened. */
-function useFocusTime() {
-  const [focusTime, setFocusTime] = useState(() => new Date());
-  useFocusEffect(useCallback(() => setFocusTime(new Date()), []));
-  return focusTime;
-}
 
 function FollowingSessionRow({ session, now }) {
   const { t } = useTranslation('hosting');
@@ -64,7 +63,7 @@ function SectionFallback({ query }) {
 }
 
 export function NextSessionSection() {
-  const now = useFocusTime();
+  const now = useCurrentTime();
   const sessions = useNextSessions();
   const [nextSession, followingSession] = sessions.data?.filter(({ end }) => end > now) ?? [];
   const course = useCourse(nextSession?.courseId);

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +22,13 @@ export function SessionList({ course, header }) {
   const [period, setPeriod] = useState('upcoming');
   const [sessionToCancel, setSessionToCancel] = useState(null);
   const sessions = useCourseSessions(course.id, period);
+  const { refetch } = sessions;
+  // A room booking adds or cancels sessions while this screen is below another one.
+  useFocusEffect(
+    useCallback(() => {
+      refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
   const onCancel = period === 'upcoming' ? setSessionToCancel : null;
   const renderSession = useCallback(
     ({ item }) => <SessionRow course={course} session={item} onCancel={onCancel} />,

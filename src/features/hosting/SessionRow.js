@@ -29,6 +29,7 @@ export const SessionRow = memo(function SessionRow({ course, session, onCancel }
         title={title}
         subtitle={seatsText}
         aria-label={`${title}, ${seatsText}`}
+        chevron={!onCancel}
         accessibilityHint={t('sessions.openAttendees')}
         onPress={() => router.push(`/attendees/${session.id}`)}
         style={styles.link}

@@ -1,4 +1,4 @@
-import { isSingleDate } from '../../domain/schedule.js';
+import { isSingleDate, listScheduleDates } from '../../domain/schedule.js';
 
 /** "Tue 12 Jan, 18:30" or "Tue, Thu 18:30 · 12 Jan – 30 Mar". `format` is from useFormat. */
 export function describeSchedule(format, schedule) {
@@ -7,5 +7,7 @@ export function describeSchedule(format, schedule) {
   const weekdayNames = [...weekdays]
     .sort()
     .map((weekday) => format.formatIsoWeekday(weekday, 'short'));
-  return `${weekdayNames.join(', ')} ${startTime} · ${format.formatDateRange(startDate, endDate)}`;
+  const dates = listScheduleDates(schedule);
+  const range = format.formatDateRange(dates[0] ?? startDate, dates.at(-1) ?? endDate);
+  return `${weekdayNames.join(', ')} ${startTime} · ${range}`;
 }

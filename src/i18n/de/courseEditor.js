@@ -4,11 +4,6 @@ export default {
   newCourse: 'Neuer Kurs',
   editCourse: 'Kurs bearbeiten',
   close: 'Editor schließen',
-  leaderOnly: {
-    title: 'Werde Kursleitung',
-    message: 'Aktiviere in deinem Profil die Rolle Kursleitung, um Kurse zu erstellen.',
-    action: 'Profil öffnen',
-  },
   restored: {
     message: 'Deine letzten Eingaben sind noch da.',
     discard: 'Änderungen verwerfen',
@@ -30,7 +25,7 @@ export default {
   },
   schedule: {
     name: 'Termine',
-    title: 'Wann findet er statt?',
+    title: 'Wann geht es los?',
     repetition: 'Wiederholung',
     single: 'Ein Termin',
     weekly: 'Wöchentlich',
@@ -51,7 +46,7 @@ export default {
   },
   venue: {
     name: 'Ort',
-    title: 'Wo findet er statt?',
+    title: 'Wo trefft ihr euch?',
     type: 'Ort',
     own: 'Eigene Adresse',
     room: 'Raum mieten',
@@ -63,7 +58,7 @@ export default {
   },
   price: {
     name: 'Preis',
-    title: 'Leg deinen Preis fest',
+    title: 'Wähle den Preis',
     label: 'Preis pro Person',
     capacity: 'Plätze',
     gross: 'Ticketpreis',

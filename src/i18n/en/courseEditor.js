@@ -4,11 +4,6 @@ export default {
   newCourse: 'New course',
   editCourse: 'Edit course',
   close: 'Close editor',
-  leaderOnly: {
-    title: 'Become a course leader',
-    message: 'Turn on the leader role in your profile to create courses.',
-    action: 'Open profile',
-  },
   restored: {
     message: 'We kept what you entered last time.',
     discard: 'Discard changes',

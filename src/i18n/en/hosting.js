@@ -73,7 +73,7 @@ export default {
     },
     course: {
       title: 'Cancel this course?',
-      message: "All upcoming dates of “{{title}}” are cancelled. This can't be undone.",
+      message: "All upcoming dates of “{{title}}” will be cancelled. This can't be undone.",
       confirm: 'Cancel course',
       keep: 'Keep course',
       done: 'Course cancelled',
@@ -93,7 +93,7 @@ export default {
   },
   deletion: {
     title: 'Delete this draft?',
-    message: "“{{title}}” and its passes are deleted. This can't be undone.",
+    message: "“{{title}}” and its passes will be deleted. This can't be undone.",
     keep: 'Keep draft',
     done: 'Draft deleted',
   },

@@ -14,7 +14,8 @@ export function WeekdaysField({ form }) {
   const { formatIsoWeekday } = useFormat();
   const { width } = useWindowDimensions();
   const { weekdays } = form.values.schedule;
-  // On a narrow screen the row extends into the margins, so that each day stays a full target.
+  // On a narrow screen the row extends into the margins, without outlines, so that each day stays a
+  // full target.
   const spareWidth = width - 2 * spacing.screen - ISO_WEEKDAYS.length * sizes.touchTarget;
 
   function toggleWeekday(weekday) {
@@ -37,7 +38,11 @@ export function WeekdaysField({ form }) {
               aria-label={formatIsoWeekday(weekday)}
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[
+                styles.day,
+                spareWidth >= 0 && styles.outlinedDay,
+                isSelected && styles.selectedDay,
+              ]}
             >
               <Text
                 variant="supportingMedium"
@@ -63,8 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    borderWidth: sizes.hairline,
-    borderColor: colors.border,
   },
+  outlinedDay: { borderWidth: sizes.hairline, borderColor: colors.border },
   selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

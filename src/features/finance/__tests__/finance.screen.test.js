@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 
+import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
 import {
   backend,
   renderApp,
@@ -12,9 +13,9 @@ import {
 import { countFirestoreReads } from '../../../../test/support/screen/countFirestoreReads.js';
 
 /** One €20 ticket whose earnings are due, and two whose session is a month away. */
-async function createSales() {
+async function createSales(leader) {
   backend.clock.setTime(subDays(new Date(), 10));
-  const course = await backend.createPublishedCourse({ schedule: { weekCount: 6 } });
+  const course = await backend.createPublishedCourse({ leader, schedule: { weekCount: 6 } });
   const dueOrder = await backend.createPaidOrder({ course });
   backend.clock.setTime(null);
   const sessions = [course.sessions[5]];
@@ -32,10 +33,6 @@ async function renderPayoutWithRefund(refundStatus) {
   backend.clock.setTime(null);
   const payout = await backend.runWeeklyPayout(course.leader);
   await renderApp({ path: `/finance/payouts/${payout.id}`, user: course.leader });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Finance', () => {
@@ -124,6 +121,28 @@ describe('Finance', () => {
     await screen.findByText(/^Refund · /);
 
     expect(screen.queryByRole('button', { name: /Refund · / })).toBeNull();
+  });
+
+  test('shows a write-off in the payout that includes it', async () => {
+    const course = await backend.createPublishedCourse();
+    const { leader } = course;
+    await backend.createPaidOrder({ course });
+    await backend.callOperation(leader, 'cancelCourse', { courseId: course.id });
+    await waitUntil(async () => (await backend.listDocuments('refunds')).length === 1);
+    await backend.callOperation(await backend.createAdmin(), 'settleBalance', {
+      sellerId: leader.id,
+      type: 'write-off',
+      amountCents: 55,
+      expectedDueCents: -55,
+      reason: 'First cancellation.',
+    });
+    await createSales(leader);
+    const payout = await backend.runWeeklyPayout(leader);
+
+    await renderApp({ path: `/finance/payouts/${payout.id}`, user: leader });
+
+    expect(await screen.findByLabelText('Repaid or written off, €0.55')).toBeOnTheScreen();
+    expect(await screen.findByText('Studiolo waived a negative balance')).toBeOnTheScreen();
   });
 
   test("lists the platform's fee invoice", async () => {

@@ -120,6 +120,16 @@ test('marks a cancelled date when the series is extended', async () => {
   ).toBeOnTheScreen();
 });
 
+test('leaves a cancelled date out of the count in the review', async () => {
+  const course = await backend.createPublishedCourse({ schedule: { weekCount: 3 } });
+  await backend.callOperation(course.leader, 'cancelSession', { sessionId: course.sessions[1].id });
+  await openCourse(course);
+
+  await pressButton('Edit');
+
+  expect(await screen.findByText(/^2 dates · /)).toBeOnTheScreen();
+});
+
 test('opens a duplicate with the title of its course', async () => {
   await openCourse(await backend.createPublishedCourse({ title: 'Raku firing' }));
   await pressButton('Course options');
