@@ -28,9 +28,11 @@ function createSessionArranger(
   };
 }
 
-async function arrangeEmptySession({ context, factories }) {
-  const course = await factories.createPublishedCourse(context);
-  return { login: course.leader, path: `/attendees/${course.sessions[0].id}` };
+function createEmptySessionArranger(screen) {
+  return async ({ context, factories }) => {
+    const course = await factories.createPublishedCourse(context);
+    return { login: course.leader, path: `/${screen}/${course.sessions[0].id}` };
+  };
 }
 
 function createScanScenario(name, selectCode) {
@@ -62,10 +64,12 @@ export default [
     arrange: createSessionArranger('attendees', { scanCount: 2 }),
     steps: ({ page }) => page.getByRole('tab').last().click(),
   },
-  { name: 'attendees-empty', arrange: arrangeEmptySession },
+  { name: 'attendees-empty', arrange: createEmptySessionArranger('attendees') },
   { name: 'attendees-loading', login: 'leader', path: '/attendees/unknown', state: 'loading' },
   { name: 'attendees-error', login: 'leader', path: '/attendees/unknown', state: 'error' },
   { name: 'scanner', arrange: createSessionArranger('scanner') },
+  { name: 'scanner-offline', arrange: createSessionArranger('scanner'), state: 'offline' },
+  { name: 'scanner-early', arrange: createEmptySessionArranger('scanner') },
   { name: 'camera-denied', arrange: createSessionArranger('scanner'), cameraPermission: 'denied' },
   createScanScenario('scan-accepted', (tickets) => tickets[1].qrToken),
   createScanScenario('scan-repeated', (tickets) => tickets[0].qrToken),

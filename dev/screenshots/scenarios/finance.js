@@ -1,3 +1,8 @@
+import { createLongTextCourse } from '../longText.js';
+
+// Chromium's PDF viewer has no event for its first paint.
+const PDF_RENDER_MS = 5000;
+
 async function findDocumentId({ db }, collectionName, filters) {
   const query = Object.entries(filters).reduce(
     (filteredQuery, [field, value]) => filteredQuery.where(field, '==', value),
@@ -13,16 +18,6 @@ function arrangePayout(status) {
   };
 }
 
-function arrangePurchase(filters) {
-  return async ({ context, users }) => {
-    const id = await findDocumentId(context, 'orders', {
-      userId: users.participant.id,
-      ...filters,
-    });
-    return { path: `/purchases/${id}` };
-  };
-}
-
 async function arrangeInvoice({ context, users }) {
   const id = await findDocumentId(context, 'invoices', { issuerId: users.leader.id });
   return { path: `/invoice/${id}` };
@@ -32,12 +27,17 @@ async function arrangeNewUser({ context, factories }) {
   return { login: await factories.createUser(context, { roles: ['leader'] }) };
 }
 
+async function arrangeLargeSale({ context, factories }) {
+  const course = await createLongTextCourse({ context, factories });
+  await factories.createPaidOrder(context, { course, quantity: 10 });
+  return { login: course.leader };
+}
+
 function selectTab(index) {
   return ({ page }) => page.getByRole('tab').nth(index).click();
 }
 
 const finance = { login: 'leader', path: '/finance' };
-const purchases = { login: 'participant', path: '/purchases' };
 
 export default [
   { name: 'revenue', ...finance, height: 1100 },
@@ -56,23 +56,26 @@ export default [
     ...finance,
     steps: ({ page }) => page.getByRole('button', { name: /CSV/ }).click(),
   },
+  { name: 'revenue-long-text', path: '/finance', arrange: arrangeLargeSale, height: 1100 },
   { name: 'empty', path: '/finance', arrange: arrangeNewUser },
   { name: 'loading', ...finance, state: 'loading' },
   { name: 'error', ...finance, state: 'error' },
   { name: 'offline', ...finance, state: 'offline' },
   { name: 'payout-paid', login: 'leader', arrange: arrangePayout('paid') },
   { name: 'payout-failed', login: 'leader', arrange: arrangePayout('failed') },
-  { name: 'invoice', login: 'leader', arrange: arrangeInvoice },
-  { name: 'invoice-loading', login: 'leader', arrange: arrangeInvoice, state: 'loading' },
-  { name: 'invoice-forbidden', arrange: arrangeInvoice, login: 'provider' },
-  { name: 'purchases', ...purchases },
-  { name: 'purchases-empty', path: '/purchases', arrange: arrangeNewUser },
-  { name: 'purchases-loading', ...purchases, state: 'loading' },
-  { name: 'purchases-offline', ...purchases, state: 'offline' },
-  { name: 'purchase-discount', login: 'participant', arrange: arrangePurchase({ code: 'CLAY10' }) },
+  { name: 'payout-loading', login: 'leader', arrange: arrangePayout('paid'), state: 'loading' },
+  { name: 'payout-error', login: 'leader', arrange: arrangePayout('paid'), state: 'error' },
+  { name: 'payout-not-found', login: 'leader', path: '/finance/payouts/unknown' },
   {
-    name: 'purchase-refunded',
-    login: 'participant',
-    arrange: arrangePurchase({ status: 'refunded' }),
+    name: 'invoice',
+    login: 'leader',
+    arrange: arrangeInvoice,
+    async steps({ page }) {
+      await page.getByTitle('PDF').waitFor();
+      await page.waitForTimeout(PDF_RENDER_MS);
+    },
   },
+  { name: 'invoice-loading', login: 'leader', arrange: arrangeInvoice, state: 'loading' },
+  { name: 'invoice-error', login: 'leader', arrange: arrangeInvoice, state: 'error' },
+  { name: 'invoice-forbidden', arrange: arrangeInvoice, login: 'provider' },
 ];

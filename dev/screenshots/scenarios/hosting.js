@@ -25,6 +25,11 @@ async function arrangeBookedCourse({ context, factories }) {
   return { login: course.leader, path: `/my-courses/${course.id}` };
 }
 
+async function arrangeSeries({ context, factories }) {
+  const course = await factories.createPublishedCourse(context, { schedule: { weekCount: 3 } });
+  return { login: course.leader, path: `/my-courses/${course.id}` };
+}
+
 async function arrangeDraft({ context, factories }) {
   const draft = await factories.createDraftCourse(context, { title: LONG_TITLE });
   return { login: draft.leader, path: `/my-courses/${draft.id}` };
@@ -60,6 +65,7 @@ export default [
   ...['loading', 'error', 'offline'].flatMap((state) => [
     { name: `home-${state}`, path: '/hosting', login: 'leader', state },
     { name: `courses-${state}`, path: '/my-courses', login: 'leader', state },
+    { name: `course-${state}`, arrange: arrangeSeries, state },
   ]),
   { name: 'course', arrange: arrangeBookedCourse },
   { name: 'course-not-found', path: '/my-courses/missing', login: 'leader' },
@@ -86,6 +92,6 @@ export default [
     steps: (tools) => selectMenuItem(tools, 'hosting:course.delete'),
   },
   { name: 'home-long-text', arrange: arrangeLongCourse(() => '/hosting') },
+  { name: 'courses-long-text', arrange: arrangeLongCourse(() => '/my-courses') },
   { name: 'course-long-text', arrange: arrangeLongCourse(({ id }) => `/my-courses/${id}`) },
-  { name: 'revenue-long-text', arrange: arrangeLongCourse(() => '/finance'), height: 1100 },
 ];

@@ -1,3 +1,5 @@
+import { createLongTextCourse } from '../longText.js';
+
 async function arrangeNewLeader({ context, factories }) {
   return { login: await factories.createUser(context, { roles: ['leader'] }) };
 }
@@ -16,6 +18,25 @@ async function arrangeOffers({ context, factories }) {
   return { login: leader };
 }
 
+async function arrangeLongOffers({ context, factories }) {
+  const course = await createLongTextCourse({ context, factories });
+  const { leader } = course;
+  await factories.createPass(context, {
+    course,
+    visits: 100,
+    validDays: 1095,
+    priceCents: 499_999,
+  });
+  await factories.createDiscountCode(context, {
+    leader,
+    code: 'WINTERWORKSHOPWOCHENENDE2035-A',
+    amountOffCents: 499_999,
+    maxUses: 100_000,
+    validUntil: '2035-09-30',
+  });
+  return { login: leader };
+}
+
 function pressButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
@@ -31,6 +52,10 @@ export default [
     login: 'leader',
     state,
   })),
+  { name: 'passes-long-text', path: '/offers', arrange: arrangeLongOffers },
+  { name: 'codes-long-text', path: '/offers?tab=codes', arrange: arrangeLongOffers },
+  { name: 'pass-loading', path: '/offers/pass?id=unknown', login: 'leader', state: 'loading' },
+  { name: 'code-error', path: '/offers/code?id=unknown', login: 'leader', state: 'error' },
   {
     name: 'pass-course',
     path: '/offers/pass',
