@@ -6,7 +6,7 @@ import { toLocalRanges } from '../../domain/availability.js';
 
 /** A shorter entry is drawn this long, so that it stays a full touch target. */
 const MIN_DRAWN_MINUTES = 45;
-const MIN_VISIBLE_HOURS = 5;
+const MIN_VISIBLE_HOURS = 3;
 
 function splitByDate(source, fields) {
   const rangesByDate = new Map();
@@ -70,10 +70,10 @@ export function assignColumns(entries) {
   });
 }
 
-/** Returns the whole hours that enclose the non-empty `entries`. */
+/** Returns the whole hours that enclose the non-empty `entries`, padded at the end if few. */
 export function getVisibleHours(entries) {
   const firstHour = Math.floor(Math.min(...entries.map(({ start }) => start)) / 60);
-  const endHour = Math.ceil(Math.max(...entries.map(getDrawnEnd)) / 60);
-  const startHour = Math.max(0, Math.min(firstHour, endHour - MIN_VISIBLE_HOURS));
-  return { startHour, endHour };
+  const lastHour = Math.ceil(Math.max(...entries.map(getDrawnEnd)) / 60);
+  const paddedHour = Math.min(firstHour + MIN_VISIBLE_HOURS, 24);
+  return { startHour: firstHour, endHour: Math.max(lastHour, paddedHour) };
 }

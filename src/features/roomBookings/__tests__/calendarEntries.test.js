@@ -1,4 +1,4 @@
-import { assignColumns, createEntries } from '../calendarEntries.js';
+import { assignColumns, createEntries, getVisibleHours } from '../calendarEntries.js';
 
 const ROOMS = [{ id: 'hall', title: 'Large hall' }];
 
@@ -44,4 +44,12 @@ test('splits the width among overlapping entries only', () => {
     { columnIndex: 1, columnCount: 2 },
     { columnIndex: 0, columnCount: 1 },
   ]);
+});
+
+test('starts the timeline at the hour of the first entry', () => {
+  expect(getVisibleHours([{ start: 1110, end: 1200 }])).toEqual({ startHour: 18, endHour: 21 });
+});
+
+test('does not pad the timeline beyond midnight', () => {
+  expect(getVisibleHours([{ start: 1380, end: 1440 }])).toEqual({ startHour: 23, endHour: 24 });
 });
