@@ -5,12 +5,14 @@ import { colors, radii, sizes, spacing } from '../../theme/index.js';
 import { ListingSummary } from './ListingSummary.js';
 import { useCourseLink } from './useCourseLink.js';
 
+const MIN_WIDTH_FOR_COVER = 330;
+
 function MapCard({ listing, origin, width }) {
   const linkProps = useCourseLink(listing);
-  const isLargeText = useIsLargeText();
+  const hasCover = !useIsLargeText() && width >= MIN_WIDTH_FOR_COVER;
   return (
     <Touchable style={[styles.card, { width }]} {...linkProps}>
-      {isLargeText ? null : <SummaryCover summary={listing} size="small" style={styles.cover} />}
+      {hasCover ? <SummaryCover summary={listing} size="small" style={styles.cover} /> : null}
       <ListingSummary listing={listing} origin={origin} />
     </Touchable>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePurchaseTickets } from '../../api/purchases.js';
-import { Divider, ListRow, Panel, SummaryRow } from '../../components/index.js';
+import { Divider, ListRow, Panel, SummaryRow, Text } from '../../components/index.js';
 import { applyTicketTimes, groupOrderItems } from '../../domain/purchases.js';
 import { useFormat } from '../../i18n/useFormat.js';
 
@@ -13,7 +13,6 @@ function ItemRow({ order, group, divider }) {
   const details = [
     start && formatTimeRange(start, end, order.timeZone),
     order.type === 'ticket' && t('purchases.contents.ticket', { count: quantity }),
-    cancelledCount > 0 && t('purchases.cancelledCount', { count: cancelledCount }),
   ];
   return (
     <ListRow
@@ -22,7 +21,15 @@ function ItemRow({ order, group, divider }) {
       subtitle={details.filter(Boolean).join(' · ')}
       amount={order.passPurchaseId ? null : formatMoney(totalCents)}
       divider={divider}
-    />
+    >
+      {cancelledCount > 0 ? (
+        <Text variant="supportingMedium" color="textMuted">
+          {order.type === 'pass'
+            ? t('tickets:passes.closed')
+            : t('purchases.cancelledCount', { count: cancelledCount })}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }
 

@@ -8,6 +8,12 @@ import { Badge, ListRow, TextButton } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { TicketCover, THUMBNAIL_SIZE } from './TicketCover.js';
+import { useRateAction } from './useRateAction.js';
+
+function RateLink({ ticket }) {
+  const action = useRateAction(ticket);
+  return action ? <TextButton icon={Star} style={styles.rateButton} {...action} /> : null;
+}
 
 /** One session's tickets. Pressing the row opens `ticket`. */
 export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = false }) {
@@ -34,15 +40,7 @@ export const TicketRow = memo(function TicketRow({ ticket, seatCount, canRate = 
           <Badge label={t('status.checkedIn')} tone="success" style={styles.badge} />
         ) : null}
       </ListRow>
-      {canRate ? (
-        <TextButton
-          icon={Star}
-          style={styles.rateButton}
-          label={t('rate.action')}
-          accessibilityLabel={t('rate.label', { title })}
-          onPress={() => router.push(`/rate/${ticket.courseId}`)}
-        />
-      ) : null}
+      {canRate ? <RateLink ticket={ticket} /> : null}
     </View>
   );
 });

@@ -21,10 +21,15 @@ import { ReminderPrompt } from './ReminderPrompt.js';
 import { SeatPager } from './SeatPager.js';
 import { TicketActions } from './TicketActions.js';
 import { TicketSkeleton } from './TicketSkeleton.js';
+import { useRateAction } from './useRateAction.js';
+
+function RateButton({ ticket }) {
+  const action = useRateAction(ticket);
+  return action ? <Button variant="onDark" {...action} /> : null;
+}
 
 function LoadedTicket({ ticket, onSelectTicket }) {
   const { t } = useTranslation('tickets');
-  const router = useRouter();
   const now = useCurrentTime();
   const upcomingTickets = useUpcomingTickets().data ?? [];
   const seats = listSeats(upcomingTickets, ticket);
@@ -45,15 +50,7 @@ function LoadedTicket({ ticket, onSelectTicket }) {
       barTitle={
         seats.length > 1 ? t('seatPosition', { position, seatCount: seats.length }) : t('ticket')
       }
-      footer={
-        canRateAfterTicket(ticket, now) ? (
-          <Button
-            variant="onDark"
-            label={t('rate.action')}
-            onPress={() => router.push(`/rate/${ticket.courseId}`)}
-          />
-        ) : null
-      }
+      footer={canRateAfterTicket(ticket, now) ? <RateButton ticket={ticket} /> : null}
     >
       <SeatPager
         key={seats.map(({ id }) => id).join()}

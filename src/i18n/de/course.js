@@ -1,6 +1,6 @@
 export default {
-  rating_one: '{{rating}} von 1 Person, die dabei war',
-  rating_other: '{{rating}} von {{count}} Personen, die dabei waren',
+  rating_one: '{{rating}} · bewertet von 1 Person',
+  rating_other: '{{rating}} · bewertet von {{count}} Personen',
   noRatings: 'Noch keine Bewertungen',
   leader: 'Kursleitung',
   verifiedLeader: 'Verifizierte Kursleitung',

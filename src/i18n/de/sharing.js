@@ -17,7 +17,7 @@ export default {
     emptyAction: 'Kurse entdecken',
     statuses: {
       cancelled: 'Abgesagt',
-      ended: 'Keine Termine mehr',
+      ended: 'Keine buchbaren Termine',
       unavailable: 'Dieser Kurs ist nicht mehr verfügbar',
     },
   },

@@ -51,7 +51,7 @@ export default {
   refundIssued: '{{cents, money}} werden auf dein Zahlungsmittel erstattet.',
   refundPending: '{{cents, money}} sind auf dem Weg zurück zu dir.',
   visitReturned: 'Der Besuch wurde deiner Karte wieder gutgeschrieben.',
-  rate: { action: 'Kurs bewerten', label: '{{title}} bewerten' },
+  rate: { label: '{{title}} bewerten', editLabel: 'Bewertung von {{title}} bearbeiten' },
   actions: {
     directions: 'Route',
     calendar: 'Kalender',
@@ -118,6 +118,7 @@ export default {
     returnConfirm: 'Karte zurückgeben',
     keep: 'Karte behalten',
     returned: 'Karte zurückgegeben',
+    closed: 'Beendet. Ungenutzte Besuche werden erstattet.',
   },
   errors: {
     'cancellation-closed': 'Dieses Ticket lässt sich nicht mehr umbuchen oder stornieren.',

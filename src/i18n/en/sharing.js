@@ -17,7 +17,7 @@ export default {
     emptyAction: 'Discover courses',
     statuses: {
       cancelled: 'Cancelled',
-      ended: 'No dates left',
+      ended: 'No dates on sale',
       unavailable: 'This course is no longer available',
     },
   },

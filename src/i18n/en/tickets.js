@@ -47,7 +47,7 @@ export default {
   refundIssued: '{{cents, money}} is refunded to the way you paid.',
   refundPending: '{{cents, money}} is on its way back to you.',
   visitReturned: 'The visit went back to your pass.',
-  rate: { action: 'Rate this course', label: 'Rate {{title}}' },
+  rate: { label: 'Rate {{title}}', editLabel: 'Edit your review of {{title}}' },
   actions: {
     directions: 'Directions',
     calendar: 'Calendar',
@@ -113,6 +113,7 @@ export default {
     returnConfirm: 'Return pass',
     keep: 'Keep pass',
     returned: 'Pass returned',
+    closed: 'Closed. Unused visits are refunded.',
   },
   errors: {
     'cancellation-closed': 'This ticket can no longer be changed or cancelled.',

@@ -229,3 +229,12 @@ test('invites a rating after an attended session', async () => {
 
   expect(screen).toHavePathname(`/rate/${course.id}`);
 });
+
+test('offers to edit the review of a rated course', async () => {
+  const course = await backend.createRunningCourse();
+  const { author } = await backend.createReview({ course });
+
+  await renderApp({ path: '/tickets?tab=past', user: author });
+
+  expect(await screen.findByText('Edit your review')).toBeOnTheScreen();
+});
