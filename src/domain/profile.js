@@ -16,6 +16,10 @@ export const profileSchema = z.object({
   language: z.enum(LANGUAGES),
 });
 
+export function listSellerRoles(user) {
+  return SELLER_ROLES.filter((role) => user.roles.includes(role));
+}
+
 export function hasSellerRole(user) {
-  return user.roles.some((role) => SELLER_ROLES.includes(role));
+  return listSellerRoles(user).length > 0;
 }

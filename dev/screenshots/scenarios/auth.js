@@ -31,6 +31,7 @@ export default [
     path: '/sign-in',
     steps: ({ page }) => submitCredentials(page, { email: 'lena@example.com', password: 'wrong' }),
   },
+  { name: 'create-account', path: '/create-account' },
   {
     name: 'create-account-invalid',
     path: '/create-account',
@@ -43,6 +44,12 @@ export default [
     steps: ({ page }) => pressButton(page, /link/i),
   },
   { name: 'profile-setup', path: '/profile-setup', arrange: arrangeAccountWithoutProfile },
+  {
+    name: 'profile-setup-offline',
+    path: '/profile-setup',
+    state: 'offline',
+    arrange: arrangeAccountWithoutProfile,
+  },
   {
     name: 'profile-setup-suggestions',
     path: '/profile-setup',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOperation, useSession } from '../../api/index.js';
 import {
   Banner,
+  ConnectionBanner,
   Panel,
   Screen,
   Section,
@@ -69,8 +70,12 @@ export function NotificationSettingsScreen() {
   const isOffline = useIsOffline();
   return (
     <RequireAccount title={t('preferences.title')}>
-      <Screen title={t('preferences.title')} fallbackHref="/profile">
-        {isOffline ? <Banner message={t('preferences.offline')} /> : <PermissionBanner />}
+      <Screen
+        title={t('preferences.title')}
+        fallbackHref="/profile"
+        banner={<ConnectionBanner offlineMessage={t('preferences.offline')} />}
+      >
+        {isOffline ? null : <PermissionBanner />}
         <Section>
           {TOPICS.map((topic) => (
             <TopicRow key={topic} topic={topic} disabled={isOffline} />

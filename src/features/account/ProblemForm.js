@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { queryKeys, useOperation } from '../../api/index.js';
 import {
   Button,
+  ConnectionBanner,
   FormChoiceField,
   FormError,
   FormTextField,
@@ -35,6 +36,7 @@ export function ProblemForm({ order }) {
       title={t('problem.title')}
       subtitle={order.title}
       fallbackHref={`/purchases/${order.id}`}
+      banner={<ConnectionBanner />}
       footer={footer}
     >
       <FormChoiceField

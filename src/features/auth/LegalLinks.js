@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components/index.js';
 import { useServices } from '../../services/ServicesProvider.js';
 import { sizes, spacing } from '../../theme/index.js';
+import { useOpenUrl } from './useOpenUrl.js';
 
-/** Links to the legal pages that the operator has configured. */
 export function LegalLinks() {
   const { t } = useTranslation('auth');
-  const { config, externalApps } = useServices();
+  const { config } = useServices();
+  const openUrl = useOpenUrl();
   const links = [
     { label: t('legal.terms'), url: config.termsUrl },
     { label: t('legal.privacy'), url: config.privacyUrl },
-  ].filter(({ url }) => url);
+  ];
 
-  if (links.length === 0) return null;
   return (
     <View>
       <Text variant="supporting" color="textMuted">
@@ -22,12 +22,7 @@ export function LegalLinks() {
       </Text>
       <View style={styles.links}>
         {links.map(({ label, url }) => (
-          <Touchable
-            key={label}
-            role="link"
-            onPress={() => externalApps.openUrl(url)}
-            style={styles.link}
-          >
+          <Touchable key={label} role="link" onPress={() => openUrl(url)} style={styles.link}>
             <Text variant="supportingMedium" color="primary">
               {label}
             </Text>

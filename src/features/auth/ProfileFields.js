@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSession } from '../../api/index.js';
 import { Field, FormTextField, Section, SwitchRow } from '../../components/index.js';
-import { SELLER_ROLES } from '../../domain/profile.js';
+import { hasSellerRole, SELLER_ROLES } from '../../domain/profile.js';
 import { PlaceField } from '../places/index.js';
 import { ProfilePhotoField } from './ProfilePhotoField.js';
 
@@ -11,6 +12,8 @@ const MAX_CITY_SUGGESTIONS = 3;
 /** Photo, name, city and role toggles for a `form` from useProfileForm. `scrollRef` is the Screen's. */
 export function ProfileFields({ form, scrollRef }) {
   const { t } = useTranslation('auth');
+  const { profile } = useSession();
+  const isSeller = profile !== null && hasSellerRole(profile);
   const cityRef = useRef(null);
   const { city, roles } = form.values;
 
@@ -44,7 +47,7 @@ export function ProfileFields({ form, scrollRef }) {
         onSelect={(candidate) => form.setFieldValue('city', candidate.city)}
       />
       <Field error={form.getFieldError('roles')}>
-        <Section title={t('profileForm.rolesTitle')}>
+        <Section title={t(isSeller ? 'profileForm.sellerRolesTitle' : 'profileForm.rolesTitle')}>
           {SELLER_ROLES.map((role) => (
             <SwitchRow
               key={role}

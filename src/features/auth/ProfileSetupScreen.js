@@ -6,6 +6,7 @@ import { useSession } from '../../api/index.js';
 import {
   Button,
   ConfirmSheet,
+  ConnectionBanner,
   FormError,
   Screen,
   TextButton,
@@ -54,6 +55,7 @@ export function ProfileSetupScreen() {
       title={t('profileSetup.title')}
       subtitle={t('profileSetup.subtitle')}
       scrollRef={scrollRef}
+      banner={<ConnectionBanner />}
       onBack={openLeaveSheet}
       footer={
         <>
@@ -68,8 +70,8 @@ export function ProfileSetupScreen() {
       }
     >
       <ProfileFields form={form} scrollRef={scrollRef} />
-      <EmailVerificationNotice />
       <LegalLinks />
+      <EmailVerificationNotice />
       <TextButton
         label={t('account:deletion.title')}
         color="textMuted"

@@ -6,6 +6,7 @@ export { ProfileSetupScreen } from './ProfileSetupScreen.js';
 export { RequireAccount } from './RequireAccount.js';
 export { ResetPasswordScreen } from './ResetPasswordScreen.js';
 export { SignInScreen } from './SignInScreen.js';
+export { useOpenUrl } from './useOpenUrl.js';
 export { useProfileForm } from './useProfileForm.js';
 export { useProfileSetupRedirect } from './useProfileSetupRedirect.js';
 export { useRequireAccount } from './useRequireAccount.js';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { queryKeys, useOperation, useSession } from '../../api/index.js';
 import { useZodForm } from '../../components/index.js';
-import { profileSchema, SELLER_ROLES } from '../../domain/profile.js';
+import { listSellerRoles, profileSchema } from '../../domain/profile.js';
 import { usePhotoUpload } from '../photos/index.js';
 import { useSignUpStore } from './useSignUpStore.js';
 
@@ -25,7 +25,7 @@ export function useProfileForm({ onSaved } = {}) {
       displayName: profile?.displayName ?? suggestedName,
       city: profile?.city ?? '',
       photoId: profile?.photoId ?? null,
-      roles: SELLER_ROLES.filter((role) => profile?.roles.includes(role)),
+      roles: profile ? listSellerRoles(profile) : [],
       language: profile?.language ?? i18n.language,
     },
     async onSubmit(values) {

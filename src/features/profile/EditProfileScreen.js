@@ -12,7 +12,7 @@ import {
   showToast,
   useDiscardGuard,
 } from '../../components/index.js';
-import { SELLER_ROLES } from '../../domain/profile.js';
+import { listSellerRoles } from '../../domain/profile.js';
 import { ProfileFields, RequireAccount, useProfileForm } from '../auth/index.js';
 
 function EditProfileForm() {
@@ -20,9 +20,7 @@ function EditProfileForm() {
   const router = useRouter();
   const { profile } = useSession();
   const scrollRef = useRef(null);
-  const [initialRoles] = useState(() =>
-    SELLER_ROLES.filter((role) => profile.roles.includes(role)),
-  );
+  const [initialRoles] = useState(() => listSellerRoles(profile));
 
   function needsVerification({ roles }) {
     return (

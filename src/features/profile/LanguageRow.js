@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOperation, useSession } from '../../api/index.js';
 import { ChoiceField, ErrorBanner, ListRow, Sheet } from '../../components/index.js';
-import { LANGUAGES, SELLER_ROLES } from '../../domain/profile.js';
+import { LANGUAGES, listSellerRoles } from '../../domain/profile.js';
 
 export function LanguageRow() {
   const { t } = useTranslation('profile');
@@ -19,7 +19,7 @@ export function LanguageRow() {
 
   function saveLanguage(language) {
     const { displayName, city, photoId } = profile;
-    const roles = profile.roles.filter((role) => SELLER_ROLES.includes(role));
+    const roles = listSellerRoles(profile);
     saveProfile.mutate({ displayName, city, photoId, roles, language });
   }
 

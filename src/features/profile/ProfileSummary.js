@@ -19,7 +19,7 @@ export function ProfileSummary() {
           <Text variant="section" numberOfLines={3}>
             {displayName}
           </Text>
-          <Text variant="supporting" color="textMuted">
+          <Text variant="supporting" color="textMuted" numberOfLines={1}>
             {city}
           </Text>
           {email ? (

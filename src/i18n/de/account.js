@@ -9,7 +9,7 @@ export default {
   },
   deletion: {
     title: 'Konto löschen',
-    subtitle: 'Das lässt sich nicht rückgängig machen. Folgendes passiert.',
+    subtitle: 'Das lässt sich nicht rückgängig machen.',
     guestMessage: 'Melde dich mit dem Konto an, das du löschen möchtest.',
     offline: 'Du bist offline. Zum Löschen brauchst du eine Verbindung.',
     settlementTitle: 'Das regeln wir zuerst',

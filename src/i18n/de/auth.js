@@ -63,7 +63,7 @@ export default {
   },
   profileSetup: {
     title: 'Über dich',
-    subtitle: 'Kursleitungen und deine Gruppen sehen deinen Namen und dein Foto.',
+    subtitle: 'Deine Gruppen sehen deinen Namen und dein Foto.',
     continueToVerification: 'Weiter zur Verifizierung',
     leaveTitle: 'Später weitermachen?',
     leaveMessage: 'Du wirst abgemeldet, und deine Eingaben hier werden nicht gespeichert.',
@@ -77,6 +77,7 @@ export default {
     removePhoto: 'Foto entfernen',
     uploading: 'Foto wird hochgeladen',
     rolesTitle: 'Möchtest du auch etwas anbieten?',
+    sellerRolesTitle: 'Was du anbietest',
     leader: 'Ich leite Kurse',
     leaderHint: 'Veröffentliche Kurse und verkaufe Tickets.',
     provider: 'Ich vermiete Räume',

@@ -141,7 +141,7 @@ export default {
       other: 'Something else',
     },
     description: 'What happened?',
-    descriptionHint: 'Our support team reads this, and the seller may see it too.',
+    descriptionHint: 'Support reads this. The seller may see it too.',
     submit: 'Send report',
     report: 'What you told us',
     answer: 'Our answer',

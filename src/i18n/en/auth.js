@@ -62,7 +62,7 @@ export default {
   },
   profileSetup: {
     title: 'About you',
-    subtitle: 'Course leaders and your groups see your name and photo.',
+    subtitle: 'Your groups see your name and photo.',
     continueToVerification: 'Continue to verification',
     leaveTitle: 'Finish later?',
     leaveMessage: "You'll be signed out, and what you entered here isn't saved.",
@@ -76,6 +76,7 @@ export default {
     removePhoto: 'Remove photo',
     uploading: 'Uploading photo',
     rolesTitle: 'Want to host too?',
+    sellerRolesTitle: 'What you offer',
     leader: 'I lead courses',
     leaderHint: 'Publish courses and sell tickets.',
     provider: 'I rent out rooms',
