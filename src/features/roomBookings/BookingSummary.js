@@ -33,7 +33,7 @@ export function StatusNotice({ order, role }) {
   );
 }
 
-export function BookingLinks({ order, role }) {
+export function BookingLinks({ order, role, isCourseDeleted }) {
   const { t } = useTranslation('roomBookings');
   const router = useRouter();
   const isRenter = role === 'renter';
@@ -42,6 +42,8 @@ export function BookingLinks({ order, role }) {
     : [order.userId, order.buyerName];
   const openChat = () =>
     router.push({ pathname: '/direct-chat', params: { userId, roomId: order.roomId } });
+  const openCourse = () => router.push(`/my-courses/${order.courseId}`);
+  const ownCourseText = t(isCourseDeleted ? 'detail.deletedCourse' : 'detail.yourCourse');
 
   return (
     <View>
@@ -49,8 +51,8 @@ export function BookingLinks({ order, role }) {
       <ListRow
         icon={BookOpen}
         title={order.courseTitle}
-        subtitle={isRenter ? t('detail.yourCourse') : t('detail.courseBy', { name })}
-        onPress={isRenter ? () => router.push(`/my-courses/${order.courseId}`) : undefined}
+        subtitle={isRenter ? ownCourseText : t('detail.courseBy', { name })}
+        onPress={isRenter && !isCourseDeleted ? openCourse : undefined}
       />
       {order.userId === order.sellerId ? null : (
         <ListRow icon={MessageCircle} title={t('detail.message', { name })} onPress={openChat} />

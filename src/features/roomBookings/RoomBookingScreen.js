@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCourse } from '../../api/courses.js';
 import { useSession } from '../../api/index.js';
 import { useRoomOrder } from '../../api/roomBookings.js';
 import {
@@ -35,6 +36,7 @@ function BookingDetail({ order, query }) {
   const format = useFormat();
   const now = useCurrentTime();
   const role = getBookingRole(order, useSession().userId);
+  const isCourseDeleted = useCourse(role === 'renter' ? order.courseId : null).data === null;
   const [itemsToCancel, setItemsToCancel] = useState(null);
   const [isWithdrawVisible, setIsWithdrawVisible] = useState(false);
   const cancellableItems = listCancellableItems(order, now);
@@ -43,7 +45,7 @@ function BookingDetail({ order, query }) {
     if (role === 'provider') {
       return isAwaitingAnswer(order) ? <RequestActions order={order} /> : null;
     }
-    if (order.status === 'failed') {
+    if (order.status === 'failed' && !isCourseDeleted) {
       const params = { courseId: order.courseId, step: 'venue' };
       const openEditor = () => router.push({ pathname: '/course-editor', params });
       return <Button label={t('detail.chooseRoom')} onPress={openEditor} />;
@@ -70,7 +72,7 @@ function BookingDetail({ order, query }) {
     >
       <StatusBadge order={order} role={role} />
       <StatusNotice order={order} role={role} />
-      <BookingLinks order={order} role={role} />
+      <BookingLinks order={order} role={role} isCourseDeleted={isCourseDeleted} />
       <RentPanel order={order} role={role} />
       <BookingDates
         order={order}

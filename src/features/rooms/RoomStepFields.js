@@ -4,6 +4,7 @@ import {
   FormChoiceField,
   FormSwitchRow,
   FormTextField,
+  IntegerField,
   MoneyField,
 } from '../../components/index.js';
 import { MAX_ROOM_PHOTOS } from '../../domain/limits.js';
@@ -24,13 +25,11 @@ function BasicsFields({ form, onUploadingChange }) {
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
       />
-      <FormTextField
+      <IntegerField
         form={form}
         name="capacity"
         label={t('editor.capacity')}
         hint={t('editor.capacityHint')}
-        inputMode="numeric"
-        numeral
       />
       <PhotoListField
         form={form}

@@ -79,6 +79,7 @@ export default {
   detail: {
     title: 'Raumbuchung',
     yourCourse: 'Dein Kurs',
+    deletedCourse: 'Du hast diesen Entwurf gelöscht',
     courseBy: 'Kurs von {{name}}',
     message: 'Nachricht an {{name}}',
     invoice: 'Rechnung {{number}}',
@@ -115,14 +116,11 @@ export default {
       requested:
         '{{name}} kann bis {{deadline}} antworten. {{totalCents, money}} sind reserviert und werden nur bei einer Zusage abgebucht.',
       accepted: '{{name}} hat zugesagt. Die Buchung ist bestätigt, sobald deine Zahlung eingeht.',
-      declined:
-        '{{name}} kann diese Termine nicht anbieten. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
-      expired:
-        'Die Buchung wurde nicht rechtzeitig bestätigt. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
-      cancelled:
-        'Die Buchung kam nicht zustande. Du zahlst nichts, und dein Kurs bleibt gespeichert.',
+      declined: '{{name}} kann diese Termine nicht anbieten. Du zahlst nichts.',
+      expired: 'Die Buchung wurde nicht rechtzeitig bestätigt. Du zahlst nichts.',
+      cancelled: 'Die Buchung kam nicht zustande. Du zahlst nichts.',
       returned:
-        'Die Buchung war nicht mehr möglich, als deine Zahlung einging. Du bekommst {{totalCents, money}} zurück, und dein Kurs bleibt gespeichert.',
+        'Die Buchung war nicht mehr möglich, als deine Zahlung einging. Du bekommst {{totalCents, money}} zurück.',
     },
     provider: {
       held: '{{name}} kann die Zahlung bis {{deadline}} abschließen.',

@@ -79,6 +79,7 @@ export default {
   detail: {
     title: 'Room booking',
     yourCourse: 'Your course',
+    deletedCourse: 'You deleted this draft',
     courseBy: 'Course by {{name}}',
     message: 'Message {{name}}',
     invoice: 'Invoice {{number}}',
@@ -115,11 +116,11 @@ export default {
       requested:
         '{{name}} has until {{deadline}} to answer. {{totalCents, money}} is reserved, and charged only if they accept.',
       accepted: '{{name}} accepted. The booking is confirmed once your payment goes through.',
-      declined: "{{name}} can't offer these dates. You weren't charged, and your course is saved.",
-      expired: "This wasn't confirmed in time. You weren't charged, and your course is saved.",
-      cancelled: "This booking didn't go ahead. You weren't charged, and your course is saved.",
+      declined: "{{name}} can't offer these dates. You weren't charged.",
+      expired: "This wasn't confirmed in time. You weren't charged.",
+      cancelled: "This booking didn't go ahead. You weren't charged.",
       returned:
-        "This booking couldn't go ahead when your payment arrived. You get {{totalCents, money}} back, and your course is saved.",
+        "This booking couldn't go ahead when your payment arrived. You get {{totalCents, money}} back.",
     },
     provider: {
       held: '{{name}} has until {{deadline}} to complete the payment.',

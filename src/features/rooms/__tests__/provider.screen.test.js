@@ -133,6 +133,17 @@ test('offers the renter another room after a request has expired', async () => {
   expect(screen.getByRole('button', { name: 'Choose another room' })).toBeOnTheScreen();
 });
 
+test('offers no other room after the draft was deleted', async () => {
+  const { room, order } = await createRequest();
+  await backend.callOperation(room.provider, 'declineRoomRequest', { orderId: order.id });
+  await backend.callOperation(order.buyer, 'deleteDraft', { courseId: order.courseId });
+
+  await renderApp({ path: `/room-booking/${order.id}`, user: order.buyer });
+
+  await screen.findByText('You deleted this draft');
+  expect(screen.queryByRole('button', { name: 'Choose another room' })).toBeNull();
+});
+
 test('shows an accepted request as a booking in the calendar', async () => {
   const { room, date } = await createRequest();
   await renderApp({ path: `/room-calendar?date=${date}`, user: room.provider });
