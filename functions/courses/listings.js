@@ -102,9 +102,10 @@ export async function writeListings(context, transaction, course, sessions) {
   const changes = listChanges(storedListings, isListed ? createListings(course, sessions) : []);
 
   let keywordCount = 0;
-  for (const { id, stored, expected } of changes) {
+  for (const [index, { id, stored, expected }] of changes.entries()) {
     keywordCount += (stored?.keywords.length ?? 0) + (expected?.keywords.length ?? 0);
-    if (keywordCount > MAX_KEYWORDS_PER_TRANSACTION) {
+    // The first change is always written; otherwise an oversized one would repeat the job forever.
+    if (index > 0 && keywordCount > MAX_KEYWORDS_PER_TRANSACTION) {
       enqueueJob(context, transaction, 'syncCourseListings', { courseId, leaderId });
       return;
     }

@@ -17,9 +17,12 @@ function readListings() {
   return listDocuments(context, 'sessionListings');
 }
 
+beforeEach(() => {
+  context = createTestContext();
+});
+
 describe('a series whose keywords exceed one transaction', () => {
   beforeEach(async () => {
-    context = createTestContext();
     course = await createPublishedCourse(context, {
       title: LONG_TITLE,
       schedule: { weekCount: 40 },
@@ -55,4 +58,20 @@ describe('a series whose keywords exceed one transaction', () => {
 
     expect(await readListings()).toEqual([]);
   });
+});
+
+test('rewrites a single listing whose keywords exceed the limit of a transaction', async () => {
+  // A Hangul syllable decomposes into three letters, so 100 of them give about 5,000 stem pairs.
+  const createSyllables = (firstIndex) =>
+    Array.from({ length: 50 }, (_, index) =>
+      String.fromCodePoint(0xac01 + (firstIndex + index) * 28),
+    ).join(' ');
+  course = await createPublishedCourse(context);
+  const venue = { ...course.input.venue, name: createSyllables(50) };
+  const text = { title: createSyllables(0), venue };
+  await editCourse(context, course, text);
+
+  await editCourse(context, course, { ...text, priceCents: 2500 });
+
+  expect(await readListings()).toMatchObject([{ priceCents: 2500 }]);
 });
