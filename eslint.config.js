@@ -25,6 +25,10 @@ const BARREL_MODULES = [
   'lucide-react-native',
   'date-fns',
   'date-fns/locale',
+  // These three import the barrel of date-fns.
+  'date-fns-tz',
+  'date-fns-tz/format',
+  'date-fns-tz/formatInTimeZone',
   '@expo-google-fonts/dm-sans',
   '@expo-google-fonts/fraunces',
 ];

@@ -1,7 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-import { getWeekday } from './dates.js';
+import { formatZonedTime, getWeekday } from './dates.js';
 
 // Intervals are half-open: one that ends at 12:00 does not overlap one that starts at 12:00.
 
@@ -24,7 +23,7 @@ export function toMinuteRange({ start, end }) {
 }
 
 function getOffsetMs(timeMs, timeZone) {
-  return Date.parse(formatInTimeZone(timeMs, timeZone, "yyyy-MM-dd'T'HH:mm:ss.SSS'Z'")) - timeMs;
+  return Date.parse(formatZonedTime(timeMs, timeZone, "yyyy-MM-dd'T'HH:mm:ss.SSS'Z'")) - timeMs;
 }
 
 /** Shifts an interval to local time. It is bisected until no part contains a clock change. */

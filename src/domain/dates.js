@@ -1,12 +1,18 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { millisecondsInDay } from 'date-fns/constants';
+import { lightFormat } from 'date-fns/lightFormat';
 
 // A "date" is a calendar day as YYYY-MM-DD. Arithmetic on it runs in UTC, so that the time zone of
 // the device or server has no effect.
 
+/** Replaces formatInTimeZone of date-fns-tz, which would bundle all of date-fns. */
+export function formatZonedTime(instant, timeZone, pattern) {
+  return lightFormat(toZonedTime(instant, timeZone), pattern);
+}
+
 export function toLocalDate(instant, timeZone) {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return formatZonedTime(instant, timeZone, 'yyyy-MM-dd');
 }
 
 export function toLocalMonth(instant, timeZone) {

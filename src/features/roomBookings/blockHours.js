@@ -1,11 +1,10 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { roundToNearestHours } from 'date-fns/roundToNearestHours';
 
 import { parseMinutes, toMinuteRange } from '../../domain/availability.js';
-import { toInstant, toLocalDate } from '../../domain/dates.js';
+import { formatZonedTime, toInstant, toLocalDate } from '../../domain/dates.js';
 
 /** Returns `{ date, start, end }`: the hour from noon on `date`, or the next full hour if later. */
 export function createDefaultHours({ date, now, timeZone }) {
@@ -13,8 +12,8 @@ export function createDefaultHours({ date, now, timeZone }) {
   const start = max([toInstant(date, '12:00', timeZone), nextHour]);
   return {
     date: toLocalDate(start, timeZone),
-    start: formatInTimeZone(start, timeZone, 'HH:mm'),
-    end: formatInTimeZone(addHours(start, 1), timeZone, 'HH:mm'),
+    start: formatZonedTime(start, timeZone, 'HH:mm'),
+    end: formatZonedTime(addHours(start, 1), timeZone, 'HH:mm'),
   };
 }
 
@@ -23,5 +22,5 @@ export function moveHours(hours, start) {
   const range = toMinuteRange(hours);
   const durationMinutes = range.end > range.start ? range.end - range.start : minutesInHour;
   const endMinutes = Math.min(parseMinutes(start) + durationMinutes, minutesInDay);
-  return { start, end: formatInTimeZone(endMinutes * millisecondsInMinute, 'UTC', 'HH:mm') };
+  return { start, end: formatZonedTime(endMinutes * millisecondsInMinute, 'UTC', 'HH:mm') };
 }
