@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     marginTop: spacing.sm,
   },
-  title: { flexShrink: 1 },
-  action: { marginVertical: -spacing.sm },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  action: { justifyContent: 'flex-end', marginVertical: -spacing.sm },
 });
