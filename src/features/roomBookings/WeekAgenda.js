@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
+import { joinBlockedRoomTitles } from './calendarEntries.js';
 import { describeEntry, entryStyles } from './entryAppearance.js';
 
-function AgendaDay({ date, isToday, entries, isBlocked, showsRoom, onEntryPress }) {
+function AgendaDay({ date, isToday, entries, blockedRoomTitles, showsRoom, onEntryPress }) {
   const { t } = useTranslation('roomBookings');
   const format = useFormat();
 
@@ -21,9 +22,16 @@ function AgendaDay({ date, isToday, entries, isBlocked, showsRoom, onEntryPress 
         </Text>
       </View>
       <View style={styles.entries}>
-        {entries.length === 0 ? (
+        {blockedRoomTitles ? (
+          <View style={[styles.entry, entryStyles.blocked]}>
+            <Text variant="supportingMedium">
+              {t('calendar.blockedRooms', { roomTitles: blockedRoomTitles })}
+            </Text>
+          </View>
+        ) : null}
+        {entries.length === 0 && !blockedRoomTitles ? (
           <Text variant="supporting" color="textMuted">
-            {t(isBlocked ? 'calendar.blockedAllDay' : 'calendar.nothingBooked')}
+            {t('calendar.nothingBooked')}
           </Text>
         ) : null}
         {entries.map((entry) => {
@@ -55,7 +63,7 @@ export function WeekAgenda({ dates, today, rooms, entries, ...entryProps }) {
           key={date}
           date={date}
           isToday={date === today}
-          isBlocked={rooms.every(({ blockedDates }) => blockedDates.includes(date))}
+          blockedRoomTitles={joinBlockedRoomTitles(rooms, date)}
           entries={entries.filter((entry) => entry.date === date)}
           {...entryProps}
         />
@@ -76,6 +84,7 @@ const styles = StyleSheet.create({
   entries: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   entry: {
     minHeight: sizes.touchTarget,
+    justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,

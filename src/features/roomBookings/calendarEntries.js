@@ -37,6 +37,12 @@ export function createEntries({ bookings, blocks, rooms, dates }) {
     .sort((a, b) => a.start - b.start);
 }
 
+/** Returns the comma-separated titles of those `rooms` that are blocked on the whole `date`. */
+export function joinBlockedRoomTitles(rooms, date) {
+  const blockedRooms = rooms.filter(({ blockedDates }) => blockedDates.includes(date));
+  return blockedRooms.map(({ title }) => title).join(', ');
+}
+
 export function getDrawnEnd({ start, end }) {
   return Math.max(end, start + MIN_DRAWN_MINUTES);
 }

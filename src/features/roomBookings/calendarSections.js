@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Chip, ChipGroup, Panel } from '../../components/index.js';
+import { joinBlockedRoomTitles } from './calendarEntries.js';
 import { DayTimeline } from './DayTimeline.js';
 import { RequestCard } from './RequestCard.js';
 
@@ -52,11 +53,10 @@ export function RequestCards({ orders }) {
 export function DayView({ date, rooms, entries, ...entryProps }) {
   const { t } = useTranslation('roomBookings');
   const dayEntries = entries.filter((entry) => entry.date === date);
-  const blockedRooms = rooms.filter(({ blockedDates }) => blockedDates.includes(date));
-  const roomTitles = blockedRooms.map(({ title }) => title).join(', ');
+  const roomTitles = joinBlockedRoomTitles(rooms, date);
   return (
     <>
-      {blockedRooms.length > 0 ? (
+      {roomTitles ? (
         <Banner
           tone="neutral"
           icon={CalendarOff}

@@ -43,7 +43,6 @@ export default {
     moreRequests_other: '{{count}} weitere Anfragen anzeigen',
     nothingBooked: 'Nichts gebucht',
     emptyDay: 'Hier erscheinen Buchungen, Anfragen und gesperrte Zeiten dieses Tages.',
-    blockedAllDay: 'Ganztägig gesperrt',
     blockedRooms: 'Ganztägig gesperrt: {{roomTitles}}',
     earnings: 'Einnahmen der Woche',
     bookingCount_one: '1 Buchung',

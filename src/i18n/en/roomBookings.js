@@ -43,7 +43,6 @@ export default {
     moreRequests_other: 'Show {{count}} more requests',
     nothingBooked: 'Nothing booked',
     emptyDay: 'Bookings, requests and blocked hours for this day appear here.',
-    blockedAllDay: 'Blocked all day',
     blockedRooms: 'Blocked all day: {{roomTitles}}',
     earnings: 'Earnings for the week',
     bookingCount_one: '1 booking',

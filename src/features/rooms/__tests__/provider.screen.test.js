@@ -197,6 +197,16 @@ test('shows blocked hours in the calendar', async () => {
   expect(await screen.findByRole('button', { name: 'Blocked, 12:00–13:00' })).toBeOnTheScreen();
 });
 
+test('names the one room that is blocked on a date in the week view', async () => {
+  const { studio, provider } = await backend.createRoom({ blockedDates: ['2099-02-17'] });
+  await backend.createRoom({ studio, title: 'Garden room' });
+  await renderApp({ path: '/room-calendar?date=2099-02-16', user: provider });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Week' }));
+
+  expect(await screen.findByText('Blocked all day: Large hall')).toBeOnTheScreen();
+});
+
 test('states the refund before a provider cancels a booking', async () => {
   const room = await backend.createRoom();
   const order = await backend.createRoomOrder({ room });
