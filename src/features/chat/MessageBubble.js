@@ -58,7 +58,7 @@ export function MessageBubble({ variant, authorText, body, timeText, status, onO
           {text}
         </Text>
         <View style={styles.meta}>
-          <Text variant="caption" color={textColors.meta}>
+          <Text variant="caption" color={textColors.meta} style={styles.text}>
             {status === 'failed' ? `${statusText} · ${t('common:actions.retry')}` : timeText}
           </Text>
           {status ? <Icon icon={STATUS_ICONS[status]} size={14} color={textColors.meta} /> : null}
@@ -92,7 +92,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   text: { flexShrink: 1, maxWidth: '100%' },
-  meta: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+  meta: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: 'auto',
+  },
 });
 
 const variantStyles = StyleSheet.create({
