@@ -12,7 +12,8 @@ import { offsetCancelledSales } from './unpaidEntries.js';
 
 /**
  * Step name -> `{ collectionName, userField, filters, processDocument(context, document) }`. A step
- * visits the documents whose `userField` is the userId. `context` has `userId` and `placeholderName`.
+ * visits the documents whose `userField` is the userId. `context` has `userId`, `requestedAt` and
+ * `placeholderName`.
  */
 const STEPS = { ...SETTLEMENT_STEPS, ...ERASURE_STEPS };
 const STEP_NAMES = Object.keys(STEPS);
@@ -30,8 +31,13 @@ async function deleteIdentity({ auth, db }, userId) {
 }
 
 async function createStepContext(context, userId) {
-  const { language } = await requireDocument(context, getAccountDeletionPath(userId));
-  return { ...context, userId, placeholderName: getI18n(language).t('account:formerMember') };
+  const { language, requestedAt } = await requireDocument(context, getAccountDeletionPath(userId));
+  return {
+    ...context,
+    userId,
+    requestedAt,
+    placeholderName: getI18n(language).t('account:formerMember'),
+  };
 }
 
 /** Processes the next page that has documents. Returns the position after it, or null at the end. */

@@ -8,9 +8,9 @@ import {
 } from '../../../src/domain/roomBookings.js';
 import { cancelCourse } from '../../courses/cancelSessions.js';
 import { runSellerTransaction } from '../../firestore/transactions.js';
-import { cancelTicket, returnPass } from '../../orders/buyerActions.js';
 import { failOrder } from '../../orders/failOrder.js';
-import { cancelRoomBookings } from '../../rooms/cancelBookings.js';
+import { applyRefund } from '../../orders/refundOrderItems.js';
+import { cancelRoomBookings, cancelSessionBooking } from '../../rooms/cancelBookings.js';
 import { leaveWaitlist } from '../../waitlist/leaveWaitlist.js';
 
 function closeOrder(context, { id: orderId, sellerId }, failureReason) {
@@ -32,14 +32,31 @@ async function declineSale(context, order) {
   await closeOrder(context, order, order.type === 'room' ? 'declined' : 'seller-unavailable');
 }
 
-async function refundTicket(context, ticket) {
-  if (!canCancelTicket(ticket, context.clock.now())) return;
-  await cancelTicket(context, { ticketId: ticket.id });
+function refundPurchase(context, transaction, { id, orderId }) {
+  return applyRefund(context, transaction, { orderId, itemIds: [id], reason: 'buyer-cancelled' });
 }
 
-async function refundPass(context, passPurchase) {
-  if (!canReturnPass(passPurchase, context.clock.now())) return;
-  await returnPass(context, { passPurchaseId: passPurchase.id });
+function refundTicket(context, { id, leaderId }) {
+  return runSellerTransaction(context, leaderId, async (transaction) => {
+    const ticket = await transaction.require(`tickets/${id}`);
+    if (!canCancelTicket(ticket, context.requestedAt)) return;
+    const session = await transaction.require(`sessions/${ticket.sessionId}`);
+    // The job of a cancelled session refunds the ticket, with the reason that decides who bears fees.
+    if (session.status !== 'cancelled') await refundPurchase(context, transaction, ticket);
+  });
+}
+
+function refundPass(context, { id, leaderId }) {
+  return runSellerTransaction(context, leaderId, async (transaction) => {
+    const passPurchase = await transaction.require(`passPurchases/${id}`);
+    if (!canReturnPass(passPurchase, context.requestedAt)) return;
+    await refundPurchase(context, transaction, passPurchase);
+  });
+}
+
+async function cancelRentedRoom(context, { id, start }) {
+  if (start <= context.clock.now()) return;
+  await cancelSessionBooking(context, { roomBookingId: id, cancelledAt: context.requestedAt });
 }
 
 async function cancelUpcomingBookings(context, order) {
@@ -55,8 +72,9 @@ async function cancelUpcomingBookings(context, order) {
 }
 
 /**
- * These steps call the handlers that the user could have called, so the usual deadlines and fees
- * apply. Tickets precede passes, because a pass can be returned only with all its visits.
+ * The usual fees apply, and the usual deadlines as of `context.requestedAt`, so that a late job refunds
+ * what the preview promised. Rented rooms precede courses, whose cancellation would cancel them as of
+ * now. Tickets precede passes, because a pass can be returned only with all its visits.
  */
 export const SETTLEMENT_STEPS = {
   withdrawPurchases: {
@@ -70,6 +88,12 @@ export const SETTLEMENT_STEPS = {
     userField: 'sellerId',
     filters: { paidAt: null },
     processDocument: declineSale,
+  },
+  cancelRentedRooms: {
+    collectionName: 'roomBookings',
+    userField: 'renterId',
+    filters: { status: 'confirmed' },
+    processDocument: cancelRentedRoom,
   },
   cancelCourses: {
     collectionName: 'courses',
@@ -93,12 +117,6 @@ export const SETTLEMENT_STEPS = {
     userField: 'userId',
     filters: { status: 'active' },
     processDocument: refundPass,
-  },
-  cancelRentedRooms: {
-    collectionName: 'orders',
-    userField: 'userId',
-    filters: { type: 'room', status: 'paid' },
-    processDocument: cancelUpcomingBookings,
   },
   cancelRentedOutRooms: {
     collectionName: 'orders',
