@@ -29,7 +29,7 @@ function Decisions({ verification: { id, legalName, status, gatewayStatus } }) {
         {status !== 'verified' && isApprovable && (
           <OperationButton
             {...createProps('verified')}
-            textKey="approve"
+            textKey={status === 'suspended' ? 'liftSuspension' : 'approve'}
             reasonReader="audit"
             variant="primary"
           />

@@ -11,15 +11,19 @@ export function assertNotChargedBack(order) {
   }
 }
 
-export function notifyBothParties(context, transaction, order, { type, params = {} }) {
+export function notifyBothParties(
+  context,
+  transaction,
+  order,
+  { type, sellerType = type, params = {} },
+) {
   const recipients = [
-    { userId: order.userId, path: `/purchases/${order.id}` },
-    { userId: order.sellerId, path: '/finance' },
+    { userId: order.userId, type, path: `/purchases/${order.id}` },
+    { userId: order.sellerId, type: sellerType, path: '/finance' },
   ];
   for (const recipient of recipients) {
     enqueueNotification(context, transaction, {
       ...recipient,
-      type,
       params: { title: order.title, ...params },
     });
   }
@@ -39,7 +43,11 @@ export async function refundOrder(context, { orderId, itemIds, reason }) {
     const isRepeat = order.items.every((item) => item.isRevoked || !itemIds.includes(item.id));
     if (isRepeat) return { refundCents };
 
-    notifyBothParties(context, transaction, order, { type: 'order-cancelled-by-support' });
+    notifyBothParties(context, transaction, order, {
+      type: 'order-cancelled-by-support',
+      ...(refundCents > 0 && { sellerType: 'sale-refunded-by-support' }),
+      params: { amountCents: refundCents, invoiceNumber: order.invoiceNumber },
+    });
     const details = { itemIds, refundCents };
     recordAdminAction(context, transaction, {
       action: 'order-refunded',

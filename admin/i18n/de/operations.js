@@ -22,6 +22,14 @@ export default {
     confirm: 'Anbieter sperren',
     done: '{{name}} ist gesperrt.',
   },
+  liftSuspension: {
+    label: 'Entsperren',
+    title: '{{name}} entsperren?',
+    consequence:
+      'Verkäufe und Auszahlungen laufen wieder, die Kurse sind wieder zu finden, und wir senden eine Mitteilung.',
+    confirm: 'Sperre aufheben',
+    done: '{{name}} kann wieder verkaufen.',
+  },
   refundItems: {
     label: 'Auswahl erstatten',
     title_one: 'Diese Position erstatten?',

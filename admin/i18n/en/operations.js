@@ -22,6 +22,14 @@ export default {
     confirm: 'Suspend seller',
     done: '{{name}} is suspended.',
   },
+  liftSuspension: {
+    label: 'Lift suspension',
+    title: 'Lift the suspension of {{name}}?',
+    consequence:
+      'Their sales and payouts resume, their courses return to Discover, and we notify them.',
+    confirm: 'Lift suspension',
+    done: '{{name}} can sell again.',
+  },
   refundItems: {
     label: 'Refund selected',
     title_one: 'Refund this item?',

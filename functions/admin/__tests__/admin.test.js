@@ -81,6 +81,19 @@ describe('refundOrder', () => {
     ]);
   });
 
+  test('tells the seller the amount and the invoice number', async () => {
+    const order = await createOrder();
+
+    await callAsAdmin('refundOrder', { orderId: order.id, itemIds: [order.items[0].id] });
+    await runDueJobs(context);
+
+    expect(
+      await listDocuments(context, 'notifications', { type: 'sale-refunded-by-support' }),
+    ).toMatchObject([
+      { userId: order.sellerId, params: { amountCents: 2000, invoiceNumber: '2027-0001' } },
+    ]);
+  });
+
   test('refuses a charged-back order', async () => {
     const order = await createOrder();
     await createChargeback(context, { order });

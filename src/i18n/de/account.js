@@ -171,6 +171,10 @@ export default {
       title: 'Wir haben dein Guthaben angepasst',
       body: 'Wir erlassen dir {{amountCents, money}}. Du musst den Betrag nicht zurückzahlen.',
     },
+    'sale-refunded-by-support': {
+      title: 'Wir haben einen Verkauf von {{title}} erstattet',
+      body: 'Von Rechnung {{invoiceNumber}} gehen {{amountCents, money}} zurück. Deine Einnahmen daraus werden zurückgebucht.',
+    },
   },
   errors: {
     'account-deleted': 'Dieses Konto wurde gelöscht. Melde dich ab, um ein neues zu erstellen.',

@@ -43,7 +43,7 @@ export default {
     createAccount: 'Neues Konto anlegen',
   },
   createAccount: {
-    title: 'Erstelle dein Konto',
+    title: 'Neues Konto',
     subtitle: 'Wir schicken dir einen Link, mit dem du deine Adresse bestätigst.',
     passwordHint: 'Mindestens {{minLength}} Zeichen.',
     submit: 'Konto erstellen',
@@ -52,7 +52,7 @@ export default {
     title: 'Passwort zurücksetzen',
     subtitle: 'Wir schicken dir einen Link, mit dem du ein neues wählst.',
     submit: 'Link senden',
-    sentTitle: 'Sieh in deinen E-Mails nach',
+    sentTitle: 'Prüfe deine E-Mails',
     sentMessage: 'Wenn es ein Konto für {{email}} gibt, ist der Link unterwegs.',
     backToSignIn: 'Zurück zur Anmeldung',
   },
@@ -81,7 +81,7 @@ export default {
     leader: 'Ich leite Kurse',
     leaderHint: 'Veröffentliche Kurse und verkaufe Tickets.',
     provider: 'Ich vermiete Räume',
-    providerHint: 'Biete dein Studio stundenweise an.',
+    providerHint: 'Vermiete dein Studio pro Stunde.',
   },
   places: {
     searching: 'Suche läuft',

@@ -169,6 +169,10 @@ export default {
       title: 'We adjusted your balance',
       body: "We wrote off {{amountCents, money}}. You don't need to repay it.",
     },
+    'sale-refunded-by-support': {
+      title: 'We refunded a sale of {{title}}',
+      body: 'The buyer gets {{amountCents, money}} of invoice {{invoiceNumber}} back, and your earnings from it are reversed.',
+    },
   },
   errors: {
     'account-deleted': 'This account was deleted. Sign out to create a new one.',
