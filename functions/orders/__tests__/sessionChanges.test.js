@@ -60,7 +60,7 @@ test('notifies the buyer of a series once of a change during checkout', async ()
   await editCourseThenPay({ schedule: { ...course.schedule, startTime: '20:00' } });
 
   expect((await listNotificationTypes(context, order.buyer)).sort()).toEqual([
-    'session-series-changed',
+    'session-changed',
     'ticket-order-paid',
   ]);
 });

@@ -7,9 +7,10 @@ import { assertCodeUsable, findDiscountCode } from '../../offers/discountCodes.j
 import { removeFromWaitlist } from '../../waitlist/leaveWaitlist.js';
 import { offerFreeSeats } from '../../waitlist/offerFreeSeats.js';
 import { assertSeatsLeft, holdSeats, releaseHeldSeats } from '../seats.js';
+import { createAddressDigest } from '../sessionChanges.js';
 import { requirePublishedCourse } from './passProduct.js';
 import { redeemPassVisits } from './passVisits.js';
-import { createAddressDigest, issueTickets, revokeTicket } from './tickets.js';
+import { issueTickets, revokeTicket } from './tickets.js';
 
 /** Points to the user's one pending ticket order for a course. */
 export function getPendingOrderPath(userId, courseId) {
@@ -71,7 +72,7 @@ async function priceOrder(context, transaction, request) {
     title: course.title,
     courseId,
     timeZone: course.timeZone,
-    addressDigest: createAddressDigest(course),
+    addressDigest: createAddressDigest(context, orderId, course),
     items,
     sessionIds,
     quantity,

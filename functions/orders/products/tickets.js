@@ -1,11 +1,10 @@
 import { getCancellationDeadline } from '../../../src/domain/deadlines.js';
 import { OperationError } from '../../../src/domain/errors.js';
 import { summarizeCourse } from '../../courses/listings.js';
-import { deriveId } from '../../firestore/ids.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { createQrToken } from '../qrTokens.js';
 import { freeTicketSeat } from '../seats.js';
-import { enqueueChangeNotification, hasNewTime } from '../sessionChanges.js';
+import { enqueueChangeNotification, hasNewAddress, hasNewTime } from '../sessionChanges.js';
 import { returnPassVisit } from './passVisits.js';
 
 /** The ticket fields that depend on the session. */
@@ -17,15 +16,6 @@ export function createSessionFields(context, ticketId, session) {
     cancellableUntil: getCancellationDeadline(session.start),
     qrToken: createQrToken(context, { ticketId, sessionId: session.id }),
   };
-}
-
-/** Orders outlive the leader's account, so they store a digest of the address, which can be a home. */
-export function createAddressDigest({ address }) {
-  return deriveId('address', address);
-}
-
-function hasNewAddress({ addressDigest }, course) {
-  return addressDigest !== undefined && addressDigest !== createAddressDigest(course);
 }
 
 function enqueueMembershipSync(context, transaction, { courseId, userId }) {
@@ -54,7 +44,7 @@ function createTicket(context, { order, item, course, session }) {
 /** Writes one ticket for each item, and returns the items with their session's current times. */
 export async function issueTickets(context, transaction, order) {
   const course = await transaction.require(`courses/${order.courseId}`);
-  const hasAddressChanged = hasNewAddress(order, course);
+  const hasAddressChanged = hasNewAddress(context, order, course);
   const items = [];
   const changedTickets = [];
   for (const item of order.items) {

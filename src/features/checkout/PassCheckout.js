@@ -2,7 +2,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { usePassesOnSale } from '../../api/booking.js';
-import { Divider, Panel, showToast, Text, useCurrentTime } from '../../components/index.js';
+import { useScheduledSessions } from '../../api/courses.js';
+import { Banner, Divider, Panel, showToast, Text, useCurrentTime } from '../../components/index.js';
+import { isSessionOnSale } from '../../domain/course.js';
 import { PASS_RETURN_DAYS } from '../../domain/deadlines.js';
 import { calculatePassExpiry } from '../../domain/passes.js';
 import { CheckoutEmpty, CheckoutLoading } from './CheckoutFallback.js';
@@ -10,6 +12,18 @@ import { OrderHeader } from './OrderHeader.js';
 import { OrderLayout } from './OrderLayout.js';
 import { OrderTotals } from './OrderTotals.js';
 import { useOrderPayment } from './useOrderPayment.js';
+
+/** Warns if fewer dates are scheduled until `expiresAt` than the pass has `visits`. */
+function FewDatesNotice({ courseId, visits, expiresAt, now }) {
+  const { t } = useTranslation('checkout');
+  const { data: sessions } = useScheduledSessions(courseId);
+  if (!sessions) return null;
+
+  const count = sessions.filter(
+    (session) => isSessionOnSale(session, now) && session.start <= expiresAt,
+  ).length;
+  return count < visits ? <Banner message={t('pass.fewDates', { count })} /> : null;
+}
 
 export function PassCheckout({ cart: { passId }, course, onComplete }) {
   const { t } = useTranslation('checkout');
@@ -53,6 +67,7 @@ export function PassCheckout({ cart: { passId }, course, onComplete }) {
         lines={[passName, t('pass.validUntil', { expiresAt, timeZone })]}
       />
       <Text color="textMuted">{t('pass.explanation')}</Text>
+      <FewDatesNotice courseId={course.id} visits={visits} expiresAt={expiresAt} now={now} />
       <Divider />
       <OrderTotals
         lines={[{ label: passName, amountCents: priceCents }]}

@@ -48,6 +48,9 @@ export default {
     validUntil: 'Gültig bis {{expiresAt, fullDate}}',
     explanation:
       'Jeder Besuch gilt für ein Ticket. Die Karte reserviert keine Plätze, buche deine Termine also danach.',
+    fewDates_zero: 'Bisher ist kein Termin geplant, bevor diese Karte abläuft.',
+    fewDates_one: 'Bisher ist nur 1 Termin geplant, bevor diese Karte abläuft.',
+    fewDates_other: 'Bisher sind nur {{count}} Termine geplant, bevor diese Karte abläuft.',
     returnTitle: 'Rückgabe innerhalb von {{days}} Tagen',
     returnMessage: 'Solange du die Karte nicht genutzt hast, bekommst du den vollen Preis zurück.',
     purchased: 'Deine Mehrfachkarte ist bereit',

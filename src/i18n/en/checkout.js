@@ -47,6 +47,9 @@ export default {
     validUntil: 'Valid until {{expiresAt, fullDate}}',
     explanation:
       "Each visit pays for one ticket. A pass doesn't reserve spots, so book your dates afterwards.",
+    fewDates_zero: 'So far, no date is scheduled before this pass ends.',
+    fewDates_one: 'So far, only 1 date is scheduled before this pass ends.',
+    fewDates_other: 'So far, only {{count}} dates are scheduled before this pass ends.',
     returnTitle: 'Return within {{days}} days',
     returnMessage: "If you haven't used the pass, you get its price back in full.",
     purchased: 'Your pass is ready',

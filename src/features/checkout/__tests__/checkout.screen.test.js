@@ -198,6 +198,16 @@ describe('passes', () => {
     expect(await backend.listDocuments('passPurchases')).toMatchObject([{ visitsLeft: 10 }]);
   });
 
+  test('warns of a pass that has more visits than dates before it ends', async () => {
+    const course = await backend.createPublishedCourse({ schedule: { weekCount: 3 } });
+    await backend.createPass({ course, visits: 2, validDays: 5 });
+    await renderApp({ path: `/course/${course.id}`, user: await backend.createUser() });
+
+    await pressButton('Buy the 2-visit pass');
+
+    expect(await screen.findByText(/only 1 date is scheduled/)).toBeOnTheScreen();
+  });
+
   test('preselects a usable pass and redeems one visit', async () => {
     const course = await backend.createPublishedCourse();
     const pass = await backend.createPass({ course, visits: 10 });
