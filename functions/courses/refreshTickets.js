@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { moveEarnings } from '../billing/ledger.js';
 import { readDocument } from '../firestore/documents.js';
 import { deriveId } from '../firestore/ids.js';
-import { runSellerTransaction } from '../firestore/transactions.js';
+import { runSellerTransaction, runTransaction } from '../firestore/transactions.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { createChangeParams, hasNewTimeOrAddress } from '../orders/sessionChanges.js';
@@ -14,7 +14,7 @@ import { summarizeCourse } from './listings.js';
  * Copies a session's current details to its tickets. After a new time or address, holders are
  * notified and can cancel until the start.
  */
-async function refreshSessionTickets(context, { sessionId, editId, notificationType }) {
+async function refreshSessionTickets(context, { sessionId, editId, isSeries }) {
   const path = `sessions/${sessionId}`;
   const storedSession = await readDocument(context, path);
   if (!storedSession) return;
@@ -47,12 +47,24 @@ async function refreshSessionTickets(context, { sessionId, editId, notificationT
       enqueueNotification(context, transaction, {
         id: deriveId('session-changed', editId, userId),
         userId,
-        type: notificationType,
-        params: createChangeParams(details),
+        type: 'session-changed',
+        params: { ...createChangeParams(details), ...(isSeries && { context: 'series' }) },
         path: `/ticket/${ticket.id}`,
       });
     }
   });
+}
+
+/** One session's error must not hold up the later ones. */
+async function refreshOrQueueRetry(context, { sessionId, editId }) {
+  try {
+    await refreshSessionTickets(context, { sessionId, editId, isSeries: true });
+  } catch (error) {
+    context.logger.error(`refreshing the tickets of sessionId ${sessionId} failed`, error);
+    await runTransaction(context, (transaction) =>
+      enqueueJob(context, transaction, 'refreshTickets', { sessionId, editId }),
+    );
+  }
 }
 
 /**
@@ -63,11 +75,11 @@ export async function refreshTickets(
   context,
   { sessionId, laterSessionIds = [], editId = randomUUID() },
 ) {
-  const isLastSession = laterSessionIds.length === 0;
-  const notificationType = isLastSession ? 'session-changed' : 'session-series-changed';
-  await refreshSessionTickets(context, { sessionId, editId, notificationType });
-  if (isLastSession) return null;
-
+  if (laterSessionIds.length === 0) {
+    await refreshSessionTickets(context, { sessionId, editId, isSeries: false });
+    return null;
+  }
+  await refreshOrQueueRetry(context, { sessionId, editId });
   const [nextSessionId, ...remainingSessionIds] = laterSessionIds;
   return { payload: { sessionId: nextSessionId, laterSessionIds: remainingSessionIds, editId } };
 }

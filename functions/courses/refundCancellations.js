@@ -10,12 +10,17 @@ const PAGE_SIZE = 50;
 /** A holder's notifications for the sessions of a cancelled series share an id, so one is sent. */
 function createNotification({ session, ticket, isSeriesCancelled }) {
   const { holderId, title, timeZone } = ticket;
-  const type = isSeriesCancelled ? 'session-series-cancelled' : 'session-cancelled';
+  const type = 'session-cancelled';
   return {
     id: deriveId(type, isSeriesCancelled ? session.courseId : session.id, holderId),
     userId: holderId,
     type,
-    params: { title, start: session.start.toISOString(), timeZone },
+    params: {
+      title,
+      start: session.start.toISOString(),
+      timeZone,
+      ...(isSeriesCancelled && { context: 'series' }),
+    },
     path: `/ticket/${ticket.id}`,
   };
 }

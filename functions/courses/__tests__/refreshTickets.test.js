@@ -56,7 +56,7 @@ test('notifies a holder of several dates once, with the earliest', async () => {
   await runDueJobs(context);
 
   expect(await listChangeNotifications(order)).toMatchObject([
-    { type: 'session-series-changed', params: { start: '2027-03-04T18:00:00.000Z' } },
+    { type: 'session-changed', params: { context: 'series', start: '2027-03-04T18:00:00.000Z' } },
   ]);
 });
 
@@ -81,6 +81,29 @@ test('notifies a holder again after a second edit', async () => {
   await runDueJobs(context);
 
   expect(await listChangeNotifications(order)).toHaveLength(2);
+});
+
+test('continues with the later sessions after one throws an error', async () => {
+  const [sessionId, laterSessionId] = course.sessions.map(({ id }) => id);
+  await context.db.doc(`sessions/${sessionId}`).update({ courseId: 'missing' });
+
+  const continuation = await refreshTickets(context, {
+    sessionId,
+    laterSessionIds: [laterSessionId],
+  });
+
+  expect(continuation).toMatchObject({ payload: { sessionId: laterSessionId } });
+});
+
+test('queues a job of its own for a session that throws an error', async () => {
+  const [sessionId, laterSessionId] = course.sessions.map(({ id }) => id);
+  await context.db.doc(`sessions/${sessionId}`).update({ courseId: 'missing' });
+
+  await refreshTickets(context, { sessionId, laterSessionIds: [laterSessionId] });
+
+  expect(await listDocuments(context, 'jobs', { name: 'refreshTickets' })).toMatchObject([
+    { payload: { sessionId } },
+  ]);
 });
 
 test('runs a stored job whose payload has only a sessionId', async () => {

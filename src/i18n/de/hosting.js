@@ -19,6 +19,8 @@ export default {
   },
   statuses: {
     draft: 'Entwurf',
+    roomRequested: 'Raum angefragt',
+    roomNeeded: 'Raum fehlt',
     published: 'Veröffentlicht',
     unlisted: 'Nicht buchbar',
     ended: 'Keine Termine mehr',
@@ -108,16 +110,6 @@ export default {
       '„{{title}}“ und seine Mehrfachkarten werden gelöscht. Das lässt sich nicht rückgängig machen.',
     keep: 'Entwurf behalten',
     done: 'Entwurf gelöscht',
-  },
-  notificationTypes: {
-    'session-series-changed': {
-      title: '{{title}} hat sich geändert',
-      body: 'Der Kurs findet jetzt am {{start, dateTime}} statt, Adresse: {{address}}. Hast du spätere Termine gebucht, prüfe auch diese Tickets. Geänderte Termine kannst du bis zum Beginn kostenlos stornieren.',
-    },
-    'session-series-cancelled': {
-      title: '{{title}} fällt aus',
-      body: 'Alle anstehenden Termine sind abgesagt. Deine Tickets werden vollständig erstattet.',
-    },
   },
   errors: {
     'session-ended': 'Dieser Termin ist schon vorbei.',

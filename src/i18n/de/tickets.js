@@ -129,10 +129,15 @@ export default {
     'session-cancelled': {
       title: 'Ein Termin von {{title}} fällt aus',
       body: 'Der Termin am {{start, dateTime}} findet nicht statt. Du bekommst dein Geld oder deinen Besuch zurück.',
+      title_series: '{{title}} fällt aus',
+      body_series:
+        'Alle anstehenden Termine sind abgesagt. Deine Tickets werden vollständig erstattet.',
     },
     'session-changed': {
       title: '{{title}} hat sich geändert',
       body: 'Der Kurs findet jetzt am {{start, dateTime}} statt, Adresse: {{address}}. Bis zum Beginn kannst du kostenlos stornieren.',
+      body_series:
+        'Der Kurs findet jetzt am {{start, dateTime}} statt, Adresse: {{address}}. Hast du spätere Termine gebucht, prüfe auch diese Tickets. Geänderte Termine kannst du bis zum Beginn kostenlos stornieren.',
     },
   },
 };

@@ -19,6 +19,8 @@ export default {
   },
   statuses: {
     draft: 'Draft',
+    roomRequested: 'Room requested',
+    roomNeeded: 'Needs a room',
     published: 'Published',
     unlisted: 'Not on sale',
     ended: 'No upcoming dates',
@@ -96,16 +98,6 @@ export default {
     message: "“{{title}}” and its passes will be deleted. This can't be undone.",
     keep: 'Keep draft',
     done: 'Draft deleted',
-  },
-  notificationTypes: {
-    'session-series-changed': {
-      title: '{{title}} has changed',
-      body: 'It now takes place on {{start, dateTime}} at {{address}}. If you booked later dates, check those tickets too. You can cancel changed dates for free until they start.',
-    },
-    'session-series-cancelled': {
-      title: '{{title}} is cancelled',
-      body: 'None of its upcoming dates will take place. Your tickets are refunded in full.',
-    },
   },
   errors: {
     'session-ended': 'This session has already ended.',

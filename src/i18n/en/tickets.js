@@ -123,10 +123,14 @@ export default {
     'session-cancelled': {
       title: 'A date of {{title}} is cancelled',
       body: "The session on {{start, dateTime}} won't take place. You get your money or pass visit back.",
+      title_series: '{{title}} is cancelled',
+      body_series: 'None of its upcoming dates will take place. Your tickets are refunded in full.',
     },
     'session-changed': {
       title: '{{title}} has changed',
       body: 'It now takes place on {{start, dateTime}} at {{address}}. You can cancel for free until it starts.',
+      body_series:
+        'It now takes place on {{start, dateTime}} at {{address}}. If you booked later dates, check those tickets too. You can cancel changed dates for free until they start.',
     },
   },
 };
