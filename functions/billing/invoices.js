@@ -49,6 +49,16 @@ function createLines(order, items, amountField) {
   return [...lines.values()];
 }
 
+/** Rent is a business expense, so it defaults to the renter's verified name and address. */
+async function readBuyer(transaction, { type, userId, buyerName, billingAddress }) {
+  if (billingAddress) {
+    const { name = buyerName, ...address } = billingAddress;
+    return { name, address };
+  }
+  const renter = type === 'room' ? await transaction.get(`verifications/${userId}`) : null;
+  return { name: renter?.legalName ?? buyerName, address: renter?.address ?? null };
+}
+
 /** The invoice has the id of its order. Returns its number. */
 export async function issueInvoice(context, transaction, order) {
   const [seller, verification] = await transaction.requireAll([
@@ -56,7 +66,6 @@ export async function issueInvoice(context, transaction, order) {
     `verifications/${order.sellerId}`,
   ]);
   const { legalName, address, taxNumber, vatMode, vatPercent, timeZone } = verification;
-  const { name = order.buyerName, ...buyerAddress } = order.billingAddress ?? {};
   return issueDocument(context, transaction, {
     id: order.id,
     type: 'invoice',
@@ -65,7 +74,7 @@ export async function issueInvoice(context, transaction, order) {
     buyerId: order.userId,
     language: seller.language,
     issuer: { legalName, address, taxNumber, vatMode, vatPercent, timeZone },
-    buyer: { name, address: order.billingAddress && buyerAddress },
+    buyer: await readBuyer(transaction, order),
     serviceTimeZone: order.timeZone,
     lines: createLines(order, order.items, 'priceCents'),
     discountCode: order.code,

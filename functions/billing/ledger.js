@@ -78,6 +78,7 @@ export async function recordSale(context, transaction, order) {
       grossCents: item.paidCents,
       feeCents: item.feeCents,
       processingCents: item.processingCents,
+      serviceStart: item.start ?? null,
       availableAt: item.end
         ? getEarningsAvailableAt(item.end)
         : getPassReturnDeadline(order.paidAt),
@@ -104,6 +105,7 @@ export async function recordRefund(context, transaction, { order, refundId, line
       grossCents: 0 - line.amountCents,
       feeCents: 0 - line.feeCents,
       processingCents: 0 - line.processingCents,
+      serviceStart: sales[index].serviceStart ?? null,
       availableAt: sales[index].availableAt,
     }),
   );
@@ -119,6 +121,7 @@ export async function moveEarnings(transaction, ticketIds, session) {
   const sales = await transaction.getAll(ticketIds.map(getSaleEntryPath));
   for (const sale of sales.filter(Boolean)) {
     transaction.update(`ledgerEntries/${sale.id}`, {
+      serviceStart: session.start,
       availableAt: getEarningsAvailableAt(session.end),
     });
   }

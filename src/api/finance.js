@@ -40,8 +40,8 @@ async function fetchEarnings(entries, payoutAt) {
   return { totalCents, dueCents };
 }
 
-async function fetchFrozenEarnings(db, sellerId, unpaidEntries, payoutAt) {
-  const disputes = await fetchDocuments(
+function fetchOpenDisputes(db, sellerId) {
+  return fetchDocuments(
     query(
       collection(db, 'disputes'),
       where('sellerId', '==', sellerId),
@@ -49,6 +49,9 @@ async function fetchFrozenEarnings(db, sellerId, unpaidEntries, payoutAt) {
       limit(MAX_OPEN_DISPUTES),
     ),
   );
+}
+
+async function fetchFrozenEarnings(disputes, unpaidEntries, payoutAt) {
   if (disputes.length === 0) return NO_EARNINGS;
   const orderIds = disputes.map(({ orderId }) => orderId);
   return fetchEarnings(query(unpaidEntries, where('orderId', 'in', orderIds)), payoutAt);
@@ -62,10 +65,11 @@ async function fetchBalance(db, sellerId, now) {
     where('sellerId', '==', sellerId),
     where('payoutId', '==', null),
   );
-  const [unpaid, frozen] = await Promise.all([
+  const [unpaid, disputes] = await Promise.all([
     fetchEarnings(unpaidEntries, payoutAt),
-    fetchFrozenEarnings(db, sellerId, unpaidEntries, payoutAt),
+    fetchOpenDisputes(db, sellerId),
   ]);
+  const frozen = await fetchFrozenEarnings(disputes, unpaidEntries, payoutAt);
   const dueCents = unpaid.dueCents - frozen.dueCents;
   const frozenCents = frozen.totalCents;
   return {
@@ -73,10 +77,14 @@ async function fetchBalance(db, sellerId, now) {
     dueCents,
     frozenCents,
     laterCents: unpaid.totalCents - frozenCents - dueCents,
+    disputes,
   };
 }
 
-/** `{ payoutAt, dueCents, laterCents, frozenCents }`; the three amounts sum to the balance. */
+/**
+ * `{ payoutAt, dueCents, laterCents, frozenCents, disputes }`; the three amounts sum to the balance.
+ * A persisted result can lack `disputes`, the open ones.
+ */
 export function useBalance() {
   const { db } = useFirebase();
   const { userId } = useSession();

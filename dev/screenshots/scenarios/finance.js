@@ -33,6 +33,13 @@ async function arrangeLargeSale({ context, factories }) {
   return { login: course.leader };
 }
 
+async function arrangeDispute({ context, factories }) {
+  const course = await factories.createPublishedCourse(context);
+  const order = await factories.createPaidOrder(context, { course });
+  await factories.createDispute(context, { order });
+  return { login: course.leader };
+}
+
 function selectTab(index) {
   return ({ page }) => page.getByRole('tab').nth(index).click();
 }
@@ -57,6 +64,12 @@ export default [
     steps: ({ page }) => page.getByRole('button', { name: /CSV/ }).click(),
   },
   { name: 'revenue-long-text', path: '/finance', arrange: arrangeLargeSale, height: 1100 },
+  {
+    name: 'dispute',
+    path: '/finance',
+    arrange: arrangeDispute,
+    steps: ({ page, t }) => page.getByRole('button', { name: t('finance:disputes.open') }).click(),
+  },
   { name: 'empty', path: '/finance', arrange: arrangeNewUser },
   { name: 'loading', ...finance, state: 'loading' },
   { name: 'error', ...finance, state: 'error' },

@@ -4,6 +4,9 @@ import {
   createPaidOrder,
   createPendingOrder,
   createPublishedCourse,
+  createRoom,
+  createRoomOrder,
+  createVerifiedLeader,
   payOrder,
   runDueJobs,
 } from '../../../dev/factories/index.js';
@@ -76,6 +79,20 @@ describe('numbering', () => {
 });
 
 describe('an invoice', () => {
+  test("for rent has the renter's verified name and address", async () => {
+    const context = createTestContext();
+    const leader = await createVerifiedLeader(context, {
+      verification: { legalName: 'Tonwerk GmbH' },
+    });
+
+    const order = await createRoomOrder(context, { room: await createRoom(context), leader });
+
+    expect((await readDocument(context, `invoices/${order.id}`)).buyer).toMatchObject({
+      name: 'Tonwerk GmbH',
+      address: { street: 'Oranienstraße 25' },
+    });
+  });
+
   test('lists the full price and the discount, which sum to the charge', async () => {
     const context = createTestContext();
     const course = await createPublishedCourse(context, { priceCents: 3000 });

@@ -6,6 +6,7 @@ import { useSession } from '../../api/index.js';
 import { Banner, Text } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
+import { DisputeNotice } from './DisputeNotice.js';
 
 export function BalanceSummary({ balance }) {
   const { t } = useTranslation('finance');
@@ -13,7 +14,7 @@ export function BalanceSummary({ balance }) {
   const router = useRouter();
   const { verificationStatus } = useSession().profile;
   const isVerified = verificationStatus === 'verified';
-  const { payoutAt, dueCents, laterCents, frozenCents } = balance;
+  const { payoutAt, dueCents, laterCents } = balance;
   const owedCents = -Math.min(dueCents, 0) - Math.min(laterCents, 0);
 
   return (
@@ -34,7 +35,7 @@ export function BalanceSummary({ balance }) {
       {owedCents > 0 ? (
         <Banner tone="neutral" message={t('balance.owed', { cents: owedCents })} />
       ) : null}
-      {frozenCents > 0 ? <Banner message={t('balance.frozen', { cents: frozenCents })} /> : null}
+      <DisputeNotice balance={balance} />
       {isVerified ? null : (
         <Banner
           message={t(

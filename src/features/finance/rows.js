@@ -80,12 +80,15 @@ function LedgerRow({ entry, path }) {
   const { t } = useTranslation('finance');
   const { formatMoney, formatShortDayMonth } = useFormat();
   const router = useRouter();
-  const { type, orderType, orderId } = entry;
+  const { type, orderType, orderId, serviceStart, createdAt } = entry;
   const typeLabel = t(`payouts.entryTypes.${type === 'sale' ? orderType : type}`);
+  const dateText = serviceStart
+    ? t('payouts.serviceDate', { date: formatShortDayMonth(serviceStart) })
+    : formatShortDayMonth(createdAt);
   return (
     <ListRow
       title={orderId ? entry.title : t(`payouts.entryTitles.${type}`)}
-      subtitle={`${typeLabel} · ${formatShortDayMonth(entry.createdAt)}`}
+      subtitle={`${typeLabel} · ${dateText}`}
       amount={formatMoney(entry.netCents)}
       numberOfLines={2}
       accessible

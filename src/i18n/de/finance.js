@@ -4,12 +4,26 @@ export default {
   balance: {
     nextPayout: 'Nächste Auszahlung · {{date, date}}',
     onHold: 'Auszahlungen pausiert',
-    later: 'Weitere {{cents, money}}, sobald die nächsten Termine stattgefunden haben',
+    later: 'Weitere {{cents, money}} in späteren Auszahlungen',
     frozen: '{{cents, money}} halten wir zurück, während wir ein gemeldetes Problem prüfen.',
     owed: '{{cents, money}} aus Erstattungen werden mit deinen nächsten Einnahmen verrechnet.',
     notVerified: 'Auszahlungen beginnen, sobald dein Konto verifiziert ist.',
     suspended: 'Dein Konto ist gesperrt, daher zahlen wir nichts aus. Dein Guthaben bleibt dir.',
     openVerification: 'Zur Verifizierung',
+  },
+  disputes: {
+    notice: 'Wir prüfen ein gemeldetes Problem.',
+    open: 'Meldung ansehen',
+    title: 'Gemeldete Probleme',
+    message: 'Der Support entscheidet jeden Fall und benachrichtigt dich.',
+    categories: {
+      'did-not-happen': 'Laut Meldung nicht stattgefunden',
+      'not-as-described': 'Laut Meldung nicht wie beschrieben',
+      'wrong-charge': 'Laut Meldung falscher Betrag',
+      other: 'Anderes Problem gemeldet',
+      chargeback: 'Die Bank hat die Zahlung zurückgeholt',
+    },
+    quote: '„{{description}}“',
   },
   chart: {
     label: 'Einnahmen nach Monat',
@@ -63,6 +77,7 @@ export default {
       repayment: 'Du hast ein Minus ausgeglichen',
       'write-off': 'Studiolo hat ein Minus erlassen',
     },
+    serviceDate: 'für den {{date}}',
     entryAmounts:
       '{{grossCents, money}} · Gebühr {{feeCents, money}} · Abwicklung {{processingCents, money}}',
     emptyTitle: 'Noch keine Auszahlungen',

@@ -4,12 +4,26 @@ export default {
   balance: {
     nextPayout: 'Next payout · {{date, date}}',
     onHold: 'Payouts on hold',
-    later: '{{cents, money}} more once upcoming dates have taken place',
+    later: '{{cents, money}} more in later payouts',
     frozen: '{{cents, money}} is held while we look into a reported problem.',
     owed: '{{cents, money}} from refunds will be deducted from your next earnings.',
     notVerified: 'Payouts start once your account is verified.',
     suspended: 'Your account is suspended, so payouts are paused. Your balance stays yours.',
     openVerification: 'Open verification',
+  },
+  disputes: {
+    notice: "We're looking into a reported problem.",
+    open: 'See what was reported',
+    title: 'Reported problems',
+    message: 'Support decides each one and notifies you.',
+    categories: {
+      'did-not-happen': "The buyer says it didn't take place",
+      'not-as-described': "The buyer says it wasn't as described",
+      'wrong-charge': 'The buyer says the amount was wrong',
+      other: 'The buyer reported another problem',
+      chargeback: "The buyer's bank took the payment back",
+    },
+    quote: '“{{description}}”',
   },
   chart: {
     label: 'Net earnings by month',
@@ -63,6 +77,7 @@ export default {
       repayment: 'You repaid a negative balance',
       'write-off': 'Studiolo waived a negative balance',
     },
+    serviceDate: 'for {{date}}',
     entryAmounts:
       '{{grossCents, money}} · fee {{feeCents, money}} · processing {{processingCents, money}}',
     emptyTitle: 'No payouts yet',

@@ -39,7 +39,7 @@ describe('Finance', () => {
   test('separates the next payout from later earnings, also after an offline restart', async () => {
     const { leader } = await createSales();
     const app = await renderApp({ path: '/finance', user: leader });
-    await screen.findByText('€35.15 more once upcoming dates have taken place');
+    await screen.findByText('€35.15 more in later payouts');
 
     await app.restart({ path: '/finance', isOnline: false });
 
@@ -80,6 +80,28 @@ describe('Finance', () => {
     await backend.createDispute({ order: dueOrder });
     await renderApp({ path: '/finance', user: leader });
     expect(await screen.findByText(/^€17.45 is held/)).toBeOnTheScreen();
+  });
+
+  test("shows the buyer's report of an open dispute", async () => {
+    const { leader, dueOrder } = await createSales();
+    await backend.createDispute({ order: dueOrder, description: 'The door was locked.' });
+    await renderApp({ path: '/finance', user: leader });
+
+    await pressButton('See what was reported');
+
+    expect(await screen.findByText('“The door was locked.”')).toBeOnTheScreen();
+  });
+
+  test("dates a payout's entry by its session", async () => {
+    const { leader, dueOrder } = await createSales();
+    await backend.updateDocument(`ledgerEntries/sale_${dueOrder.items[0].id}`, {
+      serviceStart: new Date('2025-03-04T12:00:00Z'),
+    });
+    const payout = await backend.runWeeklyPayout(leader);
+
+    await renderApp({ path: `/finance/payouts/${payout.id}`, user: leader });
+
+    expect(await screen.findByText(/^Ticket · for 4 Mar/)).toBeOnTheScreen();
   });
 
   test('traces a failed payout to its reason and entries', async () => {
