@@ -35,6 +35,12 @@ async function arrangeDraft({ context, factories }) {
   return { login: draft.leader, path: `/my-courses/${draft.id}` };
 }
 
+async function arrangeRoomRequest({ context, factories }) {
+  const room = await factories.createRoom(context, { bookingMode: 'request' });
+  const { course } = await factories.createRoomOrder(context, { room });
+  return { login: course.leader, path: `/my-courses/${course.id}` };
+}
+
 function arrangeLongCourse(getPath) {
   return async ({ context, factories }) => {
     const course = await factories.createPublishedCourse(context, {
@@ -86,6 +92,7 @@ export default [
     steps: (tools) => selectMenuItem(tools, 'hosting:course.cancel'),
   },
   { name: 'draft', arrange: arrangeDraft },
+  { name: 'draft-room-requested', arrange: arrangeRoomRequest },
   {
     name: 'delete-draft',
     arrange: arrangeDraft,

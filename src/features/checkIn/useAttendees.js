@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { listActiveAdmissions } from '../../domain/checkIn.js';
 import { applyQueueItems } from './applyQueueItems.js';
 import { useCheckInQueue } from './checkInQueue.js';
+import { numberSeats } from './numberSeats.js';
 
 /** The session's tickets with this phone's unsent changes applied, and the actions on them. */
 export function useAttendees(sessionId, storedTickets) {
@@ -14,9 +15,10 @@ export function useAttendees(sessionId, storedTickets) {
       sessionItems.filter(({ status }) => status === 'failed'),
     ];
   }, [items, sessionId]);
+  const numberedTickets = useMemo(() => numberSeats(storedTickets), [storedTickets]);
   const tickets = useMemo(
-    () => applyQueueItems(storedTickets, pendingItems),
-    [storedTickets, pendingItems],
+    () => applyQueueItems(numberedTickets, pendingItems),
+    [numberedTickets, pendingItems],
   );
 
   const checkInTicket = useCallback(

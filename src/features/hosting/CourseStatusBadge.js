@@ -2,16 +2,27 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../api/index.js';
 import { Badge } from '../../components/index.js';
+import { getOrderBookingStatus } from '../../domain/roomBookings.js';
+import { useDraftRoomOrder } from './useDraftRoomOrder.js';
 
 const TONES = {
   draft: 'neutral',
+  roomRequested: 'primary',
+  roomNeeded: 'warning',
   published: 'success',
   unlisted: 'warning',
   ended: 'neutral',
   cancelled: 'error',
 };
 
-function getDisplayStatus({ course, nextSession, profile }) {
+const STATUS_BY_BOOKING_STATUS = {
+  requested: 'roomRequested',
+  declined: 'roomNeeded',
+  expired: 'roomNeeded',
+};
+
+function getDisplayStatus({ course, nextSession, roomOrder, profile }) {
+  if (roomOrder) return STATUS_BY_BOOKING_STATUS[getOrderBookingStatus(roomOrder)] ?? 'draft';
   if (course.status !== 'published') return course.status;
   if (nextSession === null) return 'ended';
   return profile.verificationStatus === 'verified' ? 'published' : 'unlisted';
@@ -21,6 +32,7 @@ function getDisplayStatus({ course, nextSession, profile }) {
 export function CourseStatusBadge({ course, nextSession, style }) {
   const { t } = useTranslation('hosting');
   const { profile } = useSession();
-  const status = getDisplayStatus({ course, nextSession, profile });
+  const roomOrder = useDraftRoomOrder(course);
+  const status = getDisplayStatus({ course, nextSession, roomOrder, profile });
   return <Badge label={t(`statuses.${status}`)} tone={TONES[status]} style={style} />;
 }

@@ -13,6 +13,7 @@ import {
   QueryContent,
   Screen,
 } from '../../components/index.js';
+import { RoomOrderStatus } from '../roomSearch/index.js';
 import { RequireSeller, VerificationNotice } from '../verification/index.js';
 import { CancelCourseSheet } from './cancellationSheets.js';
 import { CourseHeader } from './CourseHeader.js';
@@ -20,6 +21,7 @@ import { CourseMenu } from './CourseMenu.js';
 import { DeleteDraftSheet } from './DeleteDraftSheet.js';
 import { SessionList } from './SessionList.js';
 import { CourseHeaderSkeleton } from './skeletons.js';
+import { useDraftRoomOrder } from './useDraftRoomOrder.js';
 
 function HostedCourse({ course }) {
   const { t } = useTranslation('hosting');
@@ -27,6 +29,7 @@ function HostedCourse({ course }) {
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isDraft = course.status === 'draft';
+  const roomOrder = useDraftRoomOrder(course);
   const openEditor = () => router.push(`/course-editor?courseId=${course.id}`);
 
   return (
@@ -41,6 +44,7 @@ function HostedCourse({ course }) {
       {isDraft ? (
         <>
           <CourseHeader course={course} />
+          {roomOrder ? <RoomOrderStatus order={roomOrder} /> : null}
           <Panel title={t('course.draftTitle')} message={t('course.draftMessage')} />
           <VerificationNotice />
         </>

@@ -87,10 +87,11 @@ test('lists the paid dates of an extension when the editor is closed', async () 
   await pressButton('Review course');
   await pressButton('Continue to room booking');
   await payTotal('€42.00');
+  await waitUntil(() => screen.getPathname() === '/course-editor');
 
   await pressButton('Close editor');
 
-  await waitFor(() => expect(screen.getAllByText('0 of 10 booked')).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByText('0 of 10 booked').length).toBe(3));
 });
 
 test('sends the billing address with a rent above €250', async () => {

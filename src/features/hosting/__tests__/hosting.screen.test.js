@@ -173,6 +173,25 @@ test('cancels a course after showing the refund of all its sessions', async () =
   expect(await backend.readDocument(`courses/${course.id}`)).toMatchObject({ status: 'cancelled' });
 });
 
+async function createDraftWithRoomRequest() {
+  const room = await backend.createRoom({ bookingMode: 'request' });
+  return (await backend.createRoomOrder({ room })).course;
+}
+
+test('marks a draft with an open room request in My courses', async () => {
+  const draft = await createDraftWithRoomRequest();
+
+  await renderApp({ path: '/my-courses', user: draft.leader });
+
+  expect(await screen.findByText('Room requested')).toBeOnTheScreen();
+});
+
+test('shows an open room request on the page of its draft', async () => {
+  await openCourse(await createDraftWithRoomRequest());
+
+  expect(await screen.findByText('Awaiting provider')).toBeOnTheScreen();
+});
+
 test('removes a deleted draft from My courses', async () => {
   const draft = await backend.createDraftCourse({ title: 'Raku firing' });
   await renderApp({ path: '/my-courses', user: draft.leader });
