@@ -54,8 +54,8 @@ function refundPass(context, { id, leaderId }) {
   });
 }
 
-async function cancelRentedRoom(context, { id, start }) {
-  if (start <= context.clock.now()) return;
+async function cancelRentedRoom(context, { id, status, start }) {
+  if (status !== 'confirmed' || start <= context.clock.now()) return;
   await cancelSessionBooking(context, { roomBookingId: id, cancelledAt: context.requestedAt });
 }
 
@@ -92,7 +92,6 @@ export const SETTLEMENT_STEPS = {
   cancelRentedRooms: {
     collectionName: 'roomBookings',
     userField: 'renterId',
-    filters: { status: 'confirmed' },
     processDocument: cancelRentedRoom,
   },
   cancelCourses: {
