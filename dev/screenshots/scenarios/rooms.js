@@ -154,7 +154,7 @@ export default [
   {
     name: 'booking-cancel',
     arrange: createBookingArrangement({ role: 'provider', bookingMode: 'instant' }),
-    steps: ({ page, t }) => clickButton(page, t('roomBookings:detail.cancelAll', { dateCount: 3 })),
+    steps: ({ page, t }) => clickButton(page, t('roomBookings:detail.cancelAll')),
   },
   { name: 'booking-partly-cancelled', arrange: arrangePartialCancellation, height: 1100 },
   ...createStateScenarios('my-bookings', { login: 'leader', path: '/my-bookings' }),

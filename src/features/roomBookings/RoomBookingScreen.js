@@ -84,7 +84,7 @@ function BookingDetail({ order, query }) {
       {cancellableItems.length > 1 ? (
         <Button
           variant="ghostDestructive"
-          label={t('detail.cancelAll', { dateCount: cancellableItems.length })}
+          label={t('detail.cancelAll')}
           onPress={() => setItemsToCancel(cancellableItems)}
         />
       ) : null}

@@ -73,6 +73,7 @@ export function RoomOrderSummary({ quote, schedule }) {
       <ListRow
         title={`${room.title} · ${room.studioName}`}
         subtitle={[title, dates, room.address].filter(Boolean).join('\n')}
+        numberOfLines={5}
         leading={<RoomCover room={room} style={styles.cover} />}
       />
       <OrderTotals

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, ListRow, ScreenTitle, Section, SummaryRow, Text } from '../../components/index.js';
 import { ISO_WEEKDAYS } from '../../domain/rooms.js';
@@ -10,6 +10,9 @@ import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { useOpenDirections } from '../course/index.js';
 import { BookingModeBadge } from './BookingModeBadge.js';
+
+// A narrower screen, or a larger text size, lists the amenities in one column.
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 export function HouseRules({ room }) {
   const { t } = useTranslation('courseEditor');
@@ -24,11 +27,13 @@ export function HouseRules({ room }) {
 
 function Amenities({ amenities }) {
   const { t } = useTranslation('courseEditor');
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
   return (
     <Section title={t('roomSearch.detail.amenities')} gap={spacing.sm}>
       <View style={styles.amenities}>
         {amenities.map((amenityId) => (
-          <View key={amenityId} style={styles.amenity}>
+          <View key={amenityId} style={[styles.amenity, { width: columnWidth }]}>
             <Icon icon={Check} color="primary" />
             <Text style={styles.amenityName}>{t(`rooms:amenities.${amenityId}`)}</Text>
           </View>
@@ -93,13 +98,6 @@ export function RoomOverview({ room, isOwnRoom, notice }) {
 
 const styles = StyleSheet.create({
   amenities: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  // A name that is too wide for one column, as at a large text size, takes the whole row.
-  amenity: {
-    minWidth: '50%',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  amenityName: { flexShrink: 1 },
+  amenity: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  amenityName: { flex: 1 },
 });

@@ -105,7 +105,7 @@ export default {
     },
     cancel: 'Stornieren',
     cancelDate: '{{date}} stornieren',
-    cancelAll: 'Alle {{dateCount}} kommenden Termine stornieren',
+    cancelAll: 'Kommende Termine stornieren',
     chooseRoom: 'Anderen Raum wählen',
     houseRules: 'Hausregeln',
   },

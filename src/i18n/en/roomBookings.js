@@ -105,7 +105,7 @@ export default {
     },
     cancel: 'Cancel',
     cancelDate: 'Cancel {{date}}',
-    cancelAll: 'Cancel all {{dateCount}} upcoming dates',
+    cancelAll: 'Cancel all upcoming dates',
     chooseRoom: 'Choose another room',
     houseRules: 'House rules',
   },
