@@ -3,14 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { toLocalMonth } from '../../src/domain/dates.js';
 import { OperationError } from '../../src/domain/errors.js';
 import { sumCents } from '../../src/domain/money.js';
+import { groupRefundedItems } from '../../src/domain/payouts.js';
 import { readDueEntries, saveDueBalance } from '../billing/balances.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
-import {
-  groupRefundedItems,
-  offsetCancelledSales,
-  readUnpaidEntries,
-} from '../privacy/deletion/unpaidEntries.js';
+import { offsetCancelledSales, readUnpaidEntries } from '../privacy/deletion/unpaidEntries.js';
 import { recordAdminAction } from './recordAdminAction.js';
 
 const MAX_TIMESTAMP = new Date('9999-12-31T00:00:00Z');
@@ -75,6 +72,8 @@ async function recordSettlement({ clock, config }, transaction, { sellerId, type
  */
 export async function settleBalance(context, input) {
   const { sellerId, type, amountCents, reason } = input;
+  // A refused request must not move any entry, so it is checked before the transaction too.
+  assertSettleable(input, (await previewBalanceSettlement(context, input)).dueCents);
   await offsetCancelledSales(context, sellerId);
   await runSellerTransaction(context, sellerId, async (transaction) => {
     const dueAt = context.clock.now();

@@ -1,7 +1,8 @@
 import { sumCents } from '../../src/domain/money.js';
+import { selectFrozenEntries } from '../../src/domain/payouts.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
 
-/** Returns the unpaid entries that are due at `dueAt`. An open dispute freezes its order's entries. */
+/** Returns the unpaid entries that are due at `dueAt` and not frozen by a dispute. */
 export async function readDueEntries({ db }, transaction, { sellerId, dueAt }) {
   const entries = await transaction.query(
     db
@@ -14,8 +15,8 @@ export async function readDueEntries({ db }, transaction, { sellerId, dueAt }) {
   const disputes = await transaction.query(
     db.collection('disputes').where('sellerId', '==', sellerId).where('status', '==', 'open'),
   );
-  const frozenOrderIds = new Set(disputes.map(({ orderId }) => orderId));
-  return entries.filter(({ orderId }) => !frozenOrderIds.has(orderId));
+  const frozenEntries = new Set(selectFrozenEntries(entries, disputes));
+  return entries.filter((entry) => !frozenEntries.has(entry));
 }
 
 /** Stores a seller's due sum for the back office. A missing document means 0. */

@@ -9,7 +9,8 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { getNextPayoutRunStart } from '../domain/payouts.js';
+import { sumCents } from '../domain/money.js';
+import { getNextPayoutRunStart, selectFrozenEntries } from '../domain/payouts.js';
 import { fetchDocuments } from './documents.js';
 import { useLiveQuery } from './liveQuery.js';
 import { usePagedQuery } from './pagedQuery.js';
@@ -54,7 +55,13 @@ function fetchOpenDisputes(db, sellerId) {
 async function fetchFrozenEarnings(disputes, unpaidEntries, payoutAt) {
   if (disputes.length === 0) return NO_EARNINGS;
   const orderIds = disputes.map(({ orderId }) => orderId);
-  return fetchEarnings(query(unpaidEntries, where('orderId', 'in', orderIds)), payoutAt);
+  const entries = await fetchDocuments(query(unpaidEntries, where('orderId', 'in', orderIds)));
+  const frozenEntries = selectFrozenEntries(entries, disputes);
+  const dueEntries = frozenEntries.filter(({ availableAt }) => availableAt <= payoutAt);
+  return {
+    totalCents: sumCents(frozenEntries, 'netCents'),
+    dueCents: sumCents(dueEntries, 'netCents'),
+  };
 }
 
 /** Sums only entries without a payout, so its cost does not grow with the seller's history. */

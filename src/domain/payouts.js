@@ -1,4 +1,5 @@
 import { addDaysToDate, getWeekStart, toInstant, toLocalDate } from './dates.js';
+import { sumCents } from './money.js';
 
 // The start of the banking day in every euro country.
 const PAYOUT_TIME_UTC = '06:00';
@@ -30,4 +31,24 @@ export function selectPayoutEntries(entries, maxCount) {
     selectedCents += entry.netCents;
   }
   return selectedEntries;
+}
+
+/** Returns one array of entries for each item whose refunds leave the seller nothing. */
+export function groupRefundedItems(entries) {
+  const groups = new Map();
+  for (const entry of entries) {
+    groups.set(entry.itemId, [...(groups.get(entry.itemId) ?? []), entry]);
+  }
+  return [...groups.values()].filter((itemEntries) => sumCents(itemEntries, 'netCents') <= 0);
+}
+
+/**
+ * Returns the unpaid `entries` that the open `disputes` keep out of payouts. A debt is not frozen:
+ * the credits that offset it would be paid out.
+ */
+export function selectFrozenEntries(entries, disputes) {
+  const orderIds = new Set(disputes.map(({ orderId }) => orderId));
+  const disputedEntries = entries.filter(({ orderId }) => orderIds.has(orderId));
+  const refundedEntries = new Set(groupRefundedItems(disputedEntries).flat());
+  return disputedEntries.filter((entry) => !refundedEntries.has(entry));
 }

@@ -68,6 +68,16 @@ describe('after the refund of a sale that was paid out', () => {
     ]);
   });
 
+  test('does not pay out the credit while the refunded order is disputed', async () => {
+    await settleBalance(FULL_DEBT);
+    const problem = { orderId: order.id, category: 'other', description: 'No refund yet.' };
+    await callOperation(context, order.buyer, 'reportProblem', problem);
+
+    await runNextPayout();
+
+    expect(await listDocuments(context, 'payouts')).toHaveLength(1);
+  });
+
   test.each(['repayment', 'write-off'])('notifies the seller of a %s', async (type) => {
     await settleBalance({ ...FULL_DEBT, type });
     await factories.runDueJobs(context);
@@ -150,4 +160,15 @@ describe('after the seller cancels a booked session', () => {
 
 test('previews no debt for a session that the seller has not cancelled', async () => {
   expect(await previewSettlement()).toEqual({ dueCents: 0, laterCents: 1745 });
+});
+
+test('changes no ledger entry when it refuses a request', async () => {
+  await callOperation(context, seller, 'cancelCourse', { courseId: course.id });
+  await factories.runDueJobs(context);
+  const entries = await listDocuments(context, 'ledgerEntries');
+
+  const result = settleBalance({ amountCents: 1, expectedDueCents: -9999 });
+
+  await expect(result).rejects.toMatchObject({ code: 'balance-changed' });
+  expect(await listDocuments(context, 'ledgerEntries')).toEqual(entries);
 });

@@ -1,4 +1,4 @@
-import { sumCents } from '../../../src/domain/money.js';
+import { groupRefundedItems } from '../../../src/domain/payouts.js';
 import { readQuery } from '../../firestore/documents.js';
 import { runSellerTransaction } from '../../firestore/transactions.js';
 import { selectDocuments } from '../selectDocuments.js';
@@ -12,15 +12,6 @@ function selectUnpaidEntries(context, sellerId) {
 
 export function readUnpaidEntries(context, sellerId) {
   return readQuery(selectUnpaidEntries(context, sellerId));
-}
-
-/** Returns one array of entries for each item whose refunds leave the seller nothing. */
-export function groupRefundedItems(entries) {
-  const groups = new Map();
-  for (const entry of entries) {
-    groups.set(entry.itemId, [...(groups.get(entry.itemId) ?? []), entry]);
-  }
-  return [...groups.values()].filter((itemEntries) => sumCents(itemEntries, 'netCents') <= 0);
 }
 
 /**
