@@ -13,8 +13,8 @@ export async function confirmOrder(context, { orderId }) {
   return summarizeOrder(await settleOrder(context, orderId));
 }
 
-export function assertTicketChangeable({ clock }, ticket) {
-  if (canCancelTicket(ticket, clock.now())) return;
+export function assertTicketChangeable(ticket, now) {
+  if (canCancelTicket(ticket, now)) return;
   throw new OperationError(
     'cancellation-closed',
     `ticketId ${ticket.id} has status ${ticket.status}, checkIn ${ticket.checkIn} and ` +
@@ -22,7 +22,8 @@ export function assertTicketChangeable({ clock }, ticket) {
   );
 }
 
-export async function cancelTicket(context, { ticketId }) {
+/** The deadline applies to `requestedAt`, which is earlier for an account deletion's job. */
+export async function cancelTicket(context, { ticketId }, requestedAt = context.clock.now()) {
   const path = `tickets/${ticketId}`;
   const { leaderId } = assertOwner(context, await requireDocument(context, path), 'holderId');
   return runSellerTransaction(context, leaderId, async (transaction) => {
@@ -31,7 +32,7 @@ export async function cancelTicket(context, { ticketId }) {
     const session = await transaction.require(`sessions/${ticket.sessionId}`);
     // The job of a cancelled session refunds the ticket, with the reason that decides who bears fees.
     if (session.status !== 'cancelled') {
-      assertTicketChangeable(context, ticket);
+      assertTicketChangeable(ticket, requestedAt);
       await applyRefund(context, transaction, {
         orderId: ticket.orderId,
         itemIds: [ticketId],
@@ -42,12 +43,12 @@ export async function cancelTicket(context, { ticketId }) {
   });
 }
 
-export async function returnPass(context, { passPurchaseId }) {
+export async function returnPass(context, { passPurchaseId }, requestedAt = context.clock.now()) {
   const path = `passPurchases/${passPurchaseId}`;
   const { leaderId } = assertOwner(context, await requireDocument(context, path), 'userId');
   return runSellerTransaction(context, leaderId, async (transaction) => {
     const passPurchase = await transaction.require(path);
-    if (!canReturnPass(passPurchase, context.clock.now())) {
+    if (!canReturnPass(passPurchase, requestedAt)) {
       throw new OperationError(
         'pass-not-returnable',
         `passPurchaseId ${passPurchaseId} is used, refunded or past its return deadline`,

@@ -33,7 +33,7 @@ export async function rescheduleTicket(context, { ticketId, sessionId }) {
     if (ticket.courseId !== session.courseId) {
       throw new OperationError('invalid-input', `sessionId ${sessionId} is of another courseId`);
     }
-    assertTicketChangeable(context, ticket);
+    assertTicketChangeable(ticket, context.clock.now());
     // A cancelled session's tickets are about to be refunded.
     assertSessionOnSale(context, await transaction.require(`sessions/${ticket.sessionId}`));
     if (ticket.passPurchaseId) {

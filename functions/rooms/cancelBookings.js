@@ -87,6 +87,17 @@ export async function cancelSessionBooking(context, { roomBookingId, cancelledAt
   });
 }
 
+/** Cancels an order's upcoming bookings for its renter. The refund deadline applies to `cancelledAt`. */
+export async function cancelRentedBookings(context, { id: orderId, sellerId }, cancelledAt) {
+  await runSellerTransaction(context, sellerId, async (transaction) => {
+    const order = await transaction.require(`orders/${orderId}`);
+    const items = listCancellableItems(order, context.clock.now());
+    if (items.length === 0) return;
+    const cancellation = { cancelledBy: 'renter', cancelledAt };
+    await applyBookingCancellation(context, transaction, { order, items, cancellation });
+  });
+}
+
 function getSessionRefundReason(booking) {
   return booking.cancelledBy === 'renter' ? 'seller-cancelled' : 'room-cancelled';
 }

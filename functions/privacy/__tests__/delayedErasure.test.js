@@ -1,5 +1,5 @@
 import * as factories from '../../../dev/factories/index.js';
-import { createTestContext } from '../../../test/support/createTestContext.js';
+import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
 import { DAY_MS } from '../../../test/support/durations.js';
 import { readOrder } from '../../../test/support/orderState.js';
 import { requestDeletion } from './privacyFixtures.js';
@@ -45,4 +45,16 @@ test('refunds rent whose deadline passes after the request', async () => {
   await deleteWithDelay(course.leader, 2 * DAY_MS);
 
   expect(await readOrder(context, course.roomOrder)).toMatchObject({ status: 'refunded' });
+});
+
+test('refunds the rent of a series in one refund', async () => {
+  const room = await factories.createRoom(context);
+  const schedule = { ...SCHEDULE, weekCount: 3 };
+  const course = await factories.createRoomCourse(context, { room, schedule });
+
+  await deleteWithDelay(course.leader, 2 * DAY_MS);
+
+  expect(await listDocuments(context, 'refunds')).toMatchObject([
+    { amountCents: course.roomOrder.totalCents },
+  ]);
 });

@@ -8,9 +8,9 @@ import {
 } from '../../../src/domain/roomBookings.js';
 import { cancelCourse } from '../../courses/cancelSessions.js';
 import { runSellerTransaction } from '../../firestore/transactions.js';
+import { cancelTicket, returnPass } from '../../orders/buyerActions.js';
 import { failOrder } from '../../orders/failOrder.js';
-import { applyRefund } from '../../orders/refundOrderItems.js';
-import { cancelRoomBookings, cancelSessionBooking } from '../../rooms/cancelBookings.js';
+import { cancelRentedBookings, cancelRoomBookings } from '../../rooms/cancelBookings.js';
 import { leaveWaitlist } from '../../waitlist/leaveWaitlist.js';
 
 function closeOrder(context, { id: orderId, sellerId }, failureReason) {
@@ -32,31 +32,14 @@ async function declineSale(context, order) {
   await closeOrder(context, order, order.type === 'room' ? 'declined' : 'seller-unavailable');
 }
 
-function refundPurchase(context, transaction, { id, orderId }) {
-  return applyRefund(context, transaction, { orderId, itemIds: [id], reason: 'buyer-cancelled' });
+async function refundTicket(context, ticket) {
+  if (!canCancelTicket(ticket, context.requestedAt)) return;
+  await cancelTicket(context, { ticketId: ticket.id }, context.requestedAt);
 }
 
-function refundTicket(context, { id, leaderId }) {
-  return runSellerTransaction(context, leaderId, async (transaction) => {
-    const ticket = await transaction.require(`tickets/${id}`);
-    if (!canCancelTicket(ticket, context.requestedAt)) return;
-    const session = await transaction.require(`sessions/${ticket.sessionId}`);
-    // The job of a cancelled session refunds the ticket, with the reason that decides who bears fees.
-    if (session.status !== 'cancelled') await refundPurchase(context, transaction, ticket);
-  });
-}
-
-function refundPass(context, { id, leaderId }) {
-  return runSellerTransaction(context, leaderId, async (transaction) => {
-    const passPurchase = await transaction.require(`passPurchases/${id}`);
-    if (!canReturnPass(passPurchase, context.requestedAt)) return;
-    await refundPurchase(context, transaction, passPurchase);
-  });
-}
-
-async function cancelRentedRoom(context, { id, status, start }) {
-  if (status !== 'confirmed' || start <= context.clock.now()) return;
-  await cancelSessionBooking(context, { roomBookingId: id, cancelledAt: context.requestedAt });
+async function refundPass(context, passPurchase) {
+  if (!canReturnPass(passPurchase, context.requestedAt)) return;
+  await returnPass(context, { passPurchaseId: passPurchase.id }, context.requestedAt);
 }
 
 async function cancelUpcomingBookings(context, order) {
@@ -90,9 +73,10 @@ export const SETTLEMENT_STEPS = {
     processDocument: declineSale,
   },
   cancelRentedRooms: {
-    collectionName: 'roomBookings',
-    userField: 'renterId',
-    processDocument: cancelRentedRoom,
+    collectionName: 'orders',
+    userField: 'userId',
+    filters: { type: 'room', status: 'paid' },
+    processDocument: (context, order) => cancelRentedBookings(context, order, context.requestedAt),
   },
   cancelCourses: {
     collectionName: 'courses',
