@@ -1,4 +1,6 @@
+import { readDocument, readQuery } from '../firestore/documents.js';
 import { deletePhoto } from './deletePhoto.js';
+import { getPhotoPath } from './photoPaths.js';
 
 async function isPhotoInUse({ db }, photoId) {
   const queries = [
@@ -10,9 +12,18 @@ async function isPhotoInUse({ db }, photoId) {
   return results.some(({ empty }) => !empty);
 }
 
-/** A duplicated course shares the photos of its original, and keeps them. */
+async function isPhotoReported({ db }, { id, ownerId }) {
+  const reports = await readQuery(
+    db.collection('reports').where('authorId', '==', ownerId).where('status', '==', 'open'),
+  );
+  return reports.some(({ snapshot }) => snapshot.photos.includes(id));
+}
+
+/** A duplicated course shares the photos of its original, and an open report keeps its evidence. */
 export async function deleteUnusedPhotos(context, { photoIds }) {
   for (const photoId of photoIds) {
-    if (!(await isPhotoInUse(context, photoId))) await deletePhoto(context, photoId);
+    const photo = await readDocument(context, getPhotoPath(photoId));
+    if (!photo || (await isPhotoInUse(context, photoId))) continue;
+    if (!(await isPhotoReported(context, photo))) await deletePhoto(context, photoId);
   }
 }

@@ -2,6 +2,7 @@ import { OperationError } from '../../src/domain/errors.js';
 import { recordAdminAction } from '../admin/recordAdminAction.js';
 import { requireDocument } from '../firestore/documents.js';
 import { runSellerTransaction } from '../firestore/transactions.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { REPORT_TARGETS } from './targets/index.js';
 
@@ -47,13 +48,16 @@ export async function resolveReport(context, { reportId, shouldRemove, reason })
     const status = shouldRemove ? 'removed' : 'dismissed';
     const relatedReports = shouldRemove ? await readOpenReports(context, transaction, report) : [];
     if (shouldRemove) await removeTarget(context, transaction, report, reason);
-    for (const { id } of [report, ...relatedReports]) {
+    const resolvedReports = [report, ...relatedReports];
+    for (const { id } of resolvedReports) {
       transaction.update(`reports/${id}`, {
         status,
         resolution: reason,
         resolvedAt: context.clock.now(),
       });
     }
+    const photoIds = [...new Set(resolvedReports.flatMap(({ snapshot }) => snapshot.photos))];
+    if (photoIds.length > 0) enqueueJob(context, transaction, 'deleteUnusedPhotos', { photoIds });
     recordAdminAction(context, transaction, {
       action: `report-${status}`,
       targetPath,
