@@ -58,6 +58,21 @@ test("a participant's message is unread in the leader's Inbox until it is opened
   expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
 });
 
+test('opening a chat clears an unread flag that outlived its read marker', async () => {
+  const { course, buyer, conversationId, path } = await createCourseChat();
+  await backend.sendMessage({ conversationId, sender: course.leader });
+  const readEntry = async () =>
+    (await backend.listDocuments('inboxEntries', { userId: buyer.id }))[0];
+  await waitUntil(async () => (await readEntry()).isUnread);
+  await backend.updateDocument(`inboxEntries/${(await readEntry()).id}`, {
+    lastReadAt: new Date(),
+  });
+
+  await renderApp({ path, user: buyer });
+
+  await waitFor(async () => expect((await readEntry()).isUnread).toBe(false));
+});
+
 test('the stored Inbox shows a message that arrived after its last visit, offline', async () => {
   const { course, buyer, conversationId } = await createCourseChat();
   const app = await renderApp({ path: '/inbox', user: buyer });
