@@ -31,7 +31,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 export default {
   name: 'Studiolo',
   slug: 'studiolo',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'studiolo',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -40,7 +40,7 @@ export default {
   locales: { en: './locales/en.json', de: './locales/de.json' },
   ios: {
     bundleIdentifier: appIdentifier,
-    buildNumber: '1',
+    buildNumber: '2',
     usesAppleSignIn: true,
     associatedDomains: linkDomain ? [`applinks:${linkDomain}`] : undefined,
     config: { usesNonExemptEncryption: false },
@@ -48,7 +48,7 @@ export default {
   },
   android: {
     package: appIdentifier,
-    versionCode: 1,
+    versionCode: 2,
     intentFilters: linkDomain ? [courseLinkFilter] : undefined,
     // The app's storage holds the session and the tickets' QR tokens.
     allowBackup: false,
