@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { callOperation, createTicketOrderInput } from '../../dev/factories/index.js';
+import { callOperation, createTicketOrderInput, createUser } from '../../dev/factories/index.js';
 import { pickItem, pickRecentItem } from './model.js';
 
 const PAYMENT_OUTCOMES = ['success', 'success', 'success', 'processing', 'card-declined', null];
@@ -86,6 +86,14 @@ function createWaitlistCommand(name) {
     });
 }
 
+/** A new buyer replaces the deleted one, whose orders stay in the model for later commands. */
+async function deleteAccount(context, model, [a]) {
+  const newBuyer = await createUser(context);
+  const [buyer] = model.buyers.splice(a % model.buyers.length, 1, newBuyer);
+  const token = { auth_time: context.clock.now().getTime() / 1000 };
+  await callOperation(context, { ...buyer, token }, 'deleteAccount', {});
+}
+
 /** Command name -> `[weight, runCommand]`. */
 export const buyerCommands = {
   buyTickets: [14, buyTickets],
@@ -94,6 +102,7 @@ export const buyerCommands = {
   redeemPass: [3, redeemPass],
   joinWaitlist: [4, createWaitlistCommand('joinWaitlist')],
   leaveWaitlist: [1, createWaitlistCommand('leaveWaitlist')],
+  deleteAccount: [1, deleteAccount],
   cancelTicket: [
     5,
     createOrderCommand('cancelTicket', 'ticket', ({ itemId }) => ({ ticketId: itemId })),

@@ -81,6 +81,23 @@ async function refundAsAdmin(context, model, [a, b]) {
   await callOperation(context, model.admin, 'refundOrder', input);
 }
 
+/** Records a repayment or write-off of all or half of the debt of each seller who has one. */
+async function settleBalance(context, { admin, leaders, rooms }, [a, b]) {
+  for (const { id: sellerId } of [...leaders, rooms[0].provider]) {
+    const { dueCents } = await callOperation(context, admin, 'previewBalanceSettlement', {
+      sellerId,
+    });
+    if (dueCents >= 0) continue;
+    await callOperation(context, admin, 'settleBalance', {
+      sellerId,
+      type: pickItem(['repayment', 'write-off'], a),
+      amountCents: pickItem([-dueCents, Math.ceil(-dueCents / 2)], b),
+      expectedDueCents: dueCents,
+      reason: REASON,
+    });
+  }
+}
+
 /** A command that calls the admin operation `name` for a document with `status`. */
 function createAdminCommand({ name, collectionName, status, idField }) {
   return async (context, model, [a, b]) => {
@@ -100,6 +117,7 @@ export const systemCommands = {
   setGatewayOutcome: [3, setGatewayOutcome],
   createChargeback: [1, createChargeback],
   refundAsAdmin: [2, refundAsAdmin],
+  settleBalance: [2, settleBalance],
   resolveDispute: [
     2,
     createAdminCommand({
