@@ -16,7 +16,7 @@ export default {
     unknownMessage: 'In deiner Nähe gibt es weitere Kursleitungen.',
   },
   list: {
-    title: 'Folge ich',
+    title: 'Du folgst',
     subtitle: 'Du bekommst eine Mitteilung, wenn sie einen neuen Kurs anbieten.',
     guestMessage: 'Folge Kursleitungen, um von ihren neuen Kursen zu erfahren.',
     emptyTitle: 'Du folgst noch niemandem',
