@@ -11,7 +11,7 @@ export default {
   edited: '{{date}} · bearbeitet',
   report: 'Bewertung von {{name}} melden',
   rate: 'Kurs bewerten',
-  edit: 'Bewertung bearbeiten',
+  edit: 'Bewertung ändern',
   form: {
     title: 'Wie war es?',
     editTitle: 'Deine Bewertung',
