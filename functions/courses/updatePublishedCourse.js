@@ -38,7 +38,10 @@ export async function updatePublishedCourse(context, transaction, { course, prev
   const upcomingSessions = sessions.filter((session) =>
     isSessionOnSale(session, context.clock.now()),
   );
-  assertCapacityCoversSeats(course, upcomingSessions);
+  if (course.capacity < previousCourse.capacity) {
+    // A session that has started counts too, until it is marked as done.
+    assertCapacityCoversSeats(course, await readScheduledSessions(context, transaction, course.id));
+  }
   await writeListings(context, transaction, course, sessions);
 
   const affectsTickets = !isDeepStrictEqual(

@@ -110,6 +110,16 @@ describe('editing a published course', () => {
     });
   });
 
+  test('refuses a capacity below the seatsTaken of a running session', async () => {
+    const course = await createPublishedCourse(context, { schedule: { weekCount: 2 } });
+    await createPaidOrder(context, { course, quantity: 3 });
+    context.clock.setTime(course.sessions[0].start);
+
+    await expect(editCourse(context, course, { capacity: 2 })).rejects.toMatchObject({
+      code: 'capacity-below-seats',
+    });
+  });
+
   test('adds sessions when the series is extended', async () => {
     const course = await createPublishedCourse(context, { schedule: { weekCount: 2 } });
 
