@@ -15,6 +15,14 @@ async function retryFailures(context, admin) {
   }
 }
 
+/** The deletion of an account waits for its open disputes. */
+async function dismissDisputes(context, admin) {
+  for (const { id: disputeId } of await listByStatus(context, 'disputes', 'open')) {
+    const resolution = { disputeId, shouldRefund: false, reason: 'The course took place.' };
+    await callOperation(context, admin, 'resolveDispute', resolution);
+  }
+}
+
 /** Ends all faults, and lets the gateway, the jobs and an admin finish what is open. */
 export async function drainSystem(context, model) {
   for (const kind of ['refund', 'payout', 'capture']) {
@@ -29,6 +37,7 @@ export async function drainSystem(context, model) {
       await finishTransfer('succeeded');
     await deliverWebhooks(context);
     await retryFailures(context, model.admin);
+    await dismissDisputes(context, model.admin);
     context.clock.advance(DAY_MS);
     await runSchedule(context);
   }
