@@ -3,14 +3,29 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { OperationError } from '../../src/domain/errors.js';
 import { BufferedTransaction } from './BufferedTransaction.js';
 
+/**
+ * The SDK resends a query that was aborted, in the transaction that the abort closed. It retries the
+ * resulting error only in production's wording, so the emulator's is turned back into an abort.
+ */
+function toRetryableError(error) {
+  const isClosed =
+    error.code === GrpcStatus.INVALID_ARGUMENT && error.message.includes('invalid or closed');
+  if (!isClosed) return error;
+  return Object.assign(new Error(error.message, { cause: error }), { code: GrpcStatus.ABORTED });
+}
+
 /** Firestore retries `callback`; gateway calls must stay outside it. */
 export async function runTransaction({ db }, callback) {
   try {
     return await db.runTransaction(async (firestoreTransaction) => {
       const transaction = new BufferedTransaction(db, firestoreTransaction);
-      const result = await callback(transaction);
-      transaction.flush();
-      return result;
+      try {
+        const result = await callback(transaction);
+        transaction.flush();
+        return result;
+      } catch (error) {
+        throw toRetryableError(error);
+      }
     });
   } catch (error) {
     if (error.code === GrpcStatus.ABORTED) throw new OperationError('contention', error.message);
