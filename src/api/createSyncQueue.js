@@ -7,6 +7,7 @@ import { deserializeValue } from './storage/serialization.js';
 const QUEUE_NAME_PREFIX = 'queues/';
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_SENT_ITEM_COUNT = 100;
 
 // The Functions SDK sends a call without a token when refreshing the token fails.
 function isTransientError(error) {
@@ -27,12 +28,14 @@ export function countQueuedItems(storage) {
  *
  * `sendItem(item)` can run again after a timeout or a restart, so it must use `item.id` to be
  * idempotent. A connection error keeps the item first in the queue; any other error marks it failed.
+ * The latest `sentItems` stay in memory, because a listener reports their effect only later.
  */
 export function createSyncQueue({ storage, name, createId, sendItem }) {
   const store = createPersistedStore({
     storage,
     name: QUEUE_NAME_PREFIX + name,
-    initializeState: () => ({ items: [] }),
+    initializeState: () => ({ items: [], sentItems: [] }),
+    partialize: ({ items }) => ({ items }),
   });
   let isStarted = false;
   let isSending = false;
@@ -49,6 +52,13 @@ export function createSyncQueue({ storage, name, createId, sendItem }) {
     store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) }));
   }
 
+  function markItemSent(sentItem) {
+    store.setState(({ items, sentItems }) => ({
+      items: items.filter((item) => item.id !== sentItem.id),
+      sentItems: [...sentItems, sentItem].slice(-MAX_SENT_ITEM_COUNT),
+    }));
+  }
+
   function scheduleRetry() {
     retryTimerId = setTimeout(sendNextItem, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
@@ -61,7 +71,7 @@ export function createSyncQueue({ storage, name, createId, sendItem }) {
     isSending = true;
     try {
       await sendItem(item);
-      removeItem(item.id);
+      markItemSent(item);
     } catch (cause) {
       // A request that outlives stop() can fail only because its user has signed out.
       if (!isStarted) return;

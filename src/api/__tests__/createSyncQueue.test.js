@@ -52,6 +52,17 @@ test('sends items queued offline in order after reconnecting', async () => {
   expect(queue.store.getState().items).toEqual([]);
 });
 
+test('moves a sent item to sentItems in one state change', async () => {
+  const { queue } = await startQueue();
+  const item = queue.enqueueItem('first');
+  const states = [];
+  queue.store.subscribe((state) => states.push(state));
+
+  await flushPromises();
+
+  expect(states).toEqual([{ items: [], sentItems: [item] }]);
+});
+
 test('sends an item with its original id and Date after a restart', async () => {
   const asyncStorage = createFakeAsyncStorage();
   const payload = { scannedAt: new Date('2027-01-11T16:55:00Z') };

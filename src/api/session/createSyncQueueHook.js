@@ -9,7 +9,7 @@ import { useUserScope } from './SessionProvider.js';
 
 /**
  * Defines a sync queue of the signed-in user (see createSyncQueue), and returns a hook that gives
- * `{ items, enqueueItem, retryItem, removeItem }`. `sendItem` is called with
+ * `{ items, sentItems, enqueueItem, retryItem, removeItem }`. `sendItem` is called with
  * `({ db, functions, userId, queryClient }, item)`. The queue runs from the hook's first use until
  * sign-out, so the root layout mounts the hook to send what an earlier run of the app left.
  */
@@ -31,8 +31,8 @@ export function createSyncQueueHook(name, sendItem) {
       if (!queue.isRunning()) addCleanup(queue.startSending());
     }, [queue, addCleanup]);
 
-    const items = useStore(queue.store, (state) => state.items);
+    const { items, sentItems } = useStore(queue.store);
     const { enqueueItem, retryItem, removeItem } = queue;
-    return { items, enqueueItem, retryItem, removeItem };
+    return { items, sentItems, enqueueItem, retryItem, removeItem };
   };
 }

@@ -1,3 +1,4 @@
+import { shareStructure } from '../../api/shareStructure.js';
 import { addAdmission, undoAdmissions } from '../../domain/checkIn.js';
 
 function applyQueueItem(ticket, { id, payload, createdAt }) {
@@ -5,10 +6,10 @@ function applyQueueItem(ticket, { id, payload, createdAt }) {
     payload.type === 'undo'
       ? undoAdmissions(ticket, payload.admissionIds)
       : addAdmission(ticket, { id, method: payload.method, admittedAt: createdAt });
-  return { ...ticket, ...fields };
+  return shareStructure(ticket, { ...ticket, ...fields });
 }
 
-/** Returns `tickets` as they will be once `items` are stored. Other tickets keep their identity. */
+/** Returns `tickets` as they will be once `items` are stored. Unchanged tickets keep their identity. */
 export function applyQueueItems(tickets, items) {
   const itemsByTicketId = new Map();
   for (const item of items) {

@@ -15,7 +15,7 @@ async function sendQueueItem({ functions, userId, queryClient }, item) {
       admittedAt: item.createdAt.toISOString(),
     });
   }
-  // The item leaves the queue now, and the listener may report its effect only later.
+  // The stored list must have the effect, in case the app restarts offline before the next snapshot.
   queryClient.setQueryData(
     getAttendeesQueryKey(userId, sessionId),
     (tickets) => tickets && applyQueueItems(tickets, [item]),

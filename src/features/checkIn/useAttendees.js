@@ -5,9 +5,9 @@ import { applyQueueItems } from './applyQueueItems.js';
 import { useCheckInQueue } from './checkInQueue.js';
 import { numberSeats } from './numberSeats.js';
 
-/** The session's tickets with this phone's unsent changes applied, and the actions on them. */
+/** The session's tickets with this phone's changes applied, and the actions on them. */
 export function useAttendees(sessionId, storedTickets) {
-  const { items, enqueueItem, removeItem } = useCheckInQueue();
+  const { items, sentItems, enqueueItem, removeItem } = useCheckInQueue();
   const [pendingItems, failedItems] = useMemo(() => {
     const sessionItems = items.filter(({ payload }) => payload.sessionId === sessionId);
     return [
@@ -16,9 +16,10 @@ export function useAttendees(sessionId, storedTickets) {
     ];
   }, [items, sessionId]);
   const numberedTickets = useMemo(() => numberSeats(storedTickets), [storedTickets]);
+  // `storedTickets` can be older than a sent item, and applying an item again has no effect.
   const tickets = useMemo(
-    () => applyQueueItems(numberedTickets, pendingItems),
-    [numberedTickets, pendingItems],
+    () => applyQueueItems(numberedTickets, [...sentItems, ...pendingItems]),
+    [numberedTickets, sentItems, pendingItems],
   );
 
   const checkInTicket = useCallback(

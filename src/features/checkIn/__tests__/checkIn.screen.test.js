@@ -77,6 +77,20 @@ test('undoes a manual check-in', async () => {
   expect(screen.getByRole('progressbar', { name: '0 of 1 checked in' })).toBeOnTheScreen();
 });
 
+test('keeps a sent check-in while the listener reports an older ticket', async () => {
+  const course = await backend.createImminentCourse();
+  const ticket = await createTicket(course, 'Tomás Ortega');
+  await renderApp({ path: `/attendees/${ticket.sessionId}`, user: course.leader });
+  await pressButton('Check in Tomás Ortega');
+  await waitForTicket(ticket, ({ checkIn }) => checkIn === 'manual');
+
+  await backend.updateDocument(`tickets/${ticket.id}`, { admissions: [], checkIn: 'none' });
+  await createTicket(course, 'Lea Sommer');
+
+  await screen.findByText('Lea Sommer');
+  expect(screen.getByRole('progressbar', { name: '1 of 2 checked in' })).toBeOnTheScreen();
+});
+
 test('offers manual check-in when the camera is denied', async () => {
   const course = await backend.createImminentCourse();
   const ticket = await createTicket(course, 'Lea Sommer');
