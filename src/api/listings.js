@@ -7,9 +7,9 @@ import {
   matchesText,
 } from '../domain/courseSearch.js';
 import { createBounds, getCircleBounds } from '../domain/geography.js';
-import { selectKeyword } from '../domain/keywords.js';
+import { selectKeywords, toRequiredWords } from '../domain/keywords.js';
 import { CELL_HEIGHT_DEGREES, CELL_WIDTH_DEGREES, listGeoCellIds } from '../domain/listings.js';
-import { fetchPage } from './pagedQuery.js';
+import { fetchMergedPage } from './fetchMergedPage.js';
 
 const BATCH_SIZE = 30;
 const CARDS_PER_PAGE = 20;
@@ -24,9 +24,8 @@ const ORDER = ['start', 'lat', 'lng', 'previousSessionStart', 'priceCents'].map(
 ]);
 
 /** Every range is always present, so that all searches share four indexes. */
-function createListingQuery(db, { search, bounds, timeRange }) {
+function createListingQuery(db, { search, bounds, timeRange }, keyword) {
   const { minCents, maxCents } = getPriceRange(search);
-  const keyword = selectKeyword(search.text);
   return query(
     collection(db, 'sessionListings'),
     where('geoCellId', 'in', listGeoCellIds(bounds).slice(0, MAX_CELL_COUNT)),
@@ -44,6 +43,22 @@ function createListingQuery(db, { search, bounds, timeRange }) {
   );
 }
 
+/** One query a keyword, because `array-contains-any` would exceed Firestore's 100 filters a query. */
+function fetchListings(db, { keywords, pageSize, cursor, ...filters }) {
+  const sources =
+    keywords.length > 0
+      ? keywords.map((keyword) => createListingQuery(db, filters, keyword))
+      : [createListingQuery(db, filters)];
+  return fetchMergedPage({ sources, order: ORDER, pageSize, cursor });
+}
+
+/** Returns a word of `text` that none of `listings` has. A query for it skips listings like them. */
+function findMissingWord(listings, text) {
+  return toRequiredWords(text).find((word) =>
+    listings.every((listing) => !listing.keywords.includes(word)),
+  );
+}
+
 function isPageFull({ itemCount, readCount }) {
   return itemCount >= CARDS_PER_PAGE || (itemCount > 0 && readCount >= READS_PER_PAGE);
 }
@@ -56,20 +71,29 @@ function isPageFull({ itemCount, readCount }) {
 export async function fetchListingPage(db, { search, cursor = null, now = new Date() }) {
   const timeRange = cursor?.timeRange ?? getTimeRange(search, now);
   const bounds = getCircleBounds(search.center, search.radiusKm);
-  const source = createListingQuery(db, { search, bounds, timeRange });
   const items = [];
+  let keywords = selectKeywords(search.text);
   let position = cursor?.position ?? null;
   let readCount = 0;
 
   do {
-    const batch = await fetchPage({ source, order: ORDER, pageSize: BATCH_SIZE, cursor: position });
+    const batch = await fetchListings(db, {
+      search,
+      bounds,
+      timeRange,
+      keywords,
+      pageSize: BATCH_SIZE,
+      cursor: position,
+    });
     items.push(
       ...batch.items.filter(
         (listing) => isWithinRadius(listing, search) && matchesText(listing, search.text),
       ),
     );
-    readCount += batch.items.length;
+    readCount += batch.readCount;
     position = batch.nextCursor;
+    const missingWord = findMissingWord(batch.items, search.text);
+    if (missingWord) keywords = [missingWord];
   } while (position && !isPageFull({ itemCount: items.length, readCount }));
 
   return { items, nextCursor: position && { position, timeRange }, readCount };
@@ -86,9 +110,11 @@ export async function fetchMapListings(db, { search, region, now = new Date() })
     { lat: region.latitude, lng: region.longitude },
     { latSpan, lngSpan },
   );
-  const { items, nextCursor } = await fetchPage({
-    source: createListingQuery(db, { search, bounds, timeRange: getTimeRange(search, now) }),
-    order: ORDER,
+  const { items, nextCursor } = await fetchListings(db, {
+    search,
+    bounds,
+    timeRange: getTimeRange(search, now),
+    keywords: selectKeywords(search.text),
     pageSize: MAP_LISTING_LIMIT,
   });
   const isClipped = latSpan < region.latitudeDelta || lngSpan < region.longitudeDelta;

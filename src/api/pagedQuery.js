@@ -6,6 +6,10 @@ import { fetchDocuments } from './documents.js';
 
 const DEFAULT_PAGE_SIZE = 30;
 
+export function createCursor(item, order) {
+  return [...order.map(([field]) => item[field]), item.id];
+}
+
 /**
  * Fetches `{ items, nextCursor }`. `source` is a Firestore query without order or limit, and `order`
  * lists `[field, direction]` pairs, which must name every field with a range filter. The cursor holds
@@ -23,8 +27,7 @@ export async function fetchPage({ source, order, pageSize = DEFAULT_PAGE_SIZE, c
     ),
   );
   if (items.length < pageSize) return { items, nextCursor: null };
-  const lastItem = items[items.length - 1];
-  return { items, nextCursor: [...order.map(([field]) => lastItem[field]), lastItem.id] };
+  return { items, nextCursor: createCursor(items[items.length - 1], order) };
 }
 
 /** A `select` for an infinite query whose pages are `{ items }`. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addDaysToDate, getWeekStart, toInstant } from './dates.js';
 import { dateSchema } from './fields.js';
 import { calculateDistanceKm } from './geography.js';
-import { toSearchWords } from './keywords.js';
+import { toRequiredWords } from './keywords.js';
 import { MAX_PRICE_CENTS, MAX_RADIUS_KM } from './limits.js';
 import { parseMoneyInput } from './money.js';
 
@@ -58,7 +58,7 @@ export function listDatePresets(today) {
 }
 
 export function matchesText(listing, text) {
-  return toSearchWords(text).every((word) => listing.keywords.includes(word));
+  return toRequiredWords(text).every((word) => listing.keywords.includes(word));
 }
 
 export function isWithinRadius(listing, { center, radiusKm }) {

@@ -1,5 +1,7 @@
 const MAX_WORD_LENGTH = 15;
 const STEM_LENGTH = 3;
+// 12 stems have 220 triples, and the count grows cubically.
+const MAX_STEM_COUNT_FOR_TRIPLES = 12;
 
 function takeCharacters(word, length) {
   return [...word].slice(0, length).join('');
@@ -22,31 +24,60 @@ function listPrefixes(word) {
   return [...word].map((_, index) => takeCharacters(word, index + 1));
 }
 
-/** Returns "eve pas" for "evening" and "pasta", in either order. Shorter words have no stem. */
-function listStemPairs(words) {
-  const stems = [
-    ...new Set(
-      words
-        .filter((word) => [...word].length >= STEM_LENGTH)
-        .map((word) => takeCharacters(word, STEM_LENGTH)),
-    ),
-  ];
-  return stems.flatMap((stem, index) =>
-    stems.slice(index + 1).map((otherStem) => [stem, otherStem].sort().join(' ')),
+/** A stem is the first three characters of a word, or fewer if they include a digit ("a1"). */
+function isStem(prefix) {
+  const { length } = [...prefix];
+  return length === STEM_LENGTH || (length < STEM_LENGTH && /\d/.test(prefix));
+}
+
+function selectStems(prefixes) {
+  return [...new Set(prefixes.filter(isStem))];
+}
+
+function listCombinations(items, size) {
+  if (size === 0) return [[]];
+  return items.flatMap((item, index) =>
+    listCombinations(items.slice(index + 1), size - 1).map((rest) => [item, ...rest]),
   );
 }
 
-/**
- * Returns a listing's `keywords`. Prefixes match a word while the user types it, and stem pairs match
- * two words at once, because a query allows only one `array-contains`.
- */
-export function createKeywords(texts) {
-  const words = texts.flatMap(toSearchWords);
-  return [...new Set([...words.flatMap(listPrefixes), ...listStemPairs(words)])];
+/** Returns "eve pas" for the stems of "evening" and "pasta", in either order. */
+function joinStems(stems) {
+  return [...stems].sort().join(' ');
 }
 
-/** Returns the keyword to query for `text`, or null. Longer words are assumed to be rarer. */
-export function selectKeyword(text) {
+function createLongTextKeyword(stemPair) {
+  return `${joinStems(stemPair)} *`;
+}
+
+/**
+ * Returns a listing's `keywords`. Prefixes match a word while the user types it. Stem pairs and triples
+ * match several words at once, because a query allows only one `array-contains`.
+ */
+export function createKeywords(texts) {
+  const prefixes = [...new Set(texts.flatMap(toSearchWords).flatMap(listPrefixes))];
+  const stems = selectStems(prefixes);
+  const pairs = listCombinations(stems, 2);
+  if (stems.length > MAX_STEM_COUNT_FOR_TRIPLES) {
+    return [...prefixes, ...pairs.map(createLongTextKeyword)];
+  }
+  return [...prefixes, ...[...pairs, ...listCombinations(stems, 3)].map(joinStems)];
+}
+
+/** Returns the words that a listing must match, longest first. "Yoga in Mitte" does not require "in". */
+export function toRequiredWords(text) {
   const words = toSearchWords(text).sort((a, b) => b.length - a.length);
-  return listStemPairs(words)[0] ?? words[0] ?? null;
+  const wordsWithStem = words.filter((word) => isStem(takeCharacters(word, STEM_LENGTH)));
+  return wordsWithStem.length > 0 ? wordsWithStem : words;
+}
+
+/**
+ * Returns the keywords to query for `text`: every matching listing has exactly one of them. Longer
+ * words are assumed to be rarer.
+ */
+export function selectKeywords(text) {
+  const words = toRequiredWords(text);
+  const stems = selectStems(words.map((word) => takeCharacters(word, STEM_LENGTH)));
+  if (stems.length < 2) return words.slice(0, 1);
+  return [joinStems(stems.slice(0, 3)), createLongTextKeyword(stems.slice(0, 2))];
 }

@@ -8,7 +8,7 @@ beforeEach(() => {
   context = createTestContext();
 });
 
-test('adds stem pairs to a listing that has only prefixes', async () => {
+test('adds stem combinations to a listing that has only prefixes', async () => {
   await createPublishedCourse(context, { title: 'Evening pasta' });
   await runDueJobs(context);
   const [listing] = await listDocuments(context, 'sessionListings');

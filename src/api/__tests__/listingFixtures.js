@@ -4,14 +4,17 @@ import fc from 'fast-check';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
+import { NO_FILTERS } from '../../domain/courseSearch.js';
 import { createKeywords } from '../../domain/keywords.js';
 import { getGeoCellId } from '../../domain/listings.js';
+import { fetchListingPage } from '../listings.js';
 
 const HOUR_MS = 3_600_000;
 
 export const NOW = new Date('2027-03-01T11:00:00Z');
 // Four cells meet at this point.
 export const CENTER = { lat: 52, lng: 14 };
+export const SEARCH = { ...NO_FILTERS, center: CENTER, radiusKm: 10, timeZone: 'Europe/Berlin' };
 
 const openApps = [];
 afterEach(() => Promise.all(openApps.splice(0).map(deleteApp)));
@@ -66,4 +69,15 @@ export async function storeListings({ db }, courses) {
     );
   }
   await batch.commit();
+}
+
+export async function fetchAllPages(db, search, { getNow = () => NOW } = {}) {
+  const listings = [];
+  let cursor = null;
+  do {
+    const page = await fetchListingPage(db, { search, cursor, now: getNow(cursor) });
+    listings.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return listings;
 }

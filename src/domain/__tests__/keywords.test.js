@@ -1,18 +1,61 @@
-import { createKeywords, selectKeyword } from '../keywords.js';
+import fc from 'fast-check';
 
-test('creates the prefixes of each word and the pairs of their stems', () => {
-  expect(createKeywords(['Hot yoga', 'A1'])).toEqual(
-    'h,ho,hot,y,yo,yog,yoga,a,a1,hot yog'.split(','),
-  );
+import { createKeywords, selectKeywords, toRequiredWords } from '../keywords.js';
+
+test('creates the prefixes of each word, and the pairs and the triple of their stems', () => {
+  expect(createKeywords(['Hot yoga', 'A1'])).toEqual([
+    ...['h', 'ho', 'hot', 'y', 'yo', 'yog', 'yoga', 'a', 'a1'],
+    ...['hot yog', 'a1 hot', 'a1 yog', 'a1 hot yog'],
+  ]);
+});
+
+test('creates marked pairs and no triples for more than 12 stems', () => {
+  const title = [...'bcdfghjklmnpq'].map((letter) => letter.repeat(3)).join(' ');
+
+  const combinations = createKeywords([title]).filter((keyword) => keyword.includes(' '));
+
+  expect(combinations).toHaveLength(78);
+  expect(combinations[0]).toBe('bbb ccc *');
 });
 
 test.each([
-  ['no word', ' - ', null],
-  ['one word', 'Töpfern', 'topfern'],
-  ['two words', 'pasta evening', 'eve pas'],
-  ['the two longest of three words', 'Yoga für Anfänger', 'anf yog'],
-  ['a word without a stem', 'evening pa', 'evening'],
-  ['two words with one stem', 'pottery potter', 'pottery'],
-])('selects the keyword for %s', (name, text, expectedKeyword) => {
-  expect(selectKeyword(text)).toBe(expectedKeyword);
+  ['no word', ' - ', []],
+  ['one word', 'Töpfern', ['topfern']],
+  ['two words', 'pasta evening', ['eve pas', 'eve pas *']],
+  ['three words', 'Yoga für Anfänger', ['anf fur yog', 'anf yog *']],
+  ['the three longest of four words', 'hot evening yoga class', ['cla eve yog', 'cla eve *']],
+  ['a short word with a digit', 'Deutsch A1', ['a1 deu', 'a1 deu *']],
+  ['a word without a stem', 'evening pa', ['evening']],
+  ['two words with one stem', 'pottery potter', ['pottery']],
+])('selects the keywords for %s', (name, text, expectedKeywords) => {
+  expect(selectKeywords(text)).toEqual(expectedKeywords);
+});
+
+test.each([
+  ['Yoga in Mitte', ['mitte', 'yoga']],
+  ['qi', ['qi']],
+  ['Salsa 2', ['salsa', '2']],
+])('%s requires the words %j', (text, expectedWords) => {
+  expect(toRequiredWords(text)).toEqual(expectedWords);
+});
+
+test('a listing that matches a search has exactly one of the selected keywords', () => {
+  const typedWord = fc.record({
+    word: fc.stringMatching(/^[bcdf12]{1,6}$/),
+    typedLength: fc.integer({ min: 1, max: 6 }),
+  });
+  const title = fc.array(typedWord, { minLength: 1, maxLength: 16, size: 'max' });
+
+  fc.assert(
+    fc.property(title, fc.integer({ min: 1, max: 5 }), (words, searchedWordCount) => {
+      const keywords = createKeywords(words.map(({ word }) => word));
+      const text = words
+        .slice(0, searchedWordCount)
+        .map(({ word, typedLength }) => word.slice(0, typedLength))
+        .join(' ');
+
+      expect(selectKeywords(text).filter((keyword) => keywords.includes(keyword))).toHaveLength(1);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

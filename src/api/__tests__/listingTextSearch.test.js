@@ -1,0 +1,122 @@
+import { addHours } from 'date-fns/addHours';
+
+import { createTestContext } from '../../../test/support/createTestContext.js';
+import { fetchListingPage, fetchMapListings } from '../listings.js';
+import {
+  CENTER,
+  connectClient,
+  fetchAllPages,
+  NOW,
+  SEARCH,
+  storeListings,
+} from './listingFixtures.js';
+
+// 14 stems, so its listings have no triples.
+const LONG_TITLE =
+  'Evening pasta class with flour, eggs, sage, butter, wine, bread, salad, cake and tea';
+
+let context;
+let db;
+
+/** Stores one course for each title, and returns their ids in order of start. Two share each start. */
+async function storeTitles(titles) {
+  const courses = titles.map((title, index) => ({
+    ...CENTER,
+    courseId: `course-${String(index).padStart(3, '0')}`,
+    title,
+    categoryId: 'cooking',
+    priceCents: 2000,
+    starts: [addHours(NOW, 1 + Math.floor(index / 2))],
+  }));
+  await storeListings(context, courses);
+  return courses.map(({ courseId }) => courseId);
+}
+
+function repeatTitles(titles, repeatCount) {
+  return Array(repeatCount).fill(titles).flat();
+}
+
+function fetchFirstPage(text) {
+  return fetchListingPage(db, { search: { ...SEARCH, text }, now: NOW });
+}
+
+beforeEach(() => {
+  context = createTestContext();
+  db = connectClient(context);
+});
+
+test('reads no listing that has only one of two words', async () => {
+  await storeTitles(['Morning flow', 'Evening pasta']);
+
+  expect((await fetchFirstPage('morning pasta')).readCount).toBe(0);
+});
+
+test('reads no listing that has only two of three words', async () => {
+  await storeTitles(['Beginner evening flow', 'Beginner morning pasta', 'Advanced evening pasta']);
+
+  expect((await fetchFirstPage('beginner evening pasta')).readCount).toBe(0);
+});
+
+test('ignores a two-letter word beside a longer one', async () => {
+  await storeTitles(['Evening pasta']);
+
+  expect((await fetchFirstPage('pasta in')).items).toHaveLength(1);
+});
+
+test.each([
+  [
+    'a fourth word',
+    'Beginner evening class',
+    'Beginner evening class: hip hop',
+    'beginner evening class hop',
+  ],
+  [
+    'a word with a common stem',
+    'Evening handstand',
+    'Evening handlettering',
+    'evening handlettering',
+  ],
+])('finds 20 cards within 60 reads by %s', async (name, commonTitle, rareTitle, text) => {
+  await storeTitles([...repeatTitles([commonTitle], 150), ...repeatTitles([rareTitle], 20)]);
+
+  const { items, readCount } = await fetchFirstPage(text);
+
+  expect(items.map(({ title }) => title)).toEqual(repeatTitles([rareTitle], 20));
+  expect(readCount).toBeLessThanOrEqual(60);
+});
+
+test('returns an empty page only with an exhausted cursor', async () => {
+  await storeTitles(repeatTitles(['Evening handstand', 'Evelyn handlettering'], 50));
+
+  expect(await fetchFirstPage('evening handlettering')).toMatchObject({
+    items: [],
+    nextCursor: null,
+  });
+});
+
+test.each(['evening pasta', 'evening pasta class'])(
+  'pages through short and long titles in order of start for "%s"',
+  async (text) => {
+    const titles = repeatTitles(['Evening pasta class', LONG_TITLE, 'Evening pasta class'], 45);
+    const expectedIds = await storeTitles(titles);
+
+    const listings = await fetchAllPages(db, { ...SEARCH, text });
+
+    expect(listings.map(({ courseId }) => courseId)).toEqual(expectedIds);
+  },
+);
+
+test('the map finds short and long titles', async () => {
+  const expectedIds = await storeTitles([LONG_TITLE, 'Evening pasta class']);
+  const search = { ...SEARCH, text: 'evening pasta class' };
+  const region = {
+    latitude: CENTER.lat,
+    longitude: CENTER.lng,
+    latitudeDelta: 0.1,
+    longitudeDelta: 0.1,
+  };
+
+  const { items } = await fetchMapListings(db, { search, region, now: NOW });
+
+  expect(items.map(({ courseId }) => courseId)).toEqual(expectedIds);
+});
