@@ -42,6 +42,15 @@ async function readVisitsLeft() {
   return (await readDocument(context, `passPurchases/${passPurchase.id}`)).visitsLeft;
 }
 
+async function readSoldCount() {
+  return (await readDocument(context, `passes/${pass.id}`)).soldCount;
+}
+
+async function cancelCourse() {
+  await callOperation(context, course.leader, 'cancelCourse', { courseId: course.id });
+  await runDueJobs(context);
+}
+
 test('invoices a pass as its own order', async () => {
   expect(await listDocuments(context, 'invoices')).toMatchObject([{ totalCents: 15000 }]);
 });
@@ -110,8 +119,34 @@ test('refunds unused and booked future visits pro rata when the course is cancel
   await redeemPass({ sessions: course.sessions.slice(0, 3) });
   context.clock.setTime('2027-05-05T10:00:00Z');
 
-  await callOperation(context, course.leader, 'cancelCourse', { courseId: course.id });
-  await runDueJobs(context);
+  await cancelCourse();
 
   expect((await readOrder(context, { id: passPurchase.orderId })).refundedCents).toBe(13500);
+});
+
+describe('soldCount', () => {
+  test('excludes a returned pass', async () => {
+    await createPassPurchase(context, { pass });
+
+    await returnPass();
+
+    expect(await readSoldCount()).toBe(1);
+  });
+
+  test('includes a pass that is refunded in part', async () => {
+    await redeemPass();
+    context.clock.setTime('2027-05-05T10:00:00Z');
+
+    await cancelCourse();
+
+    expect(await readSoldCount()).toBe(1);
+  });
+
+  test('excludes a pass once when several refunds add up to its price', async () => {
+    await redeemPass({ sessions: course.sessions.slice(0, 2) });
+
+    await cancelCourse();
+
+    expect(await readSoldCount()).toBe(0);
+  });
 });

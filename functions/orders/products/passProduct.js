@@ -53,6 +53,12 @@ async function fulfillOrder(context, transaction, order) {
   return order.items;
 }
 
+async function decrementSoldCount(transaction, passId) {
+  // The deletion of a leader's account deletes their passes, and a chargeback can follow it.
+  const pass = await transaction.get(`passes/${passId}`);
+  if (pass) transaction.update(`passes/${passId}`, { soldCount: pass.soldCount - 1 });
+}
+
 /** Closes the pass and refunds its unused visits pro rata; a chargeback takes the whole price. */
 async function revokeItem(context, transaction, order, item, reason) {
   const path = `passPurchases/${item.id}`;
@@ -69,6 +75,8 @@ async function revokeItem(context, transaction, order, item, reason) {
     refundedVisits,
     refundReason: passPurchase.refundReason ?? reason,
   });
+  const completesFullRefund = refundCents > 0 && totalRefundCents === item.paidCents;
+  if (completesFullRefund) await decrementSoldCount(transaction, order.passId);
   return passPurchase.status === 'refunded' && refundCents === 0 ? null : refundCents;
 }
 
