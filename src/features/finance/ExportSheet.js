@@ -33,15 +33,20 @@ export function ExportSheet({ month, onClose }) {
     setPeriod(value);
   }
 
+  function shareCsvFile() {
+    // A callback of `mutate` does not run after an unmount, so it cannot close a reopened sheet.
+    csvExport.mutate(undefined, {
+      onSuccess({ isEmpty }) {
+        if (!isEmpty) onClose();
+      },
+    });
+  }
+
   const footer = (
     <>
       <ErrorBanner error={csvExport.error} />
       {csvExport.data?.isEmpty ? <Banner tone="neutral" message={t('export.empty')} /> : null}
-      <Button
-        label={t('export.submit')}
-        loading={csvExport.isPending}
-        onPress={() => csvExport.mutate()}
-      />
+      <Button label={t('export.submit')} loading={csvExport.isPending} onPress={shareCsvFile} />
     </>
   );
 

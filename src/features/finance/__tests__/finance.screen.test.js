@@ -8,6 +8,7 @@ import {
   renderApp,
   screen,
   userEvent,
+  waitFor,
   waitUntil,
 } from '../../../../test/support/screen/index.js';
 import { countFirestoreReads } from '../../../../test/support/screen/countFirestoreReads.js';
@@ -55,7 +56,7 @@ describe('Finance', () => {
 
     await pressButton('Previous month');
 
-    expect(screen.getByLabelText('Sales, €20.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Sales, €20.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Studiolo fee, −€2.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Payment processing, −€0.55')).toBeOnTheScreen();
     expect(screen.getByLabelText('Net earnings, €17.45')).toBeOnTheScreen();
@@ -189,6 +190,27 @@ describe('Finance', () => {
 
     const file = await waitUntil(() => app.services.fileSharing.sharedItems[0]);
     expect(file.content).toContain('Wheel throwing for beginners;40,00;6,39;-4,00;-0,85;35,15');
+  });
+
+  test('closes the export sheet after sharing', async () => {
+    const { leader } = await createSales();
+    await renderApp({ path: '/finance', user: leader });
+    await pressButton('Export as CSV');
+
+    await pressButton('Share CSV file');
+
+    await waitFor(() => expect(screen.queryByText('German (1234,50)')).not.toBeOnTheScreen());
+  });
+
+  test('keeps the export sheet open for a period without entries', async () => {
+    await renderApp({ path: '/finance', user: await backend.createVerifiedLeader() });
+    await pressButton('Export as CSV');
+
+    await pressButton('Share CSV file');
+
+    expect(
+      await screen.findByText('There is nothing to export in this period. Choose another one.'),
+    ).toBeOnTheScreen();
   });
 });
 
