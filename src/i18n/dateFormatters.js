@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 const CALENDAR_VALUE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
+const ORDINAL_DAY_PATTERN = /^(\d+\.) /;
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 const DATE_STYLES = {
@@ -28,7 +29,9 @@ function formatInStyle(locale, styleName, value, timeZone) {
     const options = { ...DATE_STYLES[styleName], timeZone: effectiveTimeZone };
     dateTimeFormats.set(cacheKey, new Intl.DateTimeFormat(locale, options));
   }
-  return dateTimeFormats.get(cacheKey).format(new Date(value));
+  const text = dateTimeFormats.get(cacheKey).format(new Date(value));
+  // A no-break space keeps a German day with its month, as in "12. März".
+  return text.replace(ORDINAL_DAY_PATTERN, '$1\u00A0');
 }
 
 function getDayIndex(value, timeZone) {

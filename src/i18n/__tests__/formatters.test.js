@@ -18,7 +18,9 @@ test.each([
   ['formatDuration', 45, '45 min', '45 Min.'],
   ['formatDuration', 120, '2 h', '2 Std.'],
   ['formatDuration', 150, '2 h 30 min', '2 Std. 30 Min.'],
-  ['formatDate', '2027-01-11', 'Mon 11 January', 'Mo, 11. Januar'],
+  ['formatDate', '2027-01-11', 'Mon 11 January', 'Mo, 11.\u00a0Januar'],
+  ['formatShortDayMonth', '2027-03-12', '12 Mar', '12.\u00a0März'],
+  ['formatFullDate', '2027-03-12', '12 March 2027', '12.\u00a0März 2027'],
   ['formatMonthYear', '2027-01', 'January 2027', 'Januar 2027'],
   ['formatIsoWeekday', 7, 'Sunday', 'Sonntag'],
 ])('%s(%p) is %p in English and %p in German', (name, value, expectedEnglish, expectedGerman) => {
