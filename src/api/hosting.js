@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { MAX_UPCOMING_SESSIONS } from '../domain/limits.js';
 import { callOperation } from './callOperation.js';
-import { useLiveQuery } from './liveQuery.js';
+import { createLiveQueryOptions, useLiveQuery } from './liveQuery.js';
 import { queryKeys } from './queryKeys.js';
 import { useSession } from './session/SessionProvider.js';
 import { createPersistenceOptions } from './storage/queryPersistence.js';
@@ -45,15 +45,29 @@ export function useNextSessions() {
   });
 }
 
-/** `data` is the next scheduled session of a published course, or null if it has none. */
-export function useNextCourseSession(course) {
-  const { db } = useFirebase();
-  return useLiveQuery({
+function defineNextCourseSessionQuery(db, course) {
+  return {
     queryKey: queryKeys.hosting('nextCourseSession', course.id),
     createSource: () => queryUpcomingSessions(db, where('courseId', '==', course.id), 1),
     select: ([session = null]) => session,
     enabled: course.status === 'published',
     ...createPersistenceOptions({ group: 'nextCourseSessions' }),
+  };
+}
+
+/** `data` is the next scheduled session of a published course, or null if it has none. */
+export function useNextCourseSession(course) {
+  const { db } = useFirebase();
+  return useLiveQuery(defineNextCourseSessionQuery(db, course));
+}
+
+/** The result of useNextCourseSession for each of `courses`, in their order. */
+export function useNextCourseSessions(courses) {
+  const { db } = useFirebase();
+  return useQueries({
+    queries: courses.map((course) =>
+      createLiveQueryOptions(defineNextCourseSessionQuery(db, course)),
+    ),
   });
 }
 

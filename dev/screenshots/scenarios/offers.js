@@ -63,6 +63,12 @@ export default [
     steps: ({ page, t }) => pressButton(page, t('offers:passes.course')),
   },
   {
+    name: 'pass-course-empty',
+    path: '/offers/pass',
+    arrange: arrangeNewLeader,
+    steps: ({ page, t }) => pressButton(page, t('offers:passes.course')),
+  },
+  {
     name: 'pass-edit',
     path: '/offers',
     arrange: arrangeOffers,

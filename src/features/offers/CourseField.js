@@ -11,21 +11,24 @@ import {
   Section,
   SelectField,
   Sheet,
+  SkeletonRows,
 } from '../../components/index.js';
 import { useFormat } from '../../i18n/useFormat.js';
+import { useCourseOptions } from './useCourseOptions.js';
 
 function CourseOptions({ selectedId, onSelect, onCreateCourse }) {
   const { t } = useTranslation('offers');
   const { formatPrice } = useFormat();
   const courses = useOwnCourses();
+  const { options, isLoading } = useCourseOptions(courses.data ?? [], selectedId);
 
-  function renderOptions(items) {
-    const openCourses = items.filter(({ status }) => status !== 'cancelled');
-    if (openCourses.length === 0 && !courses.hasNextPage) {
+  function renderOptions() {
+    if (options.length === 0 && isLoading) return <SkeletonRows />;
+    if (options.length === 0 && !courses.hasNextPage) {
       const action = { label: t('hosting:courses.create'), onPress: onCreateCourse };
       return (
         <EmptyState
-          title={t('hosting:courses.emptyTitle')}
+          title={t('passes.noCoursesTitle')}
           message={t('passes.needsCourse')}
           action={action}
         />
@@ -33,7 +36,7 @@ function CourseOptions({ selectedId, onSelect, onCreateCourse }) {
     }
     return (
       <Section>
-        {openCourses.map(({ id, title, status, priceCents }) => (
+        {options.map(({ id, title, status, priceCents }) => (
           <RadioRow
             key={id}
             title={title}
@@ -42,6 +45,7 @@ function CourseOptions({ selectedId, onSelect, onCreateCourse }) {
             onPress={() => onSelect(id)}
           />
         ))}
+        {isLoading ? <SkeletonRows count={1} /> : null}
         {courses.hasNextPage ? (
           <Button
             variant="ghost"

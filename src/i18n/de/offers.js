@@ -22,7 +22,9 @@ export default {
     course: 'Kurs',
     chooseCourse: 'Kurs wählen',
     moreCourses: 'Weitere Kurse zeigen',
-    needsCourse: 'Eine Karte gehört zu einem Kurs. Erstelle zuerst einen.',
+    noCoursesTitle: 'Keine anstehenden Kurse',
+    needsCourse:
+      'Eine Karte braucht einen Kurs mit künftigen Terminen. Erstelle einen oder verlängere einen früheren.',
     visits: 'Besuche',
     price: 'Preis',
     validDays: 'Gültigkeit',

@@ -22,7 +22,9 @@ export default {
     course: 'Course',
     chooseCourse: 'Choose a course',
     moreCourses: 'Show more courses',
-    needsCourse: 'A pass belongs to a course, so create one first.',
+    noCoursesTitle: 'No upcoming courses',
+    needsCourse:
+      'A pass needs a course with dates ahead. Create one, or add dates to an earlier one.',
     visits: 'Visits',
     price: 'Price',
     validDays: 'Valid for',

@@ -1,6 +1,14 @@
+import { subDays } from 'date-fns/subDays';
+
 import { pressButton } from '../../../../test/support/screen/bookingSteps.js';
 import { enterText } from '../../../../test/support/screen/editorSteps.js';
-import { backend, renderApp, screen, userEvent } from '../../../../test/support/screen/index.js';
+import {
+  backend,
+  renderApp,
+  screen,
+  userEvent,
+  waitFor,
+} from '../../../../test/support/screen/index.js';
 
 async function submitNewCode(leader, code) {
   await renderApp({ path: '/offers', user: leader });
@@ -13,6 +21,14 @@ async function submitNewCode(leader, code) {
 
 async function turnOffActiveSwitch() {
   await userEvent.press(await screen.findByRole('switch', { name: 'Active' }));
+}
+
+async function createEndedCourse() {
+  backend.clock.setTime(subDays(new Date(), 30));
+  const course = await backend.createPublishedCourse({ title: 'Summer glazing' });
+  backend.clock.setTime(null);
+  await backend.updateDocument(`sessions/${course.sessions[0].id}`, { status: 'done' });
+  return course;
 }
 
 test('lists a created code in upper case', async () => {
@@ -59,6 +75,41 @@ test('creates a pass for the chosen course', async () => {
   expect(await backend.listDocuments('passes')).toMatchObject([
     { courseId: course.id, priceCents: 14950, active: true },
   ]);
+});
+
+describe('the courses of a new pass', () => {
+  test('include drafts and published courses, but no ended course', async () => {
+    const { leader } = await createEndedCourse();
+    await backend.createPublishedCourse({ leader, title: 'Raku firing' });
+    await backend.createDraftCourse({ leader, title: 'Porcelain' });
+    await renderApp({ path: '/offers/pass', user: leader });
+
+    await pressButton('Course');
+
+    await screen.findByRole('radio', { name: /^Raku firing/ });
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    expect(screen.getByRole('radio', { name: /^Porcelain/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /^Summer glazing/ })).toBeNull();
+  });
+
+  test('show the empty state if every course has ended', async () => {
+    const { leader } = await createEndedCourse();
+    await renderApp({ path: '/offers/pass', user: leader });
+
+    await pressButton('Course');
+
+    expect(await screen.findByText('No upcoming courses')).toBeOnTheScreen();
+  });
+
+  test('include an ended course that is already selected', async () => {
+    const course = await createEndedCourse();
+    await renderApp({ path: `/offers/pass?courseId=${course.id}`, user: course.leader });
+
+    await pressButton('Course');
+
+    const option = await screen.findByRole('radio', { name: 'Summer glazing', checked: true });
+    expect(option).toHaveTextContent(/No upcoming dates/);
+  });
 });
 
 test('deactivates a sold pass', async () => {
