@@ -35,13 +35,18 @@ export function summarizeCourse(course) {
   };
 }
 
+export function listCategoryNames(categoryId) {
+  return LANGUAGES.map((language) => getI18n(language).t(`categories.${categoryId}`));
+}
+
 function createCourseFields(course) {
-  const categoryNames = LANGUAGES.map((language) =>
-    getI18n(language).t(`categories.${course.categoryId}`),
-  );
   return {
     ...summarizeCourse(course),
-    keywords: createKeywords([course.title, course.venueName, ...categoryNames]),
+    keywords: createKeywords([
+      course.title,
+      course.venueName,
+      ...listCategoryNames(course.categoryId),
+    ]),
     geoCellId: getGeoCellId(course),
     priceCents: course.priceCents,
     ratingAvg: course.ratingAvg,

@@ -3,7 +3,7 @@ import { enqueueJob } from '../jobs/enqueueJob.js';
 
 /** The job that brings stored documents up to date, by migration id. Never reuse an id. */
 const MIGRATION_JOBS = {
-  'listing-stem-pairs': 'syncAllListings',
+  'listing-stem-combinations': 'syncAllListings',
   'inbox-unread-flags': 'backfillUnreadFlags',
 };
 

@@ -8,17 +8,16 @@ function compareCursors(first, second) {
 
 /**
  * Like fetchPage for disjoint `sources` and an ascending `order`, and also returns `readCount`. The page
- * ends at the earliest `nextCursor`, because that source may have unread documents after it.
+ * ends where the earliest full page of a source ends, so the source with the most documents comes first.
  */
 export async function fetchMergedPage({ sources, order, pageSize, cursor }) {
-  const pages = await Promise.all(
-    sources.map((source) => fetchPage({ source, order, pageSize, cursor })),
-  );
-  const [nextCursor = null] = pages
-    .map((page) => page.nextCursor)
-    .filter(Boolean)
-    .sort(compareCursors);
-  const documents = pages.flatMap((page) => page.items);
+  const documents = [];
+  let nextCursor = null;
+  for (const source of sources) {
+    const page = await fetchPage({ source, order, pageSize, cursor, endCursor: nextCursor });
+    documents.push(...page.items);
+    nextCursor = page.nextCursor ?? nextCursor;
+  }
   const items = documents
     .filter((item) => !nextCursor || compareCursors(createCursor(item, order), nextCursor) <= 0)
     .sort((a, b) => compareCursors(createCursor(a, order), createCursor(b, order)));

@@ -12,6 +12,8 @@ import { CELL_HEIGHT_DEGREES, CELL_WIDTH_DEGREES, listGeoCellIds } from '../doma
 import { fetchMergedPage } from './fetchMergedPage.js';
 
 const BATCH_SIZE = 30;
+// Leaves some of READS_PER_PAGE to the second query of two batches.
+const MERGED_BATCH_SIZE = 25;
 const CARDS_PER_PAGE = 20;
 const READS_PER_PAGE = 60;
 const MAP_LISTING_LIMIT = 200;
@@ -82,7 +84,7 @@ export async function fetchListingPage(db, { search, cursor = null, now = new Da
       bounds,
       timeRange,
       keywords,
-      pageSize: BATCH_SIZE,
+      pageSize: keywords.length > 1 ? MERGED_BATCH_SIZE : BATCH_SIZE,
       cursor: position,
     });
     items.push(

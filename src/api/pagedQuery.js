@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { documentId, limit, orderBy, query, startAfter } from 'firebase/firestore';
+import { documentId, endAt, limit, orderBy, query, startAfter } from 'firebase/firestore';
 import { useMemo } from 'react';
 
 import { fetchDocuments } from './documents.js';
@@ -13,9 +13,16 @@ export function createCursor(item, order) {
 /**
  * Fetches `{ items, nextCursor }`. `source` is a Firestore query without order or limit, and `order`
  * lists `[field, direction]` pairs, which must name every field with a range filter. The cursor holds
- * the last document's field values instead of its snapshot, so that it can be persisted.
+ * the last document's field values instead of its snapshot, so that it can be persisted. `endCursor`
+ * is the inclusive end of the query.
  */
-export async function fetchPage({ source, order, pageSize = DEFAULT_PAGE_SIZE, cursor = null }) {
+export async function fetchPage({
+  source,
+  order,
+  pageSize = DEFAULT_PAGE_SIZE,
+  cursor = null,
+  endCursor = null,
+}) {
   const [, lastDirection] = order[order.length - 1];
   const items = await fetchDocuments(
     query(
@@ -23,6 +30,7 @@ export async function fetchPage({ source, order, pageSize = DEFAULT_PAGE_SIZE, c
       ...order.map(([field, direction]) => orderBy(field, direction)),
       orderBy(documentId(), lastDirection),
       ...(cursor ? [startAfter(...cursor)] : []),
+      ...(endCursor ? [endAt(...endCursor)] : []),
       limit(pageSize),
     ),
   );

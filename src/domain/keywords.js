@@ -2,6 +2,26 @@ const MAX_WORD_LENGTH = 15;
 const STEM_LENGTH = 3;
 // 12 stems have 220 triples, and the count grows cubically.
 const MAX_STEM_COUNT_FOR_TRIPLES = 12;
+// As toSearchWords returns them.
+const STOP_WORDS = [
+  ...['an', 'and', 'at', 'by', 'for', 'from', 'in', 'of', 'on', 'the', 'to', 'with'],
+  ...[
+    'am',
+    'das',
+    'dem',
+    'den',
+    'der',
+    'die',
+    'fur',
+    'im',
+    'mit',
+    'und',
+    'von',
+    'zu',
+    'zum',
+    'zur',
+  ],
+];
 
 function takeCharacters(word, length) {
   return [...word].slice(0, length).join('');
@@ -22,6 +42,11 @@ export function toSearchWords(text) {
 
 function listPrefixes(word) {
   return [...word].map((_, index) => takeCharacters(word, index + 1));
+}
+
+/** A single letter, a stop word, or the start of one that the user is typing. */
+function isOptionalWord(word) {
+  return /^[a-z]$/.test(word) || STOP_WORDS.some((stopWord) => stopWord.startsWith(word));
 }
 
 /** A stem is the first three characters of a word, or fewer if they include a digit ("a1"). */
@@ -55,8 +80,9 @@ function createLongTextKeyword(stemPair) {
  * match several words at once, because a query allows only one `array-contains`.
  */
 export function createKeywords(texts) {
-  const prefixes = [...new Set(texts.flatMap(toSearchWords).flatMap(listPrefixes))];
-  const stems = selectStems(prefixes);
+  const words = texts.flatMap(toSearchWords);
+  const prefixes = [...new Set(words.flatMap(listPrefixes))];
+  const stems = selectStems(words.filter((word) => !isOptionalWord(word)).flatMap(listPrefixes));
   const pairs = listCombinations(stems, 2);
   if (stems.length > MAX_STEM_COUNT_FOR_TRIPLES) {
     return [...prefixes, ...pairs.map(createLongTextKeyword)];
@@ -67,8 +93,7 @@ export function createKeywords(texts) {
 /** Returns the words that a listing must match, longest first. "Yoga in Mitte" does not require "in". */
 export function toRequiredWords(text) {
   const words = toSearchWords(text).sort((a, b) => b.length - a.length);
-  const wordsWithStem = words.filter((word) => isStem(takeCharacters(word, STEM_LENGTH)));
-  return wordsWithStem.length > 0 ? wordsWithStem : words;
+  return words.every(isOptionalWord) ? words : words.filter((word) => !isOptionalWord(word));
 }
 
 /**
@@ -78,6 +103,6 @@ export function toRequiredWords(text) {
 export function selectKeywords(text) {
   const words = toRequiredWords(text);
   const stems = selectStems(words.map((word) => takeCharacters(word, STEM_LENGTH)));
-  if (stems.length < 2) return words.slice(0, 1);
+  if (stems.length < 2 || words.every(isOptionalWord)) return words.slice(0, 1);
   return [joinStems(stems.slice(0, 3)), createLongTextKeyword(stems.slice(0, 2))];
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../dev/factories/index.js';
 import { createTestContext, listDocuments } from '../../../test/support/createTestContext.js';
 
-// With its venue and category, a listing of this title has 308 keywords, so 32 fit.
+// With its venue and category, a listing of this title has 288 keywords, so 34 fit.
 const LONG_TITLE =
   'Bowls cups jugs plates vases tiles lamps mugs pots dishes urns beads hooks rings from wet dark clay';
 
@@ -32,7 +32,7 @@ describe('a series whose keywords exceed one transaction', () => {
   test('lists its earliest sessions on publication', async () => {
     const listingIds = (await readListings()).map(({ id }) => id);
 
-    const earliestIds = course.sessions.slice(0, 32).map(({ id }) => id);
+    const earliestIds = course.sessions.slice(0, 34).map(({ id }) => id);
     expect(listingIds.sort()).toEqual(earliestIds.sort());
   });
 

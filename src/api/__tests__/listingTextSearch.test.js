@@ -11,9 +11,9 @@ import {
   storeListings,
 } from './listingFixtures.js';
 
-// 14 stems, so its listings have no triples.
+// 13 stems, so its listings have no triples.
 const LONG_TITLE =
-  'Evening pasta class with flour, eggs, sage, butter, wine, bread, salad, cake and tea';
+  'Evening pasta class with flour, eggs, sage, butter, wine, bread, salad, cake, tea and jam';
 
 let context;
 let db;
@@ -57,10 +57,10 @@ test('reads no listing that has only two of three words', async () => {
   expect((await fetchFirstPage('beginner evening pasta')).readCount).toBe(0);
 });
 
-test('ignores a two-letter word beside a longer one', async () => {
+test('ignores a stop word', async () => {
   await storeTitles(['Evening pasta']);
 
-  expect((await fetchFirstPage('pasta in')).items).toHaveLength(1);
+  expect((await fetchFirstPage('pasta with')).items).toHaveLength(1);
 });
 
 test.each([
@@ -70,6 +70,7 @@ test.each([
     'Beginner evening class: hip hop',
     'beginner evening class hop',
   ],
+  ['a two-letter word', 'Repair workshop', 'DJ workshop', 'dj workshop'],
   [
     'a word with a common stem',
     'Evening handstand',
@@ -94,17 +95,24 @@ test('returns an empty page only with an exhausted cursor', async () => {
   });
 });
 
-test.each(['evening pasta', 'evening pasta class'])(
-  'pages through short and long titles in order of start for "%s"',
-  async (text) => {
-    const titles = repeatTitles(['Evening pasta class', LONG_TITLE, 'Evening pasta class'], 45);
-    const expectedIds = await storeTitles(titles);
+test.each([
+  ['short', ['Evening pasta class', LONG_TITLE, 'Evening pasta class']],
+  ['long', [LONG_TITLE, 'Evening pasta class', LONG_TITLE]],
+])('pages in order of start when most titles are %s', async (name, titles) => {
+  const expectedIds = await storeTitles(repeatTitles(titles, 45));
 
-    const listings = await fetchAllPages(db, { ...SEARCH, text });
+  const listings = await fetchAllPages(db, { ...SEARCH, text: 'evening pasta class' });
 
-    expect(listings.map(({ courseId }) => courseId)).toEqual(expectedIds);
-  },
-);
+  expect(listings.map(({ courseId }) => courseId)).toEqual(expectedIds);
+});
+
+test('reads no long title beyond the end of the page', async () => {
+  await storeTitles([...repeatTitles(['Evening pasta'], 40), ...repeatTitles([LONG_TITLE], 40)]);
+
+  const { items, readCount } = await fetchFirstPage('evening pasta');
+
+  expect(readCount).toBe(items.length);
+});
 
 test('the map finds short and long titles', async () => {
   const expectedIds = await storeTitles([LONG_TITLE, 'Evening pasta class']);

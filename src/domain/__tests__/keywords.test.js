@@ -22,7 +22,8 @@ test.each([
   ['no word', ' - ', []],
   ['one word', 'Töpfern', ['topfern']],
   ['two words', 'pasta evening', ['eve pas', 'eve pas *']],
-  ['three words', 'Yoga für Anfänger', ['anf fur yog', 'anf yog *']],
+  ['three words', 'Yin Yoga für Anfänger', ['anf yin yog', 'anf yog *']],
+  ['only stop words', 'for the', ['for']],
   ['the three longest of four words', 'hot evening yoga class', ['cla eve yog', 'cla eve *']],
   ['a short word with a digit', 'Deutsch A1', ['a1 deu', 'a1 deu *']],
   ['a word without a stem', 'evening pa', ['evening']],
@@ -33,7 +34,10 @@ test.each([
 
 test.each([
   ['Yoga in Mitte', ['mitte', 'yoga']],
-  ['qi', ['qi']],
+  ['yoga wit', ['yoga']],
+  ['yoga p', ['yoga']],
+  ['DJ workshop', ['workshop', 'dj']],
+  ['mit', ['mit']],
   ['Salsa 2', ['salsa', '2']],
 ])('%s requires the words %j', (text, expectedWords) => {
   expect(toRequiredWords(text)).toEqual(expectedWords);
@@ -41,7 +45,10 @@ test.each([
 
 test('a listing that matches a search has exactly one of the selected keywords', () => {
   const typedWord = fc.record({
-    word: fc.stringMatching(/^[bcdf12]{1,6}$/),
+    word: fc.oneof(
+      fc.stringMatching(/^[bcdf12]{1,6}$/),
+      fc.constantFrom('with', 'within', 'for', 'forest'),
+    ),
     typedLength: fc.integer({ min: 1, max: 6 }),
   });
   const title = fc.array(typedWord, { minLength: 1, maxLength: 16, size: 'max' });
