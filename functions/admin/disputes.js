@@ -8,7 +8,7 @@ import { settleOrder } from '../orders/settleOrder.js';
 import { recordAdminAction } from './recordAdminAction.js';
 import { assertNotChargedBack, notifyBothParties } from './refundOrder.js';
 
-/** While the dispute is open, payouts skip the order's ledger entries. */
+/** While the dispute is open, payouts skip the order's earnings; see selectFrozenEntries. */
 function openDispute(context, transaction, order, { source, category, description }) {
   transaction.set(`disputes/${getDisputeId(order.id, source)}`, {
     orderId: order.id,

@@ -3,13 +3,15 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { OperationError } from '../../src/domain/errors.js';
 import { BufferedTransaction } from './BufferedTransaction.js';
 
+const CLOSED_TRANSACTION_PATTERN = /transaction has expired|invalid or closed/;
+
 /**
- * The SDK resends a query that was aborted, in the transaction that the abort closed. It retries the
- * resulting error only in production's wording, so the emulator's is turned back into an abort.
+ * The SDK resends a query that was aborted, in the transaction that the abort closed. The resulting
+ * INVALID_ARGUMENT is turned back into an abort, which is retried and then reported as contention.
  */
 function toRetryableError(error) {
   const isClosed =
-    error.code === GrpcStatus.INVALID_ARGUMENT && error.message.includes('invalid or closed');
+    error.code === GrpcStatus.INVALID_ARGUMENT && CLOSED_TRANSACTION_PATTERN.test(error.message);
   if (!isClosed) return error;
   return Object.assign(new Error(error.message, { cause: error }), { code: GrpcStatus.ABORTED });
 }

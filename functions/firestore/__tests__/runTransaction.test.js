@@ -18,6 +18,17 @@ test('retries a transaction that an abort has closed', async () => {
   expect(await runWithInvalidArgument('Transaction is invalid or closed.')).toBe(2);
 });
 
+test('reports contention if the transaction is closed in every attempt', async () => {
+  const message = 'The referenced transaction has expired or is no longer valid.';
+  const failAttempt = async () => {
+    throw Object.assign(new Error(message), { code: GrpcStatus.INVALID_ARGUMENT });
+  };
+
+  await expect(runTransaction(createTestContext(), failAttempt)).rejects.toMatchObject({
+    code: 'contention',
+  });
+});
+
 test('does not retry another invalid argument', async () => {
   await expect(runWithInvalidArgument('Document is too large.')).rejects.toThrow('too large');
 });
