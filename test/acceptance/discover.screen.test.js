@@ -48,7 +48,7 @@ test('check 3: a max price of €20 leaves only the €15 yoga course', async ()
 
   await screen.findByText('Up to €20');
   await waitFor(() => expect(screen.queryByText(COOKING)).not.toBeOnTheScreen());
-  expect(screen.getByText(YOGA)).toBeOnTheScreen();
+  expect(await screen.findByText(YOGA)).toBeOnTheScreen();
 });
 
 describe('Discover', () => {

@@ -13,7 +13,7 @@ test('check 8: 4 stars from a checked-in participant update the course average',
   await pressButton('Submit review');
 
   expect(await screen.findByText('4.5')).toBeOnTheScreen();
-  expect(screen.getByText('2 reviews')).toBeOnTheScreen();
+  expect(await screen.findByText('2 reviews')).toBeOnTheScreen();
 });
 
 test('check 8: a non-attendee sees no rate button', async () => {

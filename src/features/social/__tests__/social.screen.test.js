@@ -12,6 +12,7 @@ import {
   renderApp,
   screen,
   userEvent,
+  waitFor,
   waitUntil,
 } from '../../../../test/support/screen/index.js';
 import { receivePush } from '../../../../test/support/screen/receivePush.js';
@@ -130,7 +131,7 @@ describe('notifications', () => {
     await pressButton(/^Unread, New from Mara Keller/);
 
     await waitUntil(async () => (await countUnread(user)) === 0);
-    expect(screen).toHavePathname(`/course/${course.id}`);
+    await waitFor(() => expect(screen).toHavePathname(`/course/${course.id}`));
   });
 
   test('"Mark all as read" removes the unread marks', async () => {

@@ -69,7 +69,9 @@ test('changing the date replaces the QR code and moves the reminders', async () 
   await pressButton('Move ticket');
 
   await waitForReminderTimes(app, listReminderTimes(course.sessions[1]));
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toContain(course.sessions[1].id);
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toContain(course.sessions[1].id),
+  );
 });
 
 test("moves a ticket to the seat that the user's waitlist offer holds", async () => {
