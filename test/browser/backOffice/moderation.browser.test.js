@@ -9,6 +9,16 @@ import { setUpBackOffice } from './setUpBackOffice.js';
 
 const { context, getAdmin, openPage } = setUpBackOffice();
 
+async function openCourseReport() {
+  const course = await createPublishedCourse(context);
+  const report = await createReport(context, {
+    reporter: getAdmin(),
+    targetType: 'course',
+    target: course,
+  });
+  return { course, report, page: await openPage(`/reports/${report.id}`) };
+}
+
 describe('verifications', () => {
   test('approving a verification verifies the seller', async () => {
     const verification = { legalName: 'Review Studio' };
@@ -57,13 +67,7 @@ describe('verifications', () => {
 
 describe('reports', () => {
   test('removing a reported course cancels it', async () => {
-    const target = await createPublishedCourse(context);
-    const report = await createReport(context, {
-      reporter: getAdmin(),
-      targetType: 'course',
-      target,
-    });
-    const page = await openPage(`/reports/${report.id}`);
+    const { course, page } = await openCourseReport();
 
     await confirmOperation(page, {
       label: 'Remove',
@@ -71,20 +75,14 @@ describe('reports', () => {
       confirmLabel: 'Remove content',
     });
 
-    expect(await readDocument(context, `courses/${target.id}`)).toMatchObject({
+    expect(await readDocument(context, `courses/${course.id}`)).toMatchObject({
       isRemoved: true,
       status: 'cancelled',
     });
   });
 
   test('dismissing a report keeps the course published', async () => {
-    const target = await createPublishedCourse(context);
-    const report = await createReport(context, {
-      reporter: getAdmin(),
-      targetType: 'course',
-      target,
-    });
-    const page = await openPage(`/reports/${report.id}`);
+    const { course, report, page } = await openCourseReport();
 
     await confirmOperation(page, {
       label: 'Dismiss',
@@ -93,6 +91,6 @@ describe('reports', () => {
     });
 
     expect((await readDocument(context, `reports/${report.id}`)).status).toBe('dismissed');
-    expect((await readDocument(context, `courses/${target.id}`)).status).toBe('published');
+    expect((await readDocument(context, `courses/${course.id}`)).status).toBe('published');
   });
 });
