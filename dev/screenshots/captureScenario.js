@@ -36,9 +36,10 @@ function keepOnlyStoredProfile() {
   }
 }
 
-async function navigateInState(page, controls, { path = '/', state, user }) {
+async function navigateInState(page, controls, scenario) {
+  const { path = '/', state, user, hasStoredProfile = true } = scenario;
   if (state === 'loading' || state === 'error') {
-    if (user) {
+    if (user && hasStoredProfile) {
       await page.goto(SESSION_ONLY_PATH);
       await controls.waitForIdle();
       await page.addInitScript(keepOnlyStoredProfile);

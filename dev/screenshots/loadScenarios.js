@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 
 const SCENARIO_DIRECTORY = new URL('./scenarios/', import.meta.url);
+// Discover would also list the courses that other scenarios arrange.
+const FIRST_FEATURE = 'discover';
 
 function isSelected(id, filters) {
   return filters.length === 0 || filters.some((filter) => `${id}/`.startsWith(filter));
@@ -13,7 +15,8 @@ export async function loadScenarios(filters) {
   const features = readdirSync(SCENARIO_DIRECTORY)
     .filter((fileName) => fileName.endsWith('.js'))
     .map((fileName) => fileName.replace(/\.js$/, ''))
-    .filter((feature) => isSelected(feature, featurePrefixes));
+    .filter((feature) => isSelected(feature, featurePrefixes))
+    .sort((a, b) => Number(b === FIRST_FEATURE) - Number(a === FIRST_FEATURE));
 
   const scenarios = [];
   for (const feature of features) {

@@ -16,6 +16,8 @@ export default [
   { name: 'participant', path, login: 'participant' },
   { name: 'leader', path, login: 'leader', height: 1300 },
   { name: 'guest', path },
+  { name: 'loading', path, login: 'participant', state: 'loading', hasStoredProfile: false },
+  { name: 'error', path, login: 'participant', state: 'error', hasStoredProfile: false },
   { name: 'offline', path, login: 'participant', state: 'offline' },
   { name: 'long-text', path, arrange: arrangeLongProfile },
   { name: 'edit', path: '/profile/edit', login: 'leader' },

@@ -53,8 +53,9 @@ export default {
   },
   empty: {
     title: 'Keine passenden Kurse',
-    filtered: 'Im Umkreis von {{radiusKm}} km passt nichts zu deiner Suche und deinen Filtern.',
-    unfiltered: 'Im Umkreis von {{radiusKm}} km gibt es noch keine Kurse.',
+    filtered:
+      'Im Umkreis von {{radiusKm}}\u00a0km passt nichts zu deiner Suche und deinen Filtern.',
+    unfiltered: 'Im Umkreis von {{radiusKm}}\u00a0km gibt es noch keine Kurse.',
     clearFilters: 'Filter löschen',
     widenRadius: 'Im Umkreis von {{radiusKm}} km suchen',
     choosePlace: 'Anderen Ort wählen',

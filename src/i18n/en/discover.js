@@ -52,8 +52,8 @@ export default {
   },
   empty: {
     title: 'No courses match',
-    filtered: 'Nothing within {{radiusKm}} km fits these filters.',
-    unfiltered: 'There are no upcoming courses within {{radiusKm}} km yet.',
+    filtered: 'Nothing within {{radiusKm}}\u00a0km fits these filters.',
+    unfiltered: 'There are no upcoming courses within {{radiusKm}}\u00a0km yet.',
     clearFilters: 'Clear filters',
     widenRadius: 'Search within {{radiusKm}} km',
     choosePlace: 'Choose another place',
