@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 
 const SCENARIO_DIRECTORY = new URL('./scenarios/', import.meta.url);
-// Discover would also list the courses that other scenarios arrange.
-const FIRST_FEATURE = 'discover';
+// These show Discover, which would also list the courses that other scenarios arrange.
+const FIRST_FEATURES = ['discover', 'navigation'];
 
 function isSelected(id, filters) {
   return filters.length === 0 || filters.some((filter) => `${id}/`.startsWith(filter));
@@ -16,7 +16,7 @@ export async function loadScenarios(filters) {
     .filter((fileName) => fileName.endsWith('.js'))
     .map((fileName) => fileName.replace(/\.js$/, ''))
     .filter((feature) => isSelected(feature, featurePrefixes))
-    .sort((a, b) => Number(b === FIRST_FEATURE) - Number(a === FIRST_FEATURE));
+    .sort((a, b) => Number(FIRST_FEATURES.includes(b)) - Number(FIRST_FEATURES.includes(a)));
 
   const scenarios = [];
   for (const feature of features) {
