@@ -17,8 +17,9 @@ const MERGED_BATCH_SIZE = 25;
 const CARDS_PER_PAGE = 20;
 const READS_PER_PAGE = 60;
 const MAP_LISTING_LIMIT = 200;
-// Firestore's limit for an `in` filter, which only a circle near a pole exceeds.
-const MAX_CELL_COUNT = 30;
+// Firestore allows 100 filters and orders, and counts the 12 filters once for each cell. Only a circle
+// beyond 77° of latitude has more cells.
+const MAX_CELL_COUNT = 7;
 
 const ORDER = ['start', 'lat', 'lng', 'previousSessionStart', 'priceCents'].map((field) => [
   field,

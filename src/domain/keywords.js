@@ -3,25 +3,9 @@ const STEM_LENGTH = 3;
 // 12 stems have 220 triples, and the count grows cubically.
 const MAX_STEM_COUNT_FOR_TRIPLES = 12;
 // As toSearchWords returns them.
-const STOP_WORDS = [
-  ...['an', 'and', 'at', 'by', 'for', 'from', 'in', 'of', 'on', 'the', 'to', 'with'],
-  ...[
-    'am',
-    'das',
-    'dem',
-    'den',
-    'der',
-    'die',
-    'fur',
-    'im',
-    'mit',
-    'und',
-    'von',
-    'zu',
-    'zum',
-    'zur',
-  ],
-];
+const ENGLISH_STOP_WORDS = 'an and at by for from in of on the to with'.split(' ');
+const GERMAN_STOP_WORDS = 'am das dem den der die fur im mit und von zu zum zur'.split(' ');
+const STOP_WORDS = [...ENGLISH_STOP_WORDS, ...GERMAN_STOP_WORDS];
 
 function takeCharacters(word, length) {
   return [...word].slice(0, length).join('');
