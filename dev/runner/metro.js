@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { assertPortsFree } from './prerequisites.js';
 import { startProcess, waitForOutput } from './processes.js';
@@ -9,6 +10,8 @@ import {
   PORTS,
   ROOT_DIRECTORY,
 } from './settings.js';
+
+const POLL_INTERVAL_MS = 200;
 
 export const EXPO_CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/cli');
 
@@ -33,6 +36,11 @@ async function isMetroServingProject(url) {
   const response = await fetch(`${url}/status`).catch(() => null);
   const projectRoot = response?.headers.get('X-React-Native-Project-Root') ?? '';
   return decodeURI(projectRoot) === path.join(ROOT_DIRECTORY, 'dev');
+}
+
+export async function waitForMetro() {
+  const url = `http://localhost:${PORTS.metro}`;
+  while (!(await isMetroServingProject(url))) await delay(POLL_INTERVAL_MS);
 }
 
 /** Returns the browser preview's URL; starts Metro unless one already serves this checkout. */

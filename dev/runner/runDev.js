@@ -8,7 +8,7 @@ import { parseArgs } from 'node:util';
 import { TEST_LOGINS } from '../testLogins.js';
 import { BACK_OFFICE_URL, startBackOffice } from './backOffice.js';
 import { startEmulators, warmUpFunctions } from './emulators.js';
-import { startMetro } from './metro.js';
+import { startMetro, waitForMetro } from './metro.js';
 import { assertPortsFree } from './prerequisites.js';
 import { CommandError, runCommand, runNodeProcess } from './processes.js';
 import { seedEmulators } from './seed.js';
@@ -83,12 +83,13 @@ await runCommand(async () => {
   reloadFunctionsOnChange();
   const viteProcess = await startBackOffice({ shouldReload: true });
   const metroProcess = startMetro({ lanAddress, stdio: 'inherit' });
-  printSummary(lanAddress);
-
-  await Promise.race([
+  const processExits = [
     rejectOnExit('firebase', emulatorProcess),
     rejectOnExit('Metro', metroProcess),
     rejectOnExit('Vite', viteProcess),
-    runScheduleTimer(),
-  ]);
+  ];
+
+  await Promise.race([...processExits, waitForMetro()]);
+  printSummary(lanAddress);
+  await Promise.race([...processExits, runScheduleTimer()]);
 });
