@@ -7,7 +7,8 @@ import {
   matchesText,
 } from '../domain/courseSearch.js';
 import { createBounds, getCircleBounds } from '../domain/geography.js';
-import { selectKeywords, toRequiredWords } from '../domain/keywords.js';
+import { createKeywordPlan, refineKeywordPlan } from '../domain/keywordPlan.js';
+import { selectKeywords } from '../domain/keywords.js';
 import { CELL_HEIGHT_DEGREES, CELL_WIDTH_DEGREES, listGeoCellIds } from '../domain/listings.js';
 import { fetchMergedPage } from './fetchMergedPage.js';
 
@@ -55,13 +56,6 @@ function fetchListings(db, { keywords, pageSize, cursor, ...filters }) {
   return fetchMergedPage({ sources, order: ORDER, pageSize, cursor });
 }
 
-/** Returns a word of `text` that none of `listings` has. A query for it skips listings like them. */
-function findMissingWord(listings, text) {
-  return toRequiredWords(text).find((word) =>
-    listings.every((listing) => !listing.keywords.includes(word)),
-  );
-}
-
 function isPageFull({ itemCount, readCount }) {
   return itemCount >= CARDS_PER_PAGE || (itemCount > 0 && readCount >= READS_PER_PAGE);
 }
@@ -75,7 +69,7 @@ export async function fetchListingPage(db, { search, cursor = null, now = new Da
   const timeRange = cursor?.timeRange ?? getTimeRange(search, now);
   const bounds = getCircleBounds(search.center, search.radiusKm);
   const items = [];
-  let keywords = selectKeywords(search.text);
+  let plan = cursor?.plan ?? createKeywordPlan(search.text);
   let position = cursor?.position ?? null;
   let readCount = 0;
 
@@ -84,8 +78,8 @@ export async function fetchListingPage(db, { search, cursor = null, now = new Da
       search,
       bounds,
       timeRange,
-      keywords,
-      pageSize: keywords.length > 1 ? MERGED_BATCH_SIZE : BATCH_SIZE,
+      keywords: plan.keywords,
+      pageSize: plan.keywords.length > 1 ? MERGED_BATCH_SIZE : BATCH_SIZE,
       cursor: position,
     });
     items.push(
@@ -95,11 +89,10 @@ export async function fetchListingPage(db, { search, cursor = null, now = new Da
     );
     readCount += batch.readCount;
     position = batch.nextCursor;
-    const missingWord = findMissingWord(batch.items, search.text);
-    if (missingWord) keywords = [missingWord];
+    plan = refineKeywordPlan(plan, { text: search.text, listings: batch.items });
   } while (position && !isPageFull({ itemCount: items.length, readCount }));
 
-  return { items, nextCursor: position && { position, timeRange }, readCount };
+  return { items, nextCursor: position && { position, timeRange, plan }, readCount };
 }
 
 /**

@@ -81,11 +81,11 @@ export function toRequiredWords(text) {
 }
 
 /**
- * Returns the keywords to query for `text`: every matching listing has exactly one of them. Longer
- * words are assumed to be rarer.
+ * Returns the keywords to query for `text`: every matching listing has exactly one of them. It prefers
+ * `rareWords`, which are required words of `text`, and then assumes that longer words are rarer.
  */
-export function selectKeywords(text) {
-  const words = toRequiredWords(text);
+export function selectKeywords(text, rareWords = []) {
+  const words = [...rareWords, ...toRequiredWords(text)];
   const stems = selectStems(words.map((word) => takeCharacters(word, STEM_LENGTH)));
   if (stems.length < 2 || words.every(isOptionalWord)) return words.slice(0, 1);
   return [joinStems(stems.slice(0, 3)), createLongTextKeyword(stems.slice(0, 2))];

@@ -86,6 +86,45 @@ test.each([
   expect(readCount).toBeLessThanOrEqual(60);
 });
 
+describe('a fourth word that one title in eight has', () => {
+  const text = 'beginner evening class hop';
+  const titles = [
+    ...repeatTitles(['Beginner evening class'], 7),
+    'Beginner evening class: hip hop',
+  ];
+
+  test('fills the first page within 60 reads', async () => {
+    await storeTitles(repeatTitles(titles, 50));
+
+    const { items, readCount } = await fetchFirstPage(text);
+
+    expect(items.length).toBeGreaterThanOrEqual(20);
+    expect(readCount).toBeLessThanOrEqual(60);
+  });
+
+  test('reads only matches on the second page', async () => {
+    await storeTitles(repeatTitles(titles, 50));
+    const { nextCursor: cursor } = await fetchFirstPage(text);
+
+    const { items, readCount } = await fetchListingPage(db, {
+      search: { ...SEARCH, text },
+      cursor,
+    });
+
+    expect(items).toHaveLength(readCount);
+  });
+
+  test('lists each match once, in order of start', async () => {
+    const courseIds = await storeTitles(repeatTitles(titles, 50));
+
+    const listings = await fetchAllPages(db, { ...SEARCH, text });
+
+    expect(listings.map(({ courseId }) => courseId)).toEqual(
+      courseIds.filter((_, index) => index % 8 === 7),
+    );
+  });
+});
+
 test('returns an empty page only with an exhausted cursor', async () => {
   await storeTitles(repeatTitles(['Evening handstand', 'Evelyn handlettering'], 50));
 

@@ -52,16 +52,20 @@ test('a listing that matches a search has exactly one of the selected keywords',
     typedLength: fc.integer({ min: 1, max: 6 }),
   });
   const title = fc.array(typedWord, { minLength: 1, maxLength: 16, size: 'max' });
+  const wordCount = fc.integer({ min: 1, max: 5 });
 
   fc.assert(
-    fc.property(title, fc.integer({ min: 1, max: 5 }), (words, searchedWordCount) => {
+    fc.property(title, wordCount, fc.nat(4), (words, searchedWordCount, rareWordIndex) => {
       const keywords = createKeywords(words.map(({ word }) => word));
       const text = words
         .slice(0, searchedWordCount)
         .map(({ word, typedLength }) => word.slice(0, typedLength))
         .join(' ');
+      const rareWords = toRequiredWords(text).slice(rareWordIndex).reverse();
 
-      expect(selectKeywords(text).filter((keyword) => keywords.includes(keyword))).toHaveLength(1);
+      const selectedKeywords = selectKeywords(text, rareWords);
+
+      expect(selectedKeywords.filter((keyword) => keywords.includes(keyword))).toHaveLength(1);
     }),
     { seed: 1, numRuns: 1000 },
   );
