@@ -1,9 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as delay } from 'node:timers/promises';
 import { stripVTControlCharacters } from 'node:util';
 
-import { assertEmulatorPrerequisites, assertPortsFree } from './prerequisites.js';
+import { assertEmulatorPrerequisites, assertPortsFree, isPortFree } from './prerequisites.js';
 import {
   CommandError,
   createTemporaryDirectory,
@@ -22,6 +23,7 @@ import {
 export const DATABASE_EMULATORS = ['auth', 'firestore'];
 export const ALL_EMULATORS = [...DATABASE_EMULATORS, 'functions'];
 
+const POLL_INTERVAL_MS = 2000;
 const ROUTINE_LOG_PATTERN =
   /^(i|✔) |^\s*$|request verification passed|requested "node" version|support for Java version/;
 
@@ -98,6 +100,21 @@ export async function startEmulators({ names = ALL_EMULATORS, lanAddress, should
   }
   printEmulatorLogs(child);
   return child;
+}
+
+/**
+ * Rejects once a loopback Auth or Firestore emulator has closed its port. The Firebase CLI's exit does
+ * not show this, because the CLI keeps running if a signal ends Java.
+ */
+export async function rejectOnEmulatorExit() {
+  for (;;) {
+    await delay(POLL_INTERVAL_MS);
+    for (const name of DATABASE_EMULATORS) {
+      if (await isPortFree(PORTS[name])) {
+        throw new CommandError(`The ${name} emulator no longer listens on port ${PORTS[name]}.`);
+      }
+    }
+  }
 }
 
 /** Starts a worker for each named function, so that the first real call has no cold start. */

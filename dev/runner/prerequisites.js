@@ -33,7 +33,7 @@ export function getChromiumPath() {
   return chromiumPath;
 }
 
-function isPortFree(port) {
+export function isPortFree(port) {
   return new Promise((resolve) => {
     const server = createServer();
     server.once('error', () => resolve(false));

@@ -2,7 +2,13 @@ import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { ALL_EMULATORS, DATABASE_EMULATORS, startEmulators, warmUpFunctions } from './emulators.js';
+import {
+  ALL_EMULATORS,
+  DATABASE_EMULATORS,
+  rejectOnEmulatorExit,
+  startEmulators,
+  warmUpFunctions,
+} from './emulators.js';
 import { checkIndexes } from './indexCheck.js';
 import { ensurePreviewServer } from './metro.js';
 import { getChromiumPath } from './prerequisites.js';
@@ -39,21 +45,26 @@ function needsDatabase(filePath) {
   return /test\/support|firebase/.test(readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8'));
 }
 
-async function startRequiredServers(filesByLayer) {
+/** Returns whether it started any: the tests may need none, or use those of `npm run emulators`. */
+async function startRequiredEmulators(filesByLayer) {
   const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
   if (filesByLayer.browser.length > 0) getChromiumPath();
 
   if (filesByLayer.screen.length > 0 || filesByLayer.browser.length > 0) {
     await startEmulators({ names: ALL_EMULATORS });
     await warmUpFunctions();
-  } else if (FIRESTORE_EMULATOR_HOST && FIREBASE_AUTH_EMULATOR_HOST) {
+    return true;
+  }
+  if (FIRESTORE_EMULATOR_HOST && FIREBASE_AUTH_EMULATOR_HOST) {
     Object.assign(process.env, getEmulatorEnvironment(), {
       FIRESTORE_EMULATOR_HOST,
       FIREBASE_AUTH_EMULATOR_HOST,
     });
-  } else if (filesByLayer.node.some(needsDatabase)) {
-    await startEmulators({ names: DATABASE_EMULATORS });
+    return false;
   }
+  if (!filesByLayer.node.some(needsDatabase)) return false;
+  await startEmulators({ names: DATABASE_EMULATORS });
+  return true;
 }
 
 function runJest(layer, files, jestFlags) {
@@ -73,18 +84,8 @@ async function runScreenTestsOnTwoSuites(files, jestFlags) {
   return results.every(Boolean);
 }
 
-await runCommand(async () => {
-  const { pathFilters, jestFlags } = parseArguments(process.argv.slice(2));
-  const filesByLayer = selectTestFiles(pathFilters);
+async function runLayers(filesByLayer, { isFullRun, jestFlags }) {
   const layers = Object.keys(JEST_COMMANDS).filter((layer) => filesByLayer[layer].length > 0);
-  if (layers.length === 0) throw new CommandError(`No test file matches: ${pathFilters.join(' ')}`);
-
-  // The same on every machine, and different from the venues' time zones.
-  process.env.TZ = 'UTC';
-  process.env.STUDIOLO_PROJECT_ID_LOG = path.join(createTemporaryDirectory(), 'project-ids');
-  await startRequiredServers(filesByLayer);
-
-  const isFullRun = pathFilters.length === 0;
   const failedSteps = [];
   for (const layer of layers) {
     if (layer === 'browser') process.env.PREVIEW_URL = await ensurePreviewServer();
@@ -98,4 +99,23 @@ await runCommand(async () => {
     if (!(await checkIndexes())) failedSteps.push('index check');
   }
   if (failedSteps.length > 0) throw new CommandError(`Failed: ${failedSteps.join(', ')}`);
+}
+
+await runCommand(async () => {
+  const { pathFilters, jestFlags } = parseArguments(process.argv.slice(2));
+  const filesByLayer = selectTestFiles(pathFilters);
+  if (Object.values(filesByLayer).flat().length === 0) {
+    throw new CommandError(`No test file matches: ${pathFilters.join(' ')}`);
+  }
+
+  // The same on every machine, and different from the venues' time zones.
+  process.env.TZ = 'UTC';
+  process.env.STUDIOLO_PROJECT_ID_LOG = path.join(createTemporaryDirectory(), 'project-ids');
+  const hasStartedEmulators = await startRequiredEmulators(filesByLayer);
+
+  await Promise.race([
+    runLayers(filesByLayer, { isFullRun: pathFilters.length === 0, jestFlags }),
+    // Without its emulators, each remaining test would wait for its timeout: hours in total.
+    ...(hasStartedEmulators ? [rejectOnEmulatorExit()] : []),
+  ]);
 });
