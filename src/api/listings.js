@@ -69,7 +69,7 @@ export async function fetchListingPage(db, { search, cursor = null, now = new Da
   const timeRange = cursor?.timeRange ?? getTimeRange(search, now);
   const bounds = getCircleBounds(search.center, search.radiusKm);
   const items = [];
-  let plan = cursor?.plan ?? createKeywordPlan(search.text);
+  let plan = createKeywordPlan(search.text, cursor?.rareWords);
   let position = cursor?.position ?? null;
   let readCount = 0;
 
@@ -92,7 +92,8 @@ export async function fetchListingPage(db, { search, cursor = null, now = new Da
     plan = refineKeywordPlan(plan, { text: search.text, listings: batch.items });
   } while (position && !isPageFull({ itemCount: items.length, readCount }));
 
-  return { items, nextCursor: position && { position, timeRange, plan }, readCount };
+  const nextCursor = position && { position, timeRange, rareWords: plan.rareWords };
+  return { items, nextCursor, readCount };
 }
 
 /**

@@ -9,25 +9,25 @@ export function createKeywordPlan(text, rareWords = []) {
   return { keywords: selectKeywords(text, rareWords), rareWords };
 }
 
-/** Returns `{ word, matchCount }` for the rarest word of `text` in `listings`, if it is rare. */
-function findRareWord(text, listings) {
-  return toRequiredWords(text)
-    .map((word) => ({
-      word,
-      matchCount: listings.filter(({ keywords }) => keywords.includes(word)).length,
-    }))
-    .sort((a, b) => a.matchCount - b.matchCount)
-    .find(({ matchCount }) => matchCount < listings.length * MAX_RARE_WORD_SHARE);
+function countMatches(listings, word) {
+  return listings.filter(({ keywords }) => keywords.includes(word)).length;
 }
 
-/** Returns a plan that skips most listings like the mismatches among `listings`, which `plan` read. */
-export function refineKeywordPlan(plan, { text, listings }) {
-  const rareWord = findRareWord(text, listings);
-  if (!rareWord) return plan;
+/** Returns the words of `text` that few of `listings` have, rarest first. */
+function listRareWords(text, listings) {
+  return toRequiredWords(text)
+    .filter((word) => countMatches(listings, word) < listings.length * MAX_RARE_WORD_SHARE)
+    .sort((a, b) => countMatches(listings, a) - countMatches(listings, b));
+}
 
-  const { word, matchCount } = rareWord;
-  const nextPlan = createKeywordPlan(text, [...new Set([word, ...plan.rareWords])]);
-  // No stem selects a word that has none or that shares it with a common word, but its prefix does.
-  const needsPrefix = matchCount === 0 && nextPlan.keywords[0] === plan.keywords[0];
-  return needsPrefix ? { ...nextPlan, keywords: [word] } : nextPlan;
+/** Returns the plan for the batch after `listings`, which `plan` read. */
+export function refineKeywordPlan(plan, { text, listings }) {
+  const batchRareWords = listRareWords(text, listings);
+  const nextPlan = createKeywordPlan(text, [...new Set([...batchRareWords, ...plan.rareWords])]);
+  const hasNewStems = nextPlan.keywords[0] !== selectKeywords(text, plan.rareWords)[0];
+  if (hasNewStems) return nextPlan;
+
+  // Only its prefix selects a word that has no stem or shares it with a common word.
+  const missingWord = batchRareWords.find((word) => countMatches(listings, word) === 0);
+  return { ...nextPlan, keywords: missingWord ? [missingWord] : plan.keywords };
 }

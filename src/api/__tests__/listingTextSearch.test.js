@@ -125,6 +125,19 @@ describe('a fourth word that one title in eight has', () => {
   });
 });
 
+test('queries the pair again on the page after a prefix query', async () => {
+  const search = { ...SEARCH, text: 'evening handlettering' };
+  await storeTitles([
+    ...repeatTitles(['Evening handstand'], 25),
+    ...repeatTitles(['Morning handlettering', 'Evening handlettering'], 60),
+  ]);
+  const { nextCursor: cursor } = await fetchFirstPage(search.text);
+
+  const { items, readCount } = await fetchListingPage(db, { search, cursor });
+
+  expect(items).toHaveLength(readCount);
+});
+
 test('returns an empty page only with an exhausted cursor', async () => {
   await storeTitles(repeatTitles(['Evening handstand', 'Evelyn handlettering'], 50));
 

@@ -58,3 +58,25 @@ test('keeps the pair while it finds a word that shares its stem', () => {
 
   expect(selectKeywordsAfter('evening handlettering', [batch])).toEqual(['eve han', 'eve han *']);
 });
+
+test('keeps the prefix while it finds the other word', () => {
+  const batches = [
+    { 'Evening handstand': 20 },
+    { 'Morning handlettering': 16, 'Evening handlettering': 4 },
+  ];
+
+  expect(selectKeywordsAfter('evening handlettering', batches)).toEqual(['handlettering']);
+});
+
+test('adds a rare word to the triple although a rarer one has no stem', () => {
+  const batch = {
+    'Beginner evening class': 18,
+    'Beginner evening class: hop': 1,
+    'Beginner evening class: hop DJ': 1,
+  };
+
+  expect(selectKeywordsAfter('beginner evening class hop dj', [batch])).toEqual([
+    'beg eve hop',
+    'beg hop *',
+  ]);
+});
